@@ -1,0 +1,29 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+const modulePathIgnorePatterns = ['<rootDir>/dev/.generated', '<rootDir>/functions/dist'];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: { '\\.tsx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  moduleNameMapper,
+  modulePathIgnorePatterns,
+};
+
+function createNativeProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    moduleNameMapper,
+    modulePathIgnorePatterns,
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...nodeProject, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/*.emulator.test.ts'] },
+    { ...nodeProject, displayName: 'emulator', testMatch: ['**/*.emulator.test.ts'] },
+    createNativeProject('ios'),
+    createNativeProject('android'),
+  ],
+};
