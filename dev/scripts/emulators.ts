@@ -1,0 +1,73 @@
+import { copyFile, mkdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { context as createBuildContext } from 'esbuild';
+import functionsManifest from '../../functions/package.json';
+import { startProcess, waitUntilReady, type ChildProcessHandle } from './childProcesses';
+import { DEV_DIRECTORY, GENERATED_DIRECTORY, localStack, ROOT_DIRECTORY } from './localStack';
+
+export const EMULATOR_LOG_FILE = path.join(GENERATED_DIRECTORY, 'emulators.log');
+
+type EmulatorOptions = {
+  /** Address on which the emulators listen. */
+  host: string;
+  /** Directory in which accounts, documents and photos persist. Without it, each run starts empty. */
+  dataDirectory?: string;
+};
+
+/** Bundles the dev entry point of the functions, and again whenever a source file changes. */
+async function bundleFunctions(): Promise<void> {
+  const outputDirectory = path.join(GENERATED_DIRECTORY, 'functions');
+  const { '@gallwise/core': coreVersion, ...dependencies } = functionsManifest.dependencies;
+  const buildContext = await createBuildContext({
+    entryPoints: [path.join(DEV_DIRECTORY, 'functions/index.ts')],
+    outdir: outputDirectory,
+    bundle: true,
+    platform: 'node',
+    external: Object.keys(dependencies),
+  });
+  await buildContext.rebuild();
+  await buildContext.watch();
+  const manifest = { main: 'index.js', engines: { node: '22' }, dependencies };
+  await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest));
+}
+
+async function writeFirebaseConfiguration(host: string): Promise<void> {
+  const { app, firestoreWebsocket, firestore, ...otherPorts } = localStack.ports;
+  const configuration = {
+    functions: { source: 'functions' },
+    firestore: { rules: 'firestore.rules' },
+    emulators: {
+      ...Object.fromEntries(Object.entries(otherPorts).map(([name, port]) => [name, { host, port }])),
+      firestore: { host, port: firestore, websocketPort: firestoreWebsocket },
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
+  };
+  await copyFile(path.join(ROOT_DIRECTORY, 'firestore.rules'), path.join(GENERATED_DIRECTORY, 'firestore.rules'));
+  await writeFile(path.join(GENERATED_DIRECTORY, 'firebase.json'), JSON.stringify(configuration));
+}
+
+/** Starts the Auth, Firestore and Functions emulators and resolves when they accept requests. */
+export async function startEmulators({ host, dataDirectory }: EmulatorOptions): Promise<ChildProcessHandle> {
+  await mkdir(GENERATED_DIRECTORY, { recursive: true });
+  await Promise.all([bundleFunctions(), writeFirebaseConfiguration(host), writeFile(EMULATOR_LOG_FILE, '')]);
+
+  const commandArguments = ['emulators:start', '--only', 'auth,firestore,functions', '--project', localStack.projectId];
+  if (dataDirectory) {
+    const exportDirectory = path.join(dataDirectory, 'emulators');
+    await mkdir(exportDirectory, { recursive: true });
+    commandArguments.push('--import', exportDirectory, '--export-on-exit');
+  }
+  const emulators = startProcess('firebase', commandArguments, {
+    cwd: GENERATED_DIRECTORY,
+    logFile: EMULATOR_LOG_FILE,
+    env: {
+      DEV_ROOT_DIRECTORY: ROOT_DIRECTORY,
+      DEV_DATA_DIRECTORY: dataDirectory ?? path.join(GENERATED_DIRECTORY, 'data'),
+    },
+  });
+  await waitUntilReady(`The Firebase CLI (log: ${EMULATOR_LOG_FILE})`, emulators, async () =>
+    (await readFile(EMULATOR_LOG_FILE, 'utf8')).includes('All emulators ready'),
+  );
+  return emulators;
+}
