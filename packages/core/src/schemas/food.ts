@@ -21,6 +21,12 @@ export const ingredientInputSchema = z.object({
   fatLevel: fatLevelSchema,
   /** Grams in one portion, before `Food.portionCount` is applied. */
   portionGrams: z.number().min(0).max(100_000).optional(),
+  /** True when `fatLevel` came from the lexicon. Scoring then derives it again, so that it follows edits. */
+  isFatLevelDerived: z.boolean().optional(),
+  /** Stated or estimated share of a packaged food's weight. An ingredient without one is eaten in addition. */
+  sharePercent: z.number().min(0).max(100).optional(),
+  /** True when the label lists the ingredient after "2% or less". */
+  isLabelTrace: z.boolean().optional(),
 });
 export type IngredientInput = z.infer<typeof ingredientInputSchema>;
 

@@ -1,3 +1,4 @@
+import type { TriggerClass } from '../ingredients';
 import type { Band, FlagSource, IngredientInput, TriggerWeight } from '../schemas';
 
 export type AssessedIngredient = IngredientInput & {
@@ -6,6 +7,8 @@ export type AssessedIngredient = IngredientInput & {
   flagSource?: FlagSource;
   /** Plain-language explanation; present when `flagged`. */
   reason?: string;
+  /** Present when general knowledge flags the ingredient, also if `flagSource` is `personal`. */
+  triggerClass?: TriggerClass;
   /** Personal triggers that match this ingredient, declared and learned. */
   matchedTriggers: TriggerWeight[];
   /** Grams in the amount eaten, given or assumed; null when unknown. */

@@ -1,0 +1,50 @@
+import { SPELLING_VARIANTS } from './lexicon/spellingVariants';
+import { createLazyGetter, memoizeByText } from './memoize';
+
+const TOKEN_PATTERN = /[a-z\u00df-\u1fff\u3040-\ud7ff]+|\d+(?:\.\d+)?%?|[,;:()&+/]/g;
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+
+function stemWord(word: string): string {
+  if (word.length <= 3) return word;
+  let stem = word;
+  if (stem.endsWith('s') && !/[su]s$/.test(stem)) stem = stem.slice(0, /(?:o|sh|x|ss)es$/.test(stem) ? -2 : -1);
+  // "berries" and "cookie" both end in "y" afterwards; "peaches" and "quiche" both in "ch".
+  if (stem.length > 3 && stem.endsWith('ie')) return `${stem.slice(0, -2)}y`;
+  if (stem.endsWith('che')) return stem.slice(0, -1);
+  return stem.length > 6 ? stem.replace('sulph', 'sulf').replace(/is(ed|er|ing)$/, 'iz$1') : stem;
+}
+
+const getCanonicalWords = createLazyGetter(() => {
+  const canonicalWords = new Map([
+    ['&', 'and'],
+    ['+', 'and'],
+    ['/', 'or'],
+    ...[...';:()'].map((separator) => [separator, ','] as const),
+  ]);
+  for (const [word, variants] of Object.entries(SPELLING_VARIANTS)) {
+    for (const variant of variants.split(' ')) canonicalWords.set(stemWord(variant), word);
+  }
+  return canonicalWords;
+});
+
+/** Returns the form under which a word is indexed: singular, in US spelling. */
+export const normalizeWord = memoizeByText((word) => {
+  const stem = stemWord(word);
+  return getCanonicalWords().get(stem) ?? stem;
+});
+
+/** Splits text into lower-case words without accents, numbers and separators. */
+export function splitWords(text: string): string[] {
+  let plainText = text.toLowerCase();
+  if (NON_ASCII_PATTERN.test(plainText)) plainText = plainText.normalize('NFD').replace(/[\u0300-\u036f’]/g, '');
+  return (plainText.includes("'") ? plainText.replaceAll("'", '') : plainText).match(TOKEN_PATTERN) ?? [];
+}
+
+export function tokenizeName(text: string): string[] {
+  return splitWords(text).map(normalizeWord);
+}
+
+/** Splits a comma-separated list of the data files. */
+export function splitList(list: string | undefined): string[] {
+  return list ? list.trim().split(/,\s*/) : [];
+}

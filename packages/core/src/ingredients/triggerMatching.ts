@@ -1,0 +1,93 @@
+import { MAX_TRIGGER_NAME_LENGTH } from '../schemas';
+import { HIGH_FAT_PER_100G, matchIngredient } from './matchIngredient';
+import { memoizeByText } from './memoize';
+import { splitWords, tokenizeName } from './tokenize';
+import type { FoodGroup } from './types';
+
+export const COMMON_TRIGGER_NAMES: readonly string[] = [
+  'Fried food',
+  'Cream',
+  'Cheese',
+  'Fatty meat',
+  'Butter',
+  'Eggs',
+  'Processed meat',
+  'Pastry',
+  'Chocolate',
+  'Mayonnaise',
+  'Nuts',
+  'Spicy food',
+  'Onion',
+  'Coffee',
+  'Alcohol',
+];
+
+/** Classes that a user may declare, but that are too broad to learn. */
+const GROUP_CLASS_IDS: Partial<Record<FoodGroup, string>> = {
+  fish: 'seafood',
+  fruit: 'fruit',
+  meat: 'meat',
+  poultry: 'meat',
+  vegetable: 'vegetables',
+};
+
+const getWordSequence = memoizeByText((name) => {
+  const words = tokenizeName(name).filter((token) => token !== ',');
+  return ` ${words.length > 0 ? words.join(' ') : name.trim()} `;
+});
+
+/** Normalizes an unrecognized name, cut at a word boundary to a valid trigger name. */
+function normalizeUnknownName(name: string): string {
+  const text =
+    splitWords(name)
+      .filter((word) => !/^[,;:()]$/.test(word))
+      .join(' ') || name.trim();
+  return text.length > MAX_TRIGGER_NAME_LENGTH
+    ? text.slice(0, Math.max(0, text.lastIndexOf(' ', MAX_TRIGGER_NAME_LENGTH)))
+    : text;
+}
+
+/** Lists the names under which an ingredient can be a trigger: its identity, then its classes and cooking method. */
+export const getTriggerNames = memoizeByText((ingredientName): readonly string[] => {
+  const { confidence, foods, modifierParentIds, isNegated } = matchIngredient(ingredientName);
+  if (isNegated) return [];
+  const names = [...foods.flatMap(({ id, parentIds }) => [id, ...parentIds]), ...modifierParentIds];
+  if (confidence !== 'certain') names.unshift(normalizeUnknownName(ingredientName));
+  return [...new Set(names)].filter((name) => name !== '');
+});
+
+const getIngredientKeys = memoizeByText((ingredientName): ReadonlySet<string> => {
+  const keys = new Set(getTriggerNames(ingredientName));
+  for (const { group, fatPer100g, modifierIds } of matchIngredient(ingredientName).foods) {
+    const groupClassId = GROUP_CLASS_IDS[group];
+    if (groupClassId) keys.add(groupClassId);
+    if (fatPer100g > HIGH_FAT_PER_100G && group !== 'seasoning' && group !== 'additive') keys.add('fatty food');
+    modifierIds.forEach((id) => keys.add(id));
+  }
+  if (keys.has('fried food')) keys.add('fried').add('fatty food');
+  return keys;
+});
+
+/** Keys that an ingredient must all have to match the trigger; null if the lexicon lacks the trigger. */
+const getRequiredKeys = memoizeByText((triggerName): readonly string[] | null => {
+  const { ingredient, confidence, modifierParentIds } = matchIngredient(triggerName);
+  if (ingredient && confidence === 'certain') {
+    return [ingredient.id, ...ingredient.componentIds, ...ingredient.modifierIds];
+  }
+  // A cooking method on its own, such as "deep-fried", stands for its class.
+  const isMethodOnly = modifierParentIds.length > 0 && matchIngredient(`${triggerName} rice`).confidence === 'certain';
+  return isMethodOnly ? modifierParentIds : null;
+});
+
+/** Matches by identity and parent class, or by whole words if the lexicon lacks `triggerName`. */
+export function matchesTrigger(ingredientName: string, triggerName: string): boolean {
+  const requiredKeys = getRequiredKeys(triggerName);
+  const keys = getIngredientKeys(ingredientName);
+  if (keys.has(triggerName)) return true;
+  if (requiredKeys) return requiredKeys.every((key) => keys.has(key));
+  const words = getWordSequence(ingredientName);
+  const triggerWords = getWordSequence(triggerName);
+  const index = words.indexOf(triggerWords);
+  if (index < 0) return false;
+  return !/ (?:no|without)$/.test(words.slice(0, index)) && !words.startsWith('free ', index + triggerWords.length);
+}

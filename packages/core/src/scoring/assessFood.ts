@@ -1,0 +1,134 @@
+import { HIGH_FAT_PER_100G, matchesTrigger } from '../ingredients';
+import type { Food, TriggerWeight } from '../schemas';
+import type { AssessedIngredient, Assessment, ScoreCap, ScoreDeduction } from './assessment';
+import { createFoodFromMeal, createFoodFromProduct, type MealInput, type ProductInput } from './createFood';
+import { measureMeal } from './measureMeal';
+import { type MeasuredFood, type MeasuredIngredient, roundToTenth } from './measurement';
+import {
+  GENERAL_TRIGGER_WEIGHT,
+  getBand,
+  getPortionFatCap,
+  HIGH_FAT_POINTS,
+  MAX_CAUTION_SCORE,
+  MAX_PARTLY_KNOWN_SCORE,
+  STRONG_TRIGGER_WEIGHT,
+  TRIGGER_POINTS,
+} from './scoreRules';
+import { GENERAL_REASONS } from './text/generalReasons';
+import { formatPersonalReason } from './text/personalReasons';
+
+function assessIngredient(measured: MeasuredIngredient, triggers: readonly TriggerWeight[]): AssessedIngredient {
+  const { input, matchNames, triggerClass, eatenGrams, fatGrams } = measured;
+  const matchedTriggers = triggers
+    .filter((trigger) => matchNames.some((name) => matchesTrigger(name, trigger.name)))
+    .sort((first, second) => second.weight - first.weight);
+  // The ingredient of a saved meal carries the flag of an earlier assessment.
+  const { reason, flagSource, triggerClass: savedClass, ...inputFields } = input as Partial<AssessedIngredient>;
+  const assessed: AssessedIngredient = {
+    ...inputFields,
+    name: input.name,
+    fatLevel: measured.fatLevel,
+    recognized: measured.isRecognized,
+    flagged: matchedTriggers.length > 0 || triggerClass !== null,
+    matchedTriggers,
+    eatenGrams: eatenGrams === null ? null : roundToTenth(eatenGrams),
+    fatGrams: fatGrams === null ? null : roundToTenth(fatGrams),
+    isTrace: measured.isTrace,
+  };
+  if (!assessed.flagged) return assessed;
+
+  const sentences = [
+    matchedTriggers.find(({ source }) => source !== 'learned'),
+    matchedTriggers.find(({ source }) => source === 'learned'),
+  ].flatMap((trigger) => (trigger ? formatPersonalReason(trigger) : []));
+  if (triggerClass) {
+    assessed.triggerClass = triggerClass;
+    sentences.push(GENERAL_REASONS[triggerClass].text);
+  }
+  assessed.flagSource = matchedTriggers.length > 0 ? 'personal' : 'general';
+  assessed.reason = sentences.join(' ');
+  return assessed;
+}
+
+function listDeductions(food: MeasuredFood, ingredients: readonly AssessedIngredient[]): ScoreDeduction[] {
+  const deductionsByIdentity = new Map<string, ScoreDeduction>();
+  ingredients.forEach(({ name, flagged, fatLevel, matchedTriggers, triggerClass }, index) => {
+    if (!flagged) return;
+    const { identity } = food.ingredients[index]!;
+    const previous = deductionsByIdentity.get(identity);
+    const generalWeight = triggerClass ? GENERAL_TRIGGER_WEIGHT : 0;
+    const weight = Math.max(matchedTriggers[0]?.weight ?? 0, generalWeight, previous?.weight ?? 0);
+    deductionsByIdentity.set(identity, {
+      name: previous?.name ?? name,
+      weight,
+      triggerPoints: TRIGGER_POINTS * weight,
+      highFatPoints: fatLevel === 'high' ? HIGH_FAT_POINTS : (previous?.highFatPoints ?? 0),
+    });
+  });
+  return [...deductionsByIdentity.values()];
+}
+
+function listFatCaps({ maxFatGrams, maxFatPer100g = 0 }: MeasuredFood): ScoreCap[] {
+  const caps: ScoreCap[] = [];
+  const fatGrams = roundToTenth(maxFatGrams);
+  const maxScore = getPortionFatCap(fatGrams);
+  if (maxScore !== null) caps.push({ kind: 'portionFat', maxScore, fatGrams });
+  if (maxFatPer100g > HIGH_FAT_PER_100G) {
+    caps.push({ kind: 'highFatProduct', maxScore: MAX_CAUTION_SCORE, fatPer100g: roundToTenth(maxFatPer100g) });
+  }
+  return caps;
+}
+
+function listTriggerCaps(ingredients: readonly AssessedIngredient[]): ScoreCap[] {
+  const trigger = ingredients
+    .flatMap(({ matchedTriggers }) => matchedTriggers)
+    .find(({ weight }) => weight >= STRONG_TRIGGER_WEIGHT);
+  return trigger ? [{ kind: 'personalTrigger', maxScore: MAX_CAUTION_SCORE, name: trigger.name }] : [];
+}
+
+function listUnrecognizedCaps(food: MeasuredFood, title: string, hasTriggers: boolean): ScoreCap[] {
+  const name =
+    food.ingredients.length === 0
+      ? title
+      : food.ingredients.find(({ isMain, isRecognized }) => isMain && !isRecognized)?.input.name;
+  if (name === undefined) return [];
+  const maxScore = food.isFatEstimated || hasTriggers ? MAX_CAUTION_SCORE : MAX_PARTLY_KNOWN_SCORE;
+  return [{ kind: 'unrecognizedIngredient', maxScore, name }];
+}
+
+/** Scores `food` for a user with the personal `triggers`. docs/scoring.md describes the method. */
+export function assessFood(food: Food, triggers: readonly TriggerWeight[]): Assessment {
+  const measured = measureMeal(food.ingredients, food.portionCount);
+  const ingredients = measured.ingredients.map((ingredient) => assessIngredient(ingredient, triggers));
+  if (!measured.hasSufficientData) return { status: 'insufficientData', ingredients };
+
+  const deductions = listDeductions(measured, ingredients);
+  const deductedPoints = deductions.reduce((total, item) => total + item.triggerPoints + item.highFatPoints, 0);
+  const formulaScore = Math.max(0, Math.round(100 - deductedPoints));
+  const caps = [
+    ...listFatCaps(measured),
+    ...listTriggerCaps(ingredients),
+    ...listUnrecognizedCaps(measured, food.title, triggers.length > 0),
+  ].filter(({ maxScore }) => maxScore < formulaScore);
+  const score = Math.min(formulaScore, ...caps.map(({ maxScore }) => maxScore));
+  return {
+    status: 'scored',
+    score,
+    formulaScore,
+    band: getBand(score),
+    fatGrams: roundToTenth(measured.fatGrams),
+    isFatEstimated: measured.isFatEstimated,
+    ingredients,
+    deductions,
+    caps,
+    ...(measured.label && { label: measured.label }),
+  };
+}
+
+export function assessMeal(meal: MealInput, triggers: readonly TriggerWeight[]): Assessment {
+  return assessFood(createFoodFromMeal(meal), triggers);
+}
+
+export function assessProduct(product: ProductInput, triggers: readonly TriggerWeight[]): Assessment {
+  return assessFood(createFoodFromProduct(product), triggers);
+}
