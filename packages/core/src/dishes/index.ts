@@ -1,1 +1,2 @@
-export {};
+export type { Dish, DishIngredient } from './dish';
+export { findDish, listDishes } from './findDish';
