@@ -23,6 +23,8 @@ export type SyncStatus = {
 export type DiaryState = {
   /** `recent`: enough for Home and the top of History. `complete`: every shard on the device is loaded. */
   loadState: 'loading' | 'recent' | 'complete' | 'failed';
+  /** True if the load failed because a newer version of the app wrote the stored data. */
+  isAppOutdated: boolean;
   profile: Profile | null;
   /** True only after the server has reported that no profile exists. */
   isProfileAbsent: boolean;

@@ -1,1 +1,3 @@
-export {};
+export * from './duplicateTriggers';
+export * from './edits';
+export * from './records';

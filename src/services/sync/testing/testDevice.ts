@@ -1,0 +1,45 @@
+import { endpoints } from '@gallwise/core';
+import { ApiError, type ApiClient, type ApiFailureCode } from '@/services/api/ApiClient';
+import { createMemoryStorage } from '@/services/storage/testing/memoryStorage';
+import { createDiaryStore } from '@/stores/diaryStore';
+import type { PageSizes } from '../../../../functions/src/sync/readPages';
+import type { RecordStore } from '../../../../functions/src/sync/RecordStore';
+import { syncRecords } from '../../../../functions/src/sync/syncRecords';
+
+export { createMemoryRecordStore } from '../../../../functions/src/sync/testing/memoryRecordStore';
+
+const copyJson = (value: unknown): unknown => JSON.parse(JSON.stringify(value));
+
+/** Runs the server logic as the function does: request and reply pass through JSON and their schemas. */
+export async function serveSyncRequest(server: RecordStore, userId: string, request: unknown, pageSizes?: PageSizes) {
+  const schemas = endpoints.syncRecords;
+  const response = await syncRecords(server, userId, schemas.request.parse(copyJson(request)), pageSizes);
+  return schemas.response.parse(copyJson(response));
+}
+
+/** Starts a diary store that syncs with `server`. While `failureCode` is set, each request fails with it. */
+export function startDevice(
+  server: RecordStore,
+  { storage = createMemoryStorage(), userId = 'user-1', failureCode = null as ApiFailureCode | null } = {},
+) {
+  const controller = new AbortController();
+  const connection = { failureCode, requestCount: 0, notifyNetwork: (isOnline: boolean): void => void isOnline };
+  const call = async (_name: string, request: unknown) => {
+    connection.requestCount += 1;
+    if (connection.failureCode) throw new ApiError(connection.failureCode, 'Simulated failure');
+    return serveSyncRequest(server, userId, request);
+  };
+  const store = createDiaryStore({
+    userId,
+    storage,
+    api: { call } as ApiClient,
+    network: {
+      subscribe: (listener) => {
+        connection.notifyNetwork = listener;
+        return () => undefined;
+      },
+    },
+    signal: controller.signal,
+  });
+  return Object.assign(connection, { store, storage, getState: store.getState, stop: () => controller.abort() });
+}
