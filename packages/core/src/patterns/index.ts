@@ -1,1 +1,2 @@
 export * from './analyzeDiary';
+export * from './random';

@@ -1,0 +1,120 @@
+import { createStore } from 'zustand/vanilla';
+import {
+  createAttack,
+  createDinnerDiary,
+  createMeal,
+  getTimestamp,
+  repeatRow,
+} from '../../packages/core/src/diary/testing/records';
+import { createAnalysisStore } from './analysisStore';
+
+const HOUR_MS = 3_600_000;
+const SHRIMP = { name: 'shrimp', weight: 1, source: 'learned', painfulMealCount: 2, mealCount: 2 };
+
+let controller;
+
+function createStores(overrides = {}) {
+  const { meals, attacks } = createDinnerDiary(repeatRow(2, [['shrimp'], true]));
+  const diaryStore = createStore((set) => ({
+    loadState: 'complete',
+    triggers: [],
+    dismissals: [],
+    meals,
+    attacks,
+    saveRecord: async (collection, record) => set((state) => ({ [collection]: [record, ...state[collection]] })),
+    deleteRecord: async (collection, id) =>
+      set((state) => ({ [collection]: state[collection].filter((record) => record.id !== id) })),
+    ...overrides,
+  }));
+  return { diaryStore, store: createAnalysisStore({ diaryStore, signal: controller.signal }) };
+}
+
+const waitForAnalysis = () => jest.advanceTimersByTimeAsync(5000);
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: Date.parse(getTimestamp(3, 20)) });
+  controller = new AbortController();
+});
+
+afterEach(() => {
+  controller.abort();
+  jest.useRealTimers();
+});
+
+test('links and declared triggers are available before the history has loaded', async () => {
+  const { diaryStore, store } = createStores({ loadState: 'recent', triggers: [{ name: 'cream', weight: 0.8 }] });
+  const declared = { name: 'cream', weight: 0.8, source: 'user' };
+  const { meals, attacks } = diaryStore.getState();
+  await waitForAnalysis();
+  expect(store.getState()).toMatchObject({ isReady: false, scoringTriggers: [declared] });
+  expect(store.getState().getMealLink(meals[0]).outcome).toBe('painful');
+  expect(store.getState().getLinkedMeals(attacks[0])).toEqual([{ meal: meals[0], delayMinutes: 180 }]);
+
+  diaryStore.setState({ loadState: 'complete' });
+  expect(store.getState().isReady).toBe(false);
+  await waitForAnalysis();
+  expect(store.getState()).toMatchObject({ isReady: true, scoringTriggers: [declared, SHRIMP] });
+});
+
+test('scoringTriggers keeps its identity through an unrelated change, and the link queries do not', async () => {
+  const { diaryStore, store } = createStores();
+  await waitForAnalysis();
+  const previous = store.getState();
+  await diaryStore.getState().saveRecord('meals', createMeal(getTimestamp(3, 19), ['rice']));
+  await waitForAnalysis();
+  expect(store.getState().scoringTriggers).toBe(previous.scoringTriggers);
+  expect(store.getState().getMealLink).not.toBe(previous.getMealLink);
+});
+
+test('the 24-hour mark updates outcomes and weights', async () => {
+  const { diaryStore, store } = createStores();
+  const meal = createMeal(getTimestamp(3, 20), ['shrimp']);
+  await diaryStore.getState().saveRecord('meals', meal);
+  await jest.advanceTimersByTimeAsync(24 * HOUR_MS - 1);
+  expect(store.getState().getMealLink(meal).outcome).toBe('unknown');
+  expect(store.getState().learnedTriggers).toEqual([SHRIMP]);
+  await waitForAnalysis();
+  expect(store.getState().getMealLink(meal).outcome).toBe('safe');
+  expect(store.getState().learnedTriggers).toEqual([{ ...SHRIMP, weight: 2 / 3, mealCount: 3 }]);
+});
+
+test('refresh applies a 24-hour mark that passed while timers were suspended', async () => {
+  const { diaryStore, store } = createStores();
+  const meal = createMeal(getTimestamp(3, 20), ['rice']);
+  await diaryStore.getState().saveRecord('meals', meal);
+  jest.setSystemTime(Date.parse(getTimestamp(5)));
+  store.getState().refresh();
+  expect(store.getState().getMealLink(meal).outcome).toBe('safe');
+});
+
+test('a dismissed trigger leaves the score and returns with its next painful meal', async () => {
+  const { diaryStore, store } = createStores();
+  await waitForAnalysis();
+  await store.getState().dismissTrigger('shrimp');
+  expect(store.getState().scoringTriggers).toEqual([]);
+
+  await jest.advanceTimersByTimeAsync(30 * HOUR_MS);
+  await diaryStore.getState().saveRecord('meals', createMeal(getTimestamp(4, 19), ['shrimp']));
+  await diaryStore.getState().saveRecord('attacks', createAttack(getTimestamp(4, 22)));
+  await waitForAnalysis();
+  expect(store.getState().scoringTriggers).toEqual([{ ...SHRIMP, painfulMealCount: 3, mealCount: 3 }]);
+});
+
+test('a dismissal takes effect when the clock is behind the newest attack', async () => {
+  jest.setSystemTime(Date.parse(getTimestamp(0)));
+  const { store } = createStores();
+  await waitForAnalysis();
+  await store.getState().dismissTrigger('shrimp');
+  expect(store.getState().learnedTriggers).toEqual([]);
+});
+
+test('nothing is published or scheduled after the signal aborts', async () => {
+  const { diaryStore, store } = createStores({ meals: [createMeal(getTimestamp(3, 19), ['rice'])] });
+  controller.abort();
+  const listener = jest.fn();
+  store.subscribe(listener);
+  diaryStore.setState({ meals: [] });
+  await waitForAnalysis();
+  expect(listener).not.toHaveBeenCalled();
+  expect(jest.getTimerCount()).toBe(0);
+});
