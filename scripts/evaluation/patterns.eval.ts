@@ -35,7 +35,8 @@ function collectSamples(simulateDiary: Simulator, variant: DiaryVariant, diaryCo
       const seed = FIRST_SEED + index;
       const diary = variant({
         scenario,
-        simulate: (simulatedScenario, dayCount = DAY_COUNT) => simulateDiary({ seed, dayCount, scenario: simulatedScenario }),
+        simulate: (simulatedScenario, dayCount = DAY_COUNT) =>
+          simulateDiary({ seed, dayCount, scenario: simulatedScenario }),
         getRandom: createRandom(seed),
       });
       return { analysis: analyzeDiary(diary), triggers: diary.truth.triggers.map((name) => getTriggerNames(name)[0]!) };
@@ -55,7 +56,9 @@ function computeMeasures(samples: Samples, getFindings: (analysis: DiaryAnalysis
   return {
     innocent: formatShare(ingredient!.flatMap((user) => user.namedFoods.map((name) => !user.triggers.includes(name)))),
     named: formatShare(ingredient!.flatMap((user) => user.triggers.map((name) => user.namedFoods.includes(name)))),
-    'top wrong': formatShare(ingredient!.flatMap((user) => (user.topFood ? [!user.triggers.includes(user.topFood)] : []))),
+    'top wrong': formatShare(
+      ingredient!.flatMap((user) => (user.topFood ? [!user.triggers.includes(user.topFood)] : [])),
+    ),
     'strong (none)': formatShare(none!.map((user) => user.hasStrongFood)),
     'strong (fat)': formatShare(fat!.map((user) => user.hasStrongFood)),
     'tolerance (fat)': formatShare(fat!.map((user) => user.hasFatTolerance)),
@@ -68,7 +71,9 @@ export async function evaluate(dataDirectory: string): Promise<void> {
   const { simulateDiary } = (await import(simulatorUrl)) as { simulateDiary: Simulator };
 
   const samples = collectSamples(simulateDiary, ({ simulate, scenario }) => simulate(scenario), DIARY_COUNT);
-  console.log(`Simulated diaries, not clinical data: ${DIARY_COUNT} per scenario, ${DAY_COUNT} days, from seed ${FIRST_SEED}`);
+  console.log(
+    `Simulated diaries, not clinical data: ${DIARY_COUNT} per scenario, ${DAY_COUNT} days, from seed ${FIRST_SEED}`,
+  );
   console.log('innocent: named foods that are no trigger; named: true triggers graded moderate or strong');
   console.log('top wrong: non-empty rankings; strong: users with a strong food (learning rule: any learned trigger)');
   console.table({

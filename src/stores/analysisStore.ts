@@ -135,7 +135,11 @@ export function createAnalysisStore({ diaryStore, signal }: AnalysisStoreOptions
     if (diary.triggers !== previous.triggers || diary.dismissals !== previous.dismissals) {
       store.setState(selectTriggers());
     }
-    if (diary.meals !== previous.meals || diary.attacks !== previous.attacks || diary.loadState !== previous.loadState) {
+    if (
+      diary.meals !== previous.meals ||
+      diary.attacks !== previous.attacks ||
+      diary.loadState !== previous.loadState
+    ) {
       restartAnalysis();
     }
   });

@@ -58,7 +58,11 @@ function createTriggerVariant(triggerCount: number, minDelayHours: number, maxDe
         id: `after-${id}`,
         startedAt: shiftTimestamp(eatenAt, minDelayHours + getRandom() * (maxDelayHours - minDelayHours)),
       }));
-    return { ...diary, attacks: [...diary.attacks.filter(() => getRandom() < 0.3), ...foodAttacks], truth: { triggers } };
+    return {
+      ...diary,
+      attacks: [...diary.attacks.filter(() => getRandom() < 0.3), ...foodAttacks],
+      truth: { triggers },
+    };
   };
 }
 

@@ -1,5 +1,5 @@
 import { getTriggerNames } from '../ingredients';
-import { MAX_TRIGGER_NAME_LENGTH, type IngredientInput, type MealOutcome } from '../schemas';
+import type { IngredientInput, MealOutcome } from '../schemas';
 import { getMealOutcome, LINK_WINDOW_MS, sliceTimeRange, type AttackOnset } from './links';
 import { TASK_BATCH_SIZE, type Task } from './task';
 
@@ -52,13 +52,6 @@ export type DiaryIndex = {
   currentTimeMs: number;
 };
 
-/** Shortens `name` at a word boundary, so that it still matches its ingredient by whole words. */
-function truncateTriggerName(name: string): string {
-  if (name.length <= MAX_TRIGGER_NAME_LENGTH) return name;
-  const boundary = name.lastIndexOf(' ', MAX_TRIGGER_NAME_LENGTH);
-  return name.slice(0, boundary > 0 ? boundary : MAX_TRIGGER_NAME_LENGTH);
-}
-
 function* indexFoods(meals: IndexedMeal[]): Task<Map<string, IndexedFood>> {
   const foods = new Map<string, IndexedFood>();
   const foodsByIngredientName = new Map<string, IndexedFood[]>();
@@ -72,7 +65,7 @@ function* indexFoods(meals: IndexedMeal[]): Task<Map<string, IndexedFood>> {
     for (const { name } of meal.record.ingredients) {
       let ingredientFoods = foodsByIngredientName.get(name);
       if (!ingredientFoods) {
-        ingredientFoods = getTriggerNames(name).filter(Boolean).map(truncateTriggerName).map(getFood);
+        ingredientFoods = getTriggerNames(name).map(getFood);
         foodsByIngredientName.set(name, ingredientFoods);
         yield;
       }

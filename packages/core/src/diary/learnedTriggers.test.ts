@@ -75,7 +75,9 @@ describe('a dismissal', () => {
   });
 
   test('lapses at the next painful meal with the food', () => {
-    expect(isDismissedWith([createMeal(getTimestamp(6, 19), ['prawns'])], [createAttack(getTimestamp(6, 22))])).toBe(false);
+    expect(isDismissedWith([createMeal(getTimestamp(6, 19), ['prawns'])], [createAttack(getTimestamp(6, 22))])).toBe(
+      false,
+    );
   });
 
   test('lapses at a painful meal that is logged afterwards with an earlier date', () => {

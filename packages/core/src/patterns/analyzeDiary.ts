@@ -17,7 +17,9 @@ export type DiaryAnalysis = {
 };
 
 export function getNearestMealDelays(attacks: DiaryIndex['attacks']): number[] {
-  return attacks.flatMap(({ meals: [meal], startedAtMs }) => (meal ? [getDelayMinutes(meal.eatenAtMs, startedAtMs)] : []));
+  return attacks.flatMap(({ meals: [meal], startedAtMs }) =>
+    meal ? [getDelayMinutes(meal.eatenAtMs, startedAtMs)] : [],
+  );
 }
 
 /** Analyses the whole diary synchronously. The app runs the same steps in time slices. */

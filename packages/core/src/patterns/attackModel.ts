@@ -37,20 +37,43 @@ export type AttackModel = {
 /** Rows of [parameter value, prior weight]. */
 type Grid = readonly (readonly [number, number])[];
 
-const MEDIAN_DELAY_HOURS: Grid = [[1, 1], [1.75, 2], [3, 3], [5, 1]];
+const MEDIAN_DELAY_HOURS: Grid = [
+  [1, 1],
+  [1.75, 2],
+  [3, 3],
+  [5, 1],
+];
 const DELAY_LOG_SIGMA = 0.65;
 /** Share of delays spread evenly over the link window, for times that were logged wrongly. */
 const DELAY_OUTLIER_SHARE = 0.05;
 
 /** Concentration of background attacks around midnight (von Mises); 0 is uniform. */
-const NIGHT_CONCENTRATIONS: Grid = [[0, 1], [1, 2], [2, 1]];
+const NIGHT_CONCENTRATIONS: Grid = [
+  [0, 1],
+  [1, 2],
+  [2, 1],
+];
 /** Expected background attacks, as a multiple of the diary's episode count. */
-const BACKGROUND_SHARES: Grid = [[0.05, 0.5], [0.15, 1], [0.3, 1], [0.45, 1], [0.6, 1], [0.8, 1], [1, 2], [1.4, 1]];
+const BACKGROUND_SHARES: Grid = [
+  [0.05, 0.5],
+  [0.15, 1],
+  [0.3, 1],
+  [0.45, 1],
+  [0.6, 1],
+  [0.8, 1],
+  [1, 2],
+  [1.4, 1],
+];
 
 /** Fat thresholds, as quantiles of the user's own meals. */
 const FAT_THRESHOLD_QUANTILES = [0.25, 0.45, 0.6, 0.72, 0.82, 0.9, 0.96];
 /** Total hazard from fat, as a multiple of the diary's episode count. */
-const FAT_SHARES: Grid = [[0.3, 0.2], [0.55, 0.35], [0.9, 0.35], [1.8, 0.1]];
+const FAT_SHARES: Grid = [
+  [0.3, 0.2],
+  [0.55, 0.35],
+  [0.9, 0.35],
+  [1.8, 0.1],
+];
 /** Fat above this quantile adds no hazard, so that one mistyped amount cannot dominate. */
 const FAT_CAP_QUANTILE = 0.99;
 const FAT_RESPONSE_PRIOR = 0.45;
@@ -64,7 +87,8 @@ function getDelayDensity(delayHours: number, medianHours: number): number {
   const uniformDensity = millisecondsInHour / LINK_WINDOW_MS;
   if (delayHours === 0) return DELAY_OUTLIER_SHARE * uniformDensity;
   const standardScore = Math.log(delayHours / medianHours) / DELAY_LOG_SIGMA;
-  const logNormalDensity = Math.exp(-(standardScore ** 2) / 2) / (delayHours * DELAY_LOG_SIGMA * Math.sqrt(2 * Math.PI));
+  const logNormalDensity =
+    Math.exp(-(standardScore ** 2) / 2) / (delayHours * DELAY_LOG_SIGMA * Math.sqrt(2 * Math.PI));
   return (1 - DELAY_OUTLIER_SHARE) * logNormalDensity + DELAY_OUTLIER_SHARE * uniformDensity;
 }
 
@@ -117,14 +141,21 @@ function* createFatResponses(
   const capGrams = getQuantile(sortedFatGrams, FAT_CAP_QUANTILE);
 
   const responses: FatHypothesis[] = [
-    { prior: 1 - FAT_RESPONSE_PRIOR - UNIFORM_RESPONSE_PRIOR, values: exposures.map(() => 1), totalHazard: 0, thresholdGrams: null },
+    {
+      prior: 1 - FAT_RESPONSE_PRIOR - UNIFORM_RESPONSE_PRIOR,
+      values: exposures.map(() => 1),
+      totalHazard: 0,
+      thresholdGrams: null,
+    },
   ];
   const addResponses = (prior: number, thresholdGrams: number | null, getDose: (grams: number) => number): void => {
     const totalDose = sortedFatGrams.reduce((total, grams) => total + getDose(grams), 0);
     if (totalDose === 0) return;
     for (const [share, sharePrior] of FAT_SHARES) {
       const totalHazard = share * episodeCount;
-      const values = exposures.map(({ meal }) => Math.exp(Math.min(5, (totalHazard * getDose(fatGrams[meal.index]!)) / totalDose)));
+      const values = exposures.map(({ meal }) =>
+        Math.exp(Math.min(5, (totalHazard * getDose(fatGrams[meal.index]!)) / totalDose)),
+      );
       responses.push({ prior: prior * sharePrior, values, totalHazard, thresholdGrams });
     }
   };
@@ -133,7 +164,8 @@ function* createFatResponses(
   for (const quantile of FAT_THRESHOLD_QUANTILES) {
     yield;
     const thresholdGrams = getQuantile(sortedFatGrams, quantile);
-    const getDose = (grams: number): number => (grams > thresholdGrams ? Math.min(grams, capGrams) - thresholdGrams : 0);
+    const getDose = (grams: number): number =>
+      grams > thresholdGrams ? Math.min(grams, capGrams) - thresholdGrams : 0;
     addResponses(FAT_RESPONSE_PRIOR / FAT_THRESHOLD_QUANTILES.length, thresholdGrams, getDose);
   }
   return responses;

@@ -56,7 +56,9 @@ export function* weighEvidence(index: DiaryIndex): Task<Evidence> {
   return {
     foods: getFoodEvidence(candidates, posterior.triggerProbabilities),
     fatThresholds: model.fatResponses.flatMap(({ thresholdGrams }, responseIndex) =>
-      thresholdGrams === null ? [] : [{ thresholdGrams, probability: posterior.fatResponseProbabilities[responseIndex]! }],
+      thresholdGrams === null
+        ? []
+        : [{ thresholdGrams, probability: posterior.fatResponseProbabilities[responseIndex]! }],
     ),
   };
 }

@@ -34,9 +34,15 @@ export function getFatThresholdGrams(evidence: Evidence, fraction: number): numb
 /** Returns null unless both the model and the plain counts show that fattier meals hurt more often. */
 export function findFatTolerance(index: DiaryIndex, evidence: Evidence): FatTolerance | null {
   if (getFatProbability(evidence) < MIN_FAT_PROBABILITY) return null;
-  const countGroup = (fraction: number, isMember: (grams: number, limitGrams: number) => boolean): FatTolerance['lower'] => {
-    const limitGrams = Math.max(1, Math.round(getFatThresholdGrams(evidence, fraction) / LIMIT_STEP_GRAMS)) * LIMIT_STEP_GRAMS;
-    const meals = index.meals.filter(({ record: { fatGrams } }) => typeof fatGrams === 'number' && isMember(fatGrams, limitGrams));
+  const countGroup = (
+    fraction: number,
+    isMember: (grams: number, limitGrams: number) => boolean,
+  ): FatTolerance['lower'] => {
+    const limitGrams =
+      Math.max(1, Math.round(getFatThresholdGrams(evidence, fraction) / LIMIT_STEP_GRAMS)) * LIMIT_STEP_GRAMS;
+    const meals = index.meals.filter(
+      ({ record: { fatGrams } }) => typeof fatGrams === 'number' && isMember(fatGrams, limitGrams),
+    );
     return { limitGrams, ...countMeals(meals) };
   };
   const lower = countGroup(0.1, (grams, limitGrams) => grams < limitGrams);

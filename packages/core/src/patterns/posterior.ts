@@ -38,7 +38,10 @@ function normalizeLogWeights(logWeights: number[]): number[] {
 
 function sampleIndex(probabilities: number[], uniformSample: number): number {
   let remainder = uniformSample;
-  return Math.max(0, probabilities.findIndex((probability) => (remainder -= probability) < 0));
+  return Math.max(
+    0,
+    probabilities.findIndex((probability) => (remainder -= probability) < 0),
+  );
 }
 
 /**
@@ -50,11 +53,17 @@ export function* samplePosterior(model: AttackModel, candidates: Candidate[]): T
   const { exposures } = model;
   const episodeIndexes = exposures.map(({ episodeIndex }) => episodeIndex);
   const exposureIndexByMeal = new Map(exposures.map(({ meal }, index) => [meal, index]));
-  const candidateExposures = candidates.map(({ painfulMeals }) => painfulMeals.map((meal) => exposureIndexByMeal.get(meal)!));
+  const candidateExposures = candidates.map(({ painfulMeals }) =>
+    painfulMeals.map((meal) => exposureIndexByMeal.get(meal)!),
+  );
 
   const getRandom = createRandom(SEED);
   const slots = new Array<Trigger | null>(MAX_TRIGGER_COUNT).fill(null);
-  const state = { delay: model.delays[0]!, background: model.backgrounds.at(-1)!, fatResponse: model.fatResponses[0] as Hypothesis };
+  const state = {
+    delay: model.delays[0]!,
+    background: model.backgrounds.at(-1)!,
+    fatResponse: model.fatResponses[0] as Hypothesis,
+  };
 
   /** Returns `exp(hazard)` of each exposure's trigger foods. */
   function computeTriggerFactors(): number[] {
@@ -81,7 +90,8 @@ export function* samplePosterior(model: AttackModel, candidates: Candidate[]): T
     const probabilities = normalizeLogWeights(
       hypotheses.map((hypothesis) => {
         let logWeight = Math.log(hypothesis.prior) - hypothesis.totalHazard;
-        for (const rate of computeEpisodeRates({ ...state, [parameter]: hypothesis }, triggerFactors)) logWeight += Math.log(rate);
+        for (const rate of computeEpisodeRates({ ...state, [parameter]: hypothesis }, triggerFactors))
+          logWeight += Math.log(rate);
         return logWeight;
       }),
     );
@@ -94,7 +104,8 @@ export function* samplePosterior(model: AttackModel, candidates: Candidate[]): T
     const triggerFactors = computeTriggerFactors();
     const rates = computeEpisodeRates(state, triggerFactors);
     const gains = triggerFactors.map(
-      (factor, index) => (factor * state.fatResponse.values[index]! * state.delay.values[index]!) / rates[episodeIndexes[index]!]!,
+      (factor, index) =>
+        (factor * state.fatResponse.values[index]! * state.delay.values[index]!) / rates[episodeIndexes[index]!]!,
     );
     const activeIndexes = slots.flatMap((trigger) => (trigger ? [trigger.candidateIndex] : []));
     const slotOdds = (TRIGGER_COUNT_RATIO * (activeIndexes.length + 1)) / (MAX_TRIGGER_COUNT - activeIndexes.length);
@@ -102,14 +113,17 @@ export function* samplePosterior(model: AttackModel, candidates: Candidate[]): T
     const logWeights: number[] = [];
     candidates.forEach(({ priorWeight, mealCount }, candidateIndex) => {
       const indexes = candidateExposures[candidateIndex]!;
-      const logPrior = activeIndexes.includes(candidateIndex) ? -Infinity : Math.log((slotOdds * priorWeight) / TRIGGER_STRENGTHS.length);
+      const logPrior = activeIndexes.includes(candidateIndex)
+        ? -Infinity
+        : Math.log((slotOdds * priorWeight) / TRIGGER_STRENGTHS.length);
       for (const { hazard, odds } of TRIGGER_STRENGTHS) {
         let logWeight = logPrior - hazard * mealCount;
         let episodeGain = 0;
         for (let position = 0; position < indexes.length; position++) {
           const index = indexes[position]!;
           episodeGain += gains[index]!;
-          if (position + 1 < indexes.length && episodeIndexes[indexes[position + 1]!] === episodeIndexes[index]) continue;
+          if (position + 1 < indexes.length && episodeIndexes[indexes[position + 1]!] === episodeIndexes[index])
+            continue;
           logWeight += Math.log(1 + odds * episodeGain);
           episodeGain = 0;
         }
@@ -120,7 +134,10 @@ export function* samplePosterior(model: AttackModel, candidates: Candidate[]): T
     return normalizeLogWeights(logWeights);
   }
 
-  const sweepCount = Math.max(MIN_SWEEP_COUNT, Math.min(MAX_SWEEP_COUNT, Math.round(SAMPLING_BUDGET / exposures.length)));
+  const sweepCount = Math.max(
+    MIN_SWEEP_COUNT,
+    Math.min(MAX_SWEEP_COUNT, Math.round(SAMPLING_BUDGET / exposures.length)),
+  );
   const triggerProbabilities = candidates.map(() => 0);
   const fatResponseProbabilities = model.fatResponses.map(() => 0);
   for (let sweep = -BURN_IN_SWEEP_COUNT; sweep < sweepCount; sweep++) {

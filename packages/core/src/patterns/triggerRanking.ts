@@ -23,7 +23,11 @@ export function countSeparateAttacks(meals: IndexedMeal[]): number {
 }
 
 /** Returns the learned triggers and the other suspects, best evidence first. */
-export function rankTriggers(index: DiaryIndex, evidence: Evidence, learnedTriggers: LearnedTrigger[]): RankedTrigger[] {
+export function rankTriggers(
+  index: DiaryIndex,
+  evidence: Evidence,
+  learnedTriggers: LearnedTrigger[],
+): RankedTrigger[] {
   const learnedNames = new Set(learnedTriggers.map(({ name }) => name));
   const ranking: RankedTrigger[] = [];
   for (const [name, { group, ownProbability, inheritedProbability }] of evidence.foods) {
@@ -33,7 +37,15 @@ export function rankTriggers(index: DiaryIndex, evidence: Evidence, learnedTrigg
     if (!isLearned && !isSuspect) continue;
     const probability = Math.min(1, (0.999 * ownProbability) / group.length + inheritedProbability);
     const evidenceGrade = getEvidenceGrade(probability, countSeparateAttacks(meals));
-    ranking.push({ name, weight: painfulMealCount / mealCount, isLearned, painfulMealCount, mealCount, probability, evidenceGrade });
+    ranking.push({
+      name,
+      weight: painfulMealCount / mealCount,
+      isLearned,
+      painfulMealCount,
+      mealCount,
+      probability,
+      evidenceGrade,
+    });
   }
   return ranking.sort((left, right) => right.probability - left.probability);
 }
