@@ -1,0 +1,112 @@
+import type { LexiconSection } from '../types';
+
+export const BAKERY: LexiconSection[] = [
+  {
+    defaults: { group: 'bakery', parents: 'bread', fat: 3.3, portion: 60, cup: 45, piece: 60 },
+    entries: {
+      bread: {
+        parents: 'wheat',
+        piece: 32,
+        aliases: 'toast, sourdough, pumpernickel, sandwich bread, granary, bloomer',
+      },
+      baguette: { fat: 2.4, aliases: 'french bread' },
+      ciabatta: { fat: 3.5 },
+      'bread roll': {
+        fat: 3.9,
+        aliases:
+          'roll, bun, bap, burger bun, hamburger bun, hot dog bun, hot dog roll, hamburger roll, kaiser roll, hoagie roll, sub roll, sandwich roll, sandwich bun, slider bun',
+      },
+      bagel: { fat: 1.6, portion: 100, piece: 100 },
+      'english muffin': { fat: 1.8, aliases: 'crumpet' },
+      pita: { fat: 1.2, aliases: 'lavash, injera' },
+      flatbread: { fat: 5, aliases: 'flat bread' },
+      tortilla: { fat: 7.5, piece: 50, aliases: 'wrap, flour tortilla' },
+      'corn tortilla': { fat: 2.9, piece: 26, parents: 'corn', aliases: 'arepa' },
+      naan: { fat: 7, portion: 120, piece: 120, aliases: 'nan' },
+      chapati: { fat: 7.5, aliases: 'roti, chapatti' },
+      paratha: { fat: 13.2, portion: 80, piece: 80, triggerClass: 'pastry' },
+      focaccia: { fat: 7.9 },
+      brioche: { fat: 13, piece: 50, triggerClass: 'pastry', aliases: 'brioche bun, brioche roll, panettone' },
+      challah: { fat: 6, piece: 40, aliases: 'hot cross bun, teacake' },
+      cornbread: { fat: 9.6, aliases: 'corn bread' },
+      'garlic bread': {
+        fat: 16.6,
+        piece: 43,
+        parents: 'bread, butter, garlic',
+        triggerClass: 'dairyFat',
+        aliases: 'garlic toast, texas toast, garlic knot',
+      },
+      breadcrumbs: { fat: 5.3, portion: 15, cup: 90, aliases: 'bread crumbs, panko, rusk, breading, crumb' },
+      croutons: { fat: 18.3, portion: 12, cup: 40, piece: 1 },
+      stuffing: { fat: 9, portion: 100, cup: 200 },
+      breadstick: { fat: 9.5, portion: 20, piece: 10, aliases: 'grissini, crostini' },
+      'pizza dough': { fat: 4, portion: 120, piece: 400, aliases: 'pizza base, pizza crust' },
+      dough: { fat: 7, parents: 'wheat' },
+      batter: { fat: 7, portion: 40, cup: 240, parents: 'wheat' },
+      'dumpling wrapper': {
+        fat: 1.5,
+        portion: 32,
+        piece: 8,
+        parents: '',
+        aliases:
+          'wrapper, wonton wrapper, wonton skin, spring roll wrapper, egg roll wrapper, gyoza wrapper, rice paper',
+      },
+      'filo pastry': { fat: 6, portion: 38, piece: 19, parents: 'wheat', aliases: 'filo, filo dough' },
+    },
+  },
+  {
+    defaults: { group: 'bakery', parents: 'pastry', triggerClass: 'pastry', fat: 21, portion: 70, cup: 120, piece: 70 },
+    entries: {
+      pastry: { fat: 26, parents: 'wheat', aliases: 'pastry dough' },
+      'puff pastry': { fat: 33, piece: 245, aliases: 'flaky pastry' },
+      'shortcrust pastry': {
+        fat: 29,
+        portion: 50,
+        piece: 200,
+        aliases:
+          'shortcrust, pie crust, piecrust, pie shell, pie dough, pie pastry, tart shell, pastry case, crust, graham cracker crust',
+      },
+      croissant: 'pain au chocolat, crescent roll',
+      'danish pastry': 'danish, cinnamon roll, cinnamon bun, sticky bun, honey bun, sweet roll, turnover, strudel',
+      éclair: { fat: 18.5, aliases: 'profiterole, cream puff, choux, cannoli' },
+      baklava: { fat: 29, parents: 'pastry, nuts' },
+      pie: { fat: 14, portion: 140, piece: 140, aliases: 'tart, tartlet, cobbler' },
+      doughnut: {
+        fat: 23,
+        parents: 'pastry, fried food',
+        triggerClass: 'fried',
+        aliases: 'churro, beignet, cruller, gulab jamun, jalebi',
+      },
+    },
+  },
+  {
+    defaults: { group: 'bakery', parents: 'wheat', triggerClass: 'pastry', fat: 17, portion: 80, cup: 100, piece: 80 },
+    entries: {
+      cake: 'cupcake, gateau, sponge, torte, pound cake, coffee cake, shortcake, swiss roll, madeleine, stollen, red velvet',
+      'angel food cake': { fat: 0.8, portion: 50, piece: 50, parents: 'cake' },
+      cheesecake: { fat: 22.5, portion: 110, piece: 110, parents: 'cake, cream cheese', aliases: 'cheese cake' },
+      tiramisu: { fat: 20, portion: 120, parents: 'cake, mascarpone, coffee' },
+      brownie: { fat: 22, portion: 56, piece: 56, parents: 'cake, chocolate', aliases: 'blondie' },
+      muffin: { fat: 16, portion: 110, piece: 110, parents: 'cake' },
+      'banana bread': { fat: 10.5, parents: 'cake', aliases: 'gingerbread, pumpkin bread, zucchini bread' },
+      scone: '',
+      biscuit: { fat: 19, portion: 45, piece: 25, aliases: 'digestive, hobnob' },
+      cookie: {
+        fat: 22,
+        portion: 35,
+        piece: 15,
+        aliases:
+          'oreo, macaroon, macaron, biscotti, amaretti, gingersnap, ginger snap, cookie dough, biscoff, snickerdoodle, custard cream',
+      },
+      shortbread: { fat: 27, portion: 35, piece: 15, parents: 'cookie, butter' },
+      wafer: { fat: 20, portion: 30, piece: 6 },
+      ladyfinger: { fat: 9.1, portion: 22, piece: 11, aliases: 'sponge finger, savoiardi, lady finger' },
+      flapjack: { fat: 22, portion: 60, parents: 'oats' },
+      streusel: { fat: 22, portion: 40, aliases: 'crumble topping' },
+      pancake: { fat: 9.7, portion: 120, piece: 45, aliases: 'crepe, blini, hotcake' },
+      waffle: { fat: 13, piece: 55 },
+      'french toast': { fat: 11, portion: 130, piece: 65, parents: 'bread, egg', aliases: 'eggy bread' },
+      'yorkshire pudding': { fat: 10, portion: 50, piece: 25, aliases: 'popover' },
+    },
+  },
+];

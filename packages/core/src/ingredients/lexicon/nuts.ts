@@ -1,0 +1,90 @@
+import type { LexiconSection } from '../types';
+
+export const NUTS_AND_SEEDS: LexiconSection[] = [
+  {
+    defaults: { group: 'nut', parents: 'nuts', fat: 54, portion: 28, cup: 135, piece: 1.5 },
+    entries: {
+      nuts: { role: 'generic', aliases: 'tree nuts' },
+      almond: { fat: 49.9, cup: 120 },
+      'almond flour': { fat: 52.5, cup: 104, parents: 'almond', aliases: 'ground almonds, almond meal' },
+      peanut: { fat: 49.2, cup: 146, aliases: 'groundnut' },
+      'peanut flour': {
+        fat: 12,
+        portion: 12,
+        cup: 60,
+        parents: 'peanut',
+        aliases: 'powdered peanut butter, peanut butter powder',
+      },
+      cashew: { fat: 45 },
+      walnut: { fat: 65.2, cup: 117, piece: 4 },
+      pecan: { fat: 72, cup: 109 },
+      hazelnut: { fat: 60.8, aliases: 'filbert, hazel nut, cobnut, hazelnut flour' },
+      pistachio: { fat: 45.3, cup: 123, piece: 0.7 },
+      macadamia: { fat: 75.8, piece: 2.5 },
+      'brazil nut': { fat: 67.1, piece: 5 },
+      'pine nut': { fat: 68.4, portion: 12, piece: 0.2, aliases: 'pine kernel, pinenut, pignoli' },
+      chestnut: { fat: 2.2, piece: 8 },
+      'nut butter': { cup: 256 },
+      'peanut butter': { fat: 51.1, portion: 32, cup: 258, parents: 'peanut, nut butter' },
+      'almond butter': { fat: 55.5, portion: 32, cup: 250, parents: 'almond, nut butter' },
+      'cashew butter': { fat: 49.4, portion: 32, cup: 256, parents: 'cashew, nut butter' },
+      'hazelnut butter': { fat: 60.8, portion: 32, cup: 256, parents: 'hazelnut, nut butter' },
+      'cashew cream': { fat: 22, portion: 45, cup: 240, parents: 'cashew' },
+      marzipan: { fat: 22, cup: 227, parents: 'almond', aliases: 'almond paste, frangipane' },
+      'trail mix': { fat: 30, portion: 40, cup: 150 },
+    },
+  },
+  {
+    defaults: { group: 'nut', parents: 'seeds', fat: 48, portion: 12, cup: 140 },
+    entries: {
+      seeds: { role: 'generic' },
+      'sunflower seeds': { fat: 51.5, aliases: 'sunflower' },
+      'sunflower butter': {
+        fat: 55.2,
+        portion: 32,
+        cup: 256,
+        parents: 'sunflower seeds',
+        aliases: 'sunflower seed butter, seed butter',
+      },
+      'pumpkin seeds': {
+        fat: 49.1,
+        cup: 129,
+        aliases: 'pepitas, pumpkin kernels, squash seeds, melon seeds, watermelon seeds',
+      },
+      'sesame seeds': { fat: 49.7, portion: 3, aliases: 'sesame' },
+      tahini: {
+        fat: 53.8,
+        portion: 15,
+        cup: 240,
+        parents: 'sesame seeds',
+        aliases: 'tahina, sesame paste, sesame seed paste, sesame butter',
+      },
+      flaxseed: { fat: 42.2, aliases: 'linseed, flax, flaxseed meal' },
+      'chia seeds': { fat: 30.7, cup: 170, aliases: 'chia' },
+      'hemp seeds': { fat: 48.8, aliases: 'hemp, hempseed' },
+      'poppy seeds': { fat: 41.6, portion: 3, aliases: 'poppy, poppyseed' },
+    },
+  },
+  {
+    defaults: { group: 'nut', parents: 'coconut', fat: 21.3, portion: 20, cup: 85 },
+    entries: {
+      coconut: { fat: 35.5, piece: 397, aliases: 'coconut chips' },
+      'desiccated coconut': {
+        fat: 64.5,
+        aliases:
+          'dried coconut, creamed coconut, coconut butter, unsweetened coconut, unsweetened shredded coconut, coconut milk powder',
+      },
+      'coconut flour': { fat: 15, cup: 112 },
+      'coconut milk': { portion: 100, cup: 226, aliases: 'coconutmilk' },
+      'light coconut milk': {
+        fat: 6,
+        portion: 100,
+        cup: 240,
+        parents: 'coconut milk',
+        aliases: 'reduced fat coconut milk, low fat coconut milk',
+      },
+      'coconut cream': { fat: 30, portion: 50, cup: 240, aliases: 'cream of coconut' },
+      'coconut yogurt': { fat: 10, portion: 125, cup: 240 },
+    },
+  },
+];
