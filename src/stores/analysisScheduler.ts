@@ -7,18 +7,14 @@ const TIME_SLICE_MS = 8;
  * Runs `task` in time slices, each in its own macrotask, so that rendering and input proceed between them.
  * No work runs in the caller's macrotask. Resolves to null once `signal` has aborted.
  */
-export async function runTaskInSlices<Result>(
-  task: Task<Result>,
-  signal: AbortSignal,
-  startDelayMs = 0,
-): Promise<Result | null> {
-  for (let delayMs = startDelayMs; ; delayMs = 0) {
-    await new Promise((resolve) => setTimeout(resolve, delayMs));
-    if (signal.aborted) return null;
+export async function runTaskInSlices<Result>(task: Task<Result>, signal?: AbortSignal): Promise<Result | null> {
+  while (!signal?.aborted) {
+    await new Promise((resolve) => setTimeout(resolve, 0));
     const deadlineMs = performance.now() + TIME_SLICE_MS;
-    do {
+    while (!signal?.aborted && performance.now() < deadlineMs) {
       const step = task.next();
       if (step.done) return step.value;
-    } while (performance.now() < deadlineMs);
+    }
   }
+  return null;
 }

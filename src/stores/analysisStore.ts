@@ -1,6 +1,8 @@
 import {
   createTimestamp,
+  createTriggerRows,
   findEatenMeals,
+  findFatTolerance,
   findLearnedTriggers,
   findLinkedMeals,
   findMealLink,
@@ -8,12 +10,17 @@ import {
   indexDiary,
   isTriggerDismissed,
   OUTCOME_WINDOW_MS,
+  weighEvidence,
   type Attack,
-  type DiaryIndex,
+  type Evidence,
+  type FatTolerance,
   type LearnedTrigger,
   type LinkedMeal,
   type Meal,
   type MealLink,
+  type StoredDiaryIndex,
+  type Task,
+  type TriggerRows,
   type TriggerWeight,
 } from '@gallwise/core';
 import { v4 as createUuid } from 'uuid';
@@ -22,6 +29,9 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { runTaskInSlices } from './analysisScheduler';
 import type { DiaryState } from './diaryState';
 
+/** All fields derive from the diary snapshot `index`. */
+export type Patterns = TriggerRows & { index: StoredDiaryIndex; fatTolerance: FatTolerance | null };
+
 export type AnalysisState = {
   /** True once the whole history has been analysed. Until then, `scoringTriggers` lacks learned triggers. */
   isReady: boolean;
@@ -29,12 +39,18 @@ export type AnalysisState = {
   scoringTriggers: TriggerWeight[];
   /** Learned triggers that are not dismissed. */
   learnedTriggers: LearnedTrigger[];
+  /** The last completed result of the evidence model, which runs after `learnedTriggers` is published. */
+  patterns: Patterns | null;
+  /** True from a diary change until `patterns` reflects it. */
+  arePatternsStale: boolean;
   /** Valid for loaded records before `isReady`. The identity changes when a result may have changed. */
   getMealLink: (meal: Pick<Meal, 'eatenAt'>) => MealLink;
   /** Nearest meal first. Validity and identity are as for `getMealLink`. */
   getLinkedMeals: (attack: Pick<Attack, 'startedAt'>) => LinkedMeal[];
   /** Hides the learned trigger `name` until its next painful meal. Rejects if the device write fails. */
   dismissTrigger: (name: string) => Promise<void>;
+  /** Deletes the dismissals of `name`. Rejects if a device write fails. */
+  restoreTrigger: (name: string) => Promise<void>;
   /** Applies the 24-hour marks that passed while timers were suspended. */
   refresh: () => void;
 };
@@ -64,7 +80,9 @@ function createLinkQueries(
 
 /** Derives links, outcomes and triggers from `diaryStore` until `signal` aborts. */
 export function createAnalysisStore({ diaryStore, signal }: AnalysisStoreOptions): StoreApi<AnalysisState> {
-  let index: DiaryIndex | null = null;
+  let index: StoredDiaryIndex | null = null;
+  /** Null while `index` is outdated or its evidence is not yet weighed. */
+  let evidence: Evidence | null = null;
   let analysisController = new AbortController();
   let outcomeTimer: ReturnType<typeof setTimeout> | undefined;
   let nextOutcomeTimeMs = Infinity;
@@ -73,8 +91,11 @@ export function createAnalysisStore({ diaryStore, signal }: AnalysisStoreOptions
     isReady: false,
     scoringTriggers: [],
     learnedTriggers: [],
+    patterns: null,
+    arePatternsStale: true,
     ...createLinkQueries(diaryStore.getState(), Date.now()),
     dismissTrigger,
+    restoreTrigger,
     refresh,
   }));
 
@@ -90,13 +111,25 @@ export function createAnalysisStore({ diaryStore, signal }: AnalysisStoreOptions
     };
   }
 
-  async function analyzeHistory(currentTimeMs: number, analysisSignal: AbortSignal): Promise<void> {
-    const { meals, attacks } = diaryStore.getState();
-    const currentTime = new Date(currentTimeMs).toISOString();
-    const nextIndex = await runTaskInSlices(indexDiary({ meals, attacks, currentTime }), analysisSignal);
-    if (!nextIndex) return;
-    index = nextIndex;
-    store.setState({ isReady: true, ...selectTriggers() });
+  function* analyzeHistory(diary: DiaryState): Task<void> {
+    if (!index || !evidence) {
+      index = yield* indexDiary({ meals: diary.meals, attacks: diary.attacks, currentTime: new Date().toISOString() });
+      store.setState({ isReady: true, ...selectTriggers() });
+      yield;
+      evidence = yield* weighEvidence(index);
+    }
+    const rows = yield* createTriggerRows(index, evidence, diary);
+    store.setState({
+      patterns: { ...rows, index, fatTolerance: findFatTolerance(index, evidence) },
+      arePatternsStale: false,
+    });
+  }
+
+  function restartAnalysis(): void {
+    const diary = diaryStore.getState();
+    analysisController.abort();
+    analysisController = new AbortController();
+    if (diary.loadState === 'complete') void runTaskInSlices(analyzeHistory(diary), analysisController.signal);
   }
 
   function scheduleOutcomeTimer(): void {
@@ -106,21 +139,25 @@ export function createAnalysisStore({ diaryStore, signal }: AnalysisStoreOptions
     outcomeTimer = setTimeout(refresh, Math.min(nextOutcomeTimeMs - Date.now(), OUTCOME_WINDOW_MS));
   }
 
-  function restartAnalysis(): void {
+  function updateOutcomes(): void {
     const diary = diaryStore.getState();
     const currentTimeMs = Date.now();
     nextOutcomeTimeMs = getNextOutcomeTimeMs(diary.meals, currentTimeMs);
     scheduleOutcomeTimer();
-    analysisController.abort();
-    analysisController = new AbortController();
-    if (diary.loadState === 'complete') void analyzeHistory(currentTimeMs, analysisController.signal);
-    store.setState(createLinkQueries(diary, currentTimeMs));
+    evidence = null;
+    restartAnalysis();
+    store.setState({ ...createLinkQueries(diary, currentTimeMs), arePatternsStale: true });
+  }
+
+  function updateTriggers(): void {
+    restartAnalysis();
+    store.setState({ ...selectTriggers(), arePatternsStale: true });
   }
 
   function refresh(): void {
     if (signal.aborted) return;
     if (getNextOutcomeTimeMs(diaryStore.getState().meals, Date.now()) === nextOutcomeTimeMs) scheduleOutcomeTimer();
-    else restartAnalysis();
+    else updateOutcomes();
   }
 
   async function dismissTrigger(name: string): Promise<void> {
@@ -130,17 +167,22 @@ export function createAnalysisStore({ diaryStore, signal }: AnalysisStoreOptions
     await diaryStore.getState().saveRecord('dismissals', { id: createUuid(), name, createdAt });
   }
 
+  async function restoreTrigger(name: string): Promise<void> {
+    const { dismissals, deleteRecord } = diaryStore.getState();
+    for (const dismissal of dismissals) if (dismissal.name === name) await deleteRecord('dismissals', dismissal.id);
+  }
+
   if (signal.aborted) return store;
   const unsubscribe = diaryStore.subscribe((diary, previous) => {
     if (diary.triggers !== previous.triggers || diary.dismissals !== previous.dismissals) {
-      store.setState(selectTriggers());
+      updateTriggers();
     }
     if (
       diary.meals !== previous.meals ||
       diary.attacks !== previous.attacks ||
       diary.loadState !== previous.loadState
     ) {
-      restartAnalysis();
+      updateOutcomes();
     }
   });
   signal.addEventListener('abort', () => {
@@ -148,7 +190,7 @@ export function createAnalysisStore({ diaryStore, signal }: AnalysisStoreOptions
     analysisController.abort();
     clearTimeout(outcomeTimer);
   });
-  store.setState(selectTriggers());
-  restartAnalysis();
+  updateTriggers();
+  updateOutcomes();
   return store;
 }

@@ -1,5 +1,5 @@
 import { getTriggerNames } from '../ingredients';
-import type { IngredientInput, MealOutcome } from '../schemas';
+import type { Attack, IngredientInput, Meal, MealOutcome } from '../schemas';
 import { getMealOutcome, LINK_WINDOW_MS, sliceTimeRange, type AttackOnset } from './links';
 import { TASK_BATCH_SIZE, type Task } from './task';
 
@@ -14,20 +14,21 @@ export type DiaryMeal = {
 export type DiaryAttack = AttackOnset & { createdAt?: string };
 
 /** `meals` and `attacks` may be in any order. */
-export type DiaryInput = { meals: readonly DiaryMeal[]; attacks: readonly DiaryAttack[]; currentTime: string };
+export type DiaryInput<MealRecord = DiaryMeal, AttackRecord = DiaryAttack> = {
+  meals: readonly MealRecord[];
+  attacks: readonly AttackRecord[];
+  currentTime: string;
+};
 
 /** An ingredient identity, parent class or cooking method that can be a trigger. */
-export type IndexedFood = {
+export type IndexedFood = MealCounts & {
   name: string;
   /** Eaten meals that contain the food, newest first. */
   meals: IndexedMeal[];
-  painfulMealCount: number;
-  /** Meals whose outcome is known. */
-  mealCount: number;
 };
 
-export type IndexedMeal = {
-  record: DiaryMeal;
+export type IndexedMeal<MealRecord = DiaryMeal> = {
+  record: MealRecord;
   /** Position in `DiaryIndex.meals`. */
   index: number;
   eatenAtMs: number;
@@ -37,20 +38,37 @@ export type IndexedMeal = {
   foods: IndexedFood[];
 };
 
-export type IndexedAttack = {
-  record: DiaryAttack;
+export type IndexedAttack<MealRecord = DiaryMeal, AttackRecord = DiaryAttack> = {
+  record: AttackRecord;
   startedAtMs: number;
   /** Linked meals, nearest first. */
-  meals: IndexedMeal[];
+  meals: IndexedMeal<MealRecord>[];
 };
 
 /** Eaten meals and attacks, newest first, with their links, and the meals of each food. */
-export type DiaryIndex = {
-  meals: IndexedMeal[];
-  attacks: IndexedAttack[];
+export type DiaryIndex<MealRecord = DiaryMeal, AttackRecord = DiaryAttack> = {
+  meals: IndexedMeal<MealRecord>[];
+  attacks: IndexedAttack<MealRecord, AttackRecord>[];
   foods: Map<string, IndexedFood>;
   currentTimeMs: number;
 };
+
+/** The index of complete records, as the app holds them. */
+export type StoredDiaryIndex = DiaryIndex<Meal, Attack>;
+
+/** `mealCount` counts the meals whose outcome is known. */
+export type MealCounts = { painfulMealCount: number; mealCount: number };
+
+function addOutcome(counts: MealCounts, outcome: MealOutcome): void {
+  if (outcome !== 'unknown') counts.mealCount++;
+  if (outcome === 'painful') counts.painfulMealCount++;
+}
+
+export function countMeals(meals: readonly IndexedMeal[]): MealCounts {
+  const counts = { painfulMealCount: 0, mealCount: 0 };
+  for (const { outcome } of meals) addOutcome(counts, outcome);
+  return counts;
+}
 
 function* indexFoods(meals: IndexedMeal[]): Task<Map<string, IndexedFood>> {
   const foods = new Map<string, IndexedFood>();
@@ -73,8 +91,7 @@ function* indexFoods(meals: IndexedMeal[]): Task<Map<string, IndexedFood>> {
         if (food.meals[food.meals.length - 1] === meal) continue;
         food.meals.push(meal);
         meal.foods.push(food);
-        if (meal.outcome !== 'unknown') food.mealCount++;
-        if (meal.outcome === 'painful') food.painfulMealCount++;
+        addOutcome(food, meal.outcome);
       }
     }
     if (meal.index % TASK_BATCH_SIZE === 0) yield;
@@ -82,13 +99,15 @@ function* indexFoods(meals: IndexedMeal[]): Task<Map<string, IndexedFood>> {
   return foods;
 }
 
-export function* indexDiary(diary: DiaryInput): Task<DiaryIndex> {
+export function* indexDiary<MealRecord extends DiaryMeal, AttackRecord extends DiaryAttack>(
+  diary: DiaryInput<MealRecord, AttackRecord>,
+): Task<DiaryIndex<MealRecord, AttackRecord>> {
   const currentTimeMs = Date.parse(diary.currentTime);
   if (Number.isNaN(currentTimeMs)) {
     throw new RangeError(`currentTime must be an ISO 8601 timestamp, received ${diary.currentTime}`);
   }
 
-  const meals: IndexedMeal[] = [];
+  const meals: IndexedMeal<MealRecord>[] = [];
   for (const record of diary.meals) {
     if (!record.eatenAt) continue;
     meals.push({ record, index: 0, eatenAtMs: Date.parse(record.eatenAt), outcome: 'unknown', attacks: [], foods: [] });
@@ -98,7 +117,11 @@ export function* indexDiary(diary: DiaryInput): Task<DiaryIndex> {
   yield;
 
   const attacks = diary.attacks
-    .map((record): IndexedAttack => ({ record, startedAtMs: Date.parse(record.startedAt), meals: [] }))
+    .map((record): IndexedAttack<MealRecord, AttackRecord> => ({
+      record,
+      startedAtMs: Date.parse(record.startedAt),
+      meals: [],
+    }))
     .sort((left, right) => right.startedAtMs - left.startedAtMs);
   for (const attack of attacks) {
     const { startedAtMs } = attack;

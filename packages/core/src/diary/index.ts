@@ -1,5 +1,5 @@
 export { indexDiary } from './diaryIndex';
-export type { DiaryAttack, DiaryIndex, DiaryInput, DiaryMeal } from './diaryIndex';
+export type { DiaryAttack, DiaryInput, DiaryMeal, MealCounts, StoredDiaryIndex } from './diaryIndex';
 export {
   findLearnedTriggers,
   getLastPainRecordedAtMs,
@@ -7,7 +7,15 @@ export {
   MIN_PAINFUL_MEAL_COUNT,
   type LearnedTrigger,
 } from './learnedTriggers';
-export { findEatenMeals, findLinkedMeals, findMealLink, LINK_WINDOW_MS, OUTCOME_WINDOW_MS } from './links';
+export {
+  findEatenMeals,
+  findLinkedMeals,
+  findMealLink,
+  getDelayMinutes,
+  LINK_WINDOW_MS,
+  OUTCOME_WINDOW_MS,
+} from './links';
 export type { LinkedMeal, MealLink } from './links';
+export { getRecentRange, shiftDayKey, type DayRange } from './period';
 export type { Distribution } from './statistics';
 export { runTask, type Task } from './task';

@@ -1,6 +1,6 @@
-import { indexDiary, type DiaryIndex, type DiaryInput } from '../diary/diaryIndex';
+import { getNearestMealDelays } from '../diary/delays';
+import { indexDiary, type DiaryInput } from '../diary/diaryIndex';
 import { findLearnedTriggers, type LearnedTrigger } from '../diary/learnedTriggers';
-import { getDelayMinutes } from '../diary/links';
 import { summarizeDistribution } from '../diary/statistics';
 import { runTask } from '../diary/task';
 import { weighEvidence } from './evidence';
@@ -15,12 +15,6 @@ export type DiaryAnalysis = {
   /** Null when the diary does not support one. */
   fatTolerance: FatTolerance | null;
 };
-
-export function getNearestMealDelays(attacks: DiaryIndex['attacks']): number[] {
-  return attacks.flatMap(({ meals: [meal], startedAtMs }) =>
-    meal ? [getDelayMinutes(meal.eatenAtMs, startedAtMs)] : [],
-  );
-}
 
 /** Analyses the whole diary synchronously. The app runs the same steps in time slices. */
 export function analyzeDiary(diary: DiaryInput): DiaryAnalysis {

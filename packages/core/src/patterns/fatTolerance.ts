@@ -1,7 +1,5 @@
-import type { DiaryIndex, IndexedMeal } from '../diary/diaryIndex';
+import { countMeals, type DiaryIndex, type MealCounts } from '../diary/diaryIndex';
 import type { Evidence } from './evidence';
-
-export type MealCounts = { painfulMealCount: number; mealCount: number };
 
 /** Outcomes of the meals with less fat than `lower.limitGrams` and with more than `upper.limitGrams`. */
 export type FatTolerance = Record<'lower' | 'upper', MealCounts & { limitGrams: number }>;
@@ -11,15 +9,6 @@ const MIN_UPPER_PAINFUL_MEAL_COUNT = 2;
 const MIN_LOWER_MEAL_COUNT = 5;
 const MIN_PAIN_RATE_RATIO = 2;
 const LIMIT_STEP_GRAMS = 5;
-
-export function countMeals(meals: IndexedMeal[]): MealCounts {
-  const counts = { painfulMealCount: 0, mealCount: 0 };
-  for (const { outcome } of meals) {
-    if (outcome !== 'unknown') counts.mealCount++;
-    if (outcome === 'painful') counts.painfulMealCount++;
-  }
-  return counts;
-}
 
 export function getFatProbability({ fatThresholds }: Evidence): number {
   return fatThresholds.reduce((total, { probability }) => total + probability, 0);

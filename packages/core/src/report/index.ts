@@ -1,1 +1,3 @@
-export {};
+export * from './csv';
+export * from './html';
+export * from './periodSummary';
