@@ -28,6 +28,7 @@ export type DiaryState = {
   profile: Profile | null;
   /** True only after the server has reported that no profile exists. */
   isProfileAbsent: boolean;
+  /** Newest first, one per name. */
   triggers: readonly DeclaredTrigger[];
   dismissals: readonly TriggerDismissal[];
   /** Newest first, by `eatenAt ?? createdAt`. An unchanged record keeps its object identity. */
@@ -43,7 +44,10 @@ export type DiaryState = {
   /** Creates or replaces a record. Resolves after the device write, without the network; rejects if the write fails. */
   saveRecord: <Name extends CollectionName>(collection: Name, record: DiaryRecord<Name>) => Promise<void>;
   saveRecords: <Name extends CollectionName>(collection: Name, records: DiaryRecord<Name>[]) => Promise<void>;
+  /** Adds the records whose ids are unknown, here and on the server. It changes and undeletes nothing. */
+  insertRecords: <Name extends CollectionName>(collection: Name, records: DiaryRecord<Name>[]) => Promise<void>;
   deleteRecord: (collection: CollectionName, id: string) => Promise<void>;
+  isDeleted: (collection: CollectionName, id: string) => boolean;
   isSyncPending: (collection: CollectionName, id: string) => boolean;
   /** Retries a failed load, then syncs without backoff. Never rejects; see `syncStatus`. */
   syncNow: () => Promise<void>;

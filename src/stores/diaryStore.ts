@@ -1,14 +1,11 @@
 import {
   COLLECTION_NAMES,
   deduplicateTriggers,
-  getDeclaredTriggerKey,
   getRecordKey,
   isJsonEqual,
   type CollectionName,
-  type DeclaredTrigger,
   type DiaryRecord,
 } from '@gallwise/core';
-import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { ApiClient } from '@/services/api/ApiClient';
@@ -16,12 +13,12 @@ import type { NetworkMonitor } from '@/services/network/NetworkMonitor';
 import { DiaryDatabase } from '@/services/storage/DiaryDatabase';
 import { DiaryStorage } from '@/services/storage/DiaryStorage';
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
-import { NewerFormatError, type DiaryEntry } from '@/services/storage/shardFormat';
+import { NewerFormatError } from '@/services/storage/shardFormat';
 import { yieldToEventLoop } from '@/services/storage/timeSlicer';
-import { createDeletedEntry, createSavedEntry, validateRecord } from '@/services/sync/localEdits';
 import { SyncEngine } from '@/services/sync/SyncEngine';
 import { DiaryRecordList } from './diaryRecordList';
 import type { DiaryState, SyncStatus } from './diaryState';
+import { createWriteActions } from './diaryWriteActions';
 
 export type DiaryStoreOptions = {
   userId: string;
@@ -92,45 +89,7 @@ export function createDiaryStore({ userId, storage, api, network, signal }: Diar
     return (activeLoad ??= runLoad());
   }
 
-  /** Returns tombstones for the hidden triggers that share a name with an old or new version in `entries`. */
-  function deleteDuplicateTriggers(entries: readonly DiaryEntry[], editId: string): DiaryEntry[] {
-    const triggerEntries = entries.filter(({ collection }) => collection === 'triggers');
-    if (triggerEntries.length === 0) return [];
-    const versions = triggerEntries.flatMap((entry) => [entry.record ?? [], database.getEntry(entry)?.record ?? []]);
-    const keys = new Set((versions.flat() as DeclaredTrigger[]).map(getDeclaredTriggerKey));
-    return getRecords('triggers')
-      .filter((trigger) => keys.has(getDeclaredTriggerKey(trigger)) && !entries.some(({ id }) => id === trigger.id))
-      .flatMap(({ id }) => createDeletedEntry(database.getEntry({ collection: 'triggers', id }), editId) ?? []);
-  }
-
-  async function commitEntries(createEntries: (editId: string) => (DiaryEntry | null)[]): Promise<void> {
-    const editId = createUuid();
-    try {
-      await database.updateEntries(() => {
-        const entries = createEntries(editId).filter((entry) => entry !== null);
-        return [...entries, ...deleteDuplicateTriggers(entries, editId)];
-      });
-    } finally {
-      publishState();
-      if (database.pendingEntries.size > 0) void engine.requestSync();
-    }
-  }
-
-  async function saveRecords(collection: CollectionName, records: readonly DiaryRecord[]): Promise<void> {
-    const recordsById = new Map(records.map((record) => [record.id, validateRecord(collection, record)]));
-    await commitEntries((editId) =>
-      Array.from(recordsById, ([id, record]) =>
-        createSavedEntry(collection, record, database.getEntry({ collection, id }), { id: editId, kind: 'put' }),
-      ),
-    );
-  }
-
-  async function deleteRecord(collection: CollectionName, id: string): Promise<void> {
-    if (!database.getEntry({ collection, id })) await loadDatabase();
-    await commitEntries((editId) => [createDeletedEntry(database.getEntry({ collection, id }), editId)]);
-  }
-
-  const store = createStore<DiaryState>(() => ({
+  const store: StoreApi<DiaryState> = createStore<DiaryState>(() => ({
     loadState: 'loading',
     isAppOutdated: false,
     profile: null,
@@ -142,9 +101,17 @@ export function createDiaryStore({ userId, storage, api, network, signal }: Diar
     products: [],
     recipes: [],
     syncStatus: getSyncStatus(),
-    saveRecord: (collection, record) => saveRecords(collection, [record]),
-    saveRecords,
-    deleteRecord,
+    ...createWriteActions({
+      database,
+      loadDatabase,
+      getState: () => store.getState(),
+      listTriggers: () => getRecords('triggers'),
+      onWrite: () => {
+        publishState();
+        if (database.pendingEntries.size > 0) void engine.requestSync();
+      },
+    }),
+    isDeleted: (collection, id) => database.getEntry({ collection, id })?.record === null,
     isSyncPending: (collection, id) => database.pendingEntries.has(getRecordKey({ collection, id })),
     syncNow: () => engine.restartSync(),
   }));

@@ -8,6 +8,9 @@ import { ShardLoadQueue } from './ShardLoadQueue';
 import { ShardTable, type EntryListener } from './ShardTable';
 import { createTimeSlicer } from './timeSlicer';
 
+/** Entries per `updateEntries` call of a bulk write. A save and a frame can run between two calls. */
+export const WRITE_BATCH_SIZE = 50;
+
 /** Meals that fill Home and the first screens of History. */
 const RECENT_MEAL_COUNT = 20;
 const BACKGROUND_LOAD_ORDER: readonly CollectionName[] = ['products', 'recipes', 'attacks', 'meals'];
@@ -41,6 +44,10 @@ export class DiaryDatabase {
 
   getEntry(reference: RecordReference): DiaryEntry | undefined {
     return this.table.getEntry(reference);
+  }
+
+  listEntries(): DiaryEntry[] {
+    return this.table.listEntries();
   }
 
   /** Loads the profile, the triggers and the newest months. A call after a failure resumes the load. */

@@ -46,6 +46,10 @@ export class ShardTable {
     return this.shardsByRecordKey.get(getRecordKey(reference))?.entries.get(reference.id);
   }
 
+  listEntries(): DiaryEntry[] {
+    return [...this.shardsByMonth.values()].flat().flatMap((shard) => [...shard.entries.values()]);
+  }
+
   addLoadedShard(address: ShardAddress, entries: readonly DiaryEntry[], length: number, isCorrupt: boolean): void {
     const shard = this.registerShard(address);
     shard.length = length;

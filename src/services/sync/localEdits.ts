@@ -1,5 +1,7 @@
 import {
   appendEdit,
+  applyEdits,
+  isJsonEqual,
   isRecordOversized,
   listChangedFields,
   MAX_RECORD_LENGTH,
@@ -22,22 +24,30 @@ export function validateRecord(collection: CollectionName, record: DiaryRecord):
 }
 
 /**
- * Returns the entry that saves `record` over `previous`, or null if nothing changes. `creationEdit` is the edit for an
- * unknown id; any other edit takes only its id.
+ * Returns the entry that saves `record` over `previous`, or null if nothing changes. `baseRecord` is the version that
+ * the caller could see; a change that was stored since then is merged, not overwritten.
  */
-export function createSavedEntry(
-  collection: CollectionName,
+export function createEditedEntry(
+  previous: DiaryEntry,
+  baseRecord: DiaryRecord | undefined,
   record: DiaryRecord,
-  previous: DiaryEntry | undefined,
-  creationEdit: RecordEdit,
+  editId: string,
 ): DiaryEntry | null {
-  if (!previous) return { collection, id: record.id, record, pendingEdits: [creationEdit] };
-  const { id } = creationEdit;
-  const edit: RecordEdit = previous.record
-    ? { id, kind: 'put', fields: listChangedFields(collection, previous.record, record) }
-    : { id, kind: 'undelete' };
-  if (edit.fields?.length === 0) return null;
-  return { ...previous, record, pendingEdits: appendEdit(previous.pendingEdits, edit) };
+  const { collection, pendingEdits } = previous;
+  if (previous.record === null) {
+    if (baseRecord) throw new Error(`Record of ${collection} was deleted before its edit was saved`);
+    return { ...previous, record, pendingEdits: appendEdit(pendingEdits, { id: editId, kind: 'undelete' }) };
+  }
+  // Saving the visible version while an own edit is being written reverts that edit.
+  const isRevert = pendingEdits.length > 0 && isJsonEqual(baseRecord, record);
+  const fields = listChangedFields(collection, baseRecord && !isRevert ? baseRecord : previous.record, record);
+  if (fields.length === 0) return null;
+  const edit: RecordEdit = { id: editId, kind: 'put', fields };
+  return {
+    ...previous,
+    record: applyEdits(collection, previous.record, record, [edit]),
+    pendingEdits: appendEdit(pendingEdits, edit),
+  };
 }
 
 /** Returns the tombstone of `previous`, or null if there is no record to delete. */

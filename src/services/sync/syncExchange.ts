@@ -8,16 +8,15 @@ import {
   type RecordChange,
   type RecordSnapshot,
 } from '@gallwise/core';
+import { v4 as createUuid } from 'uuid';
 import type { ApiClient } from '../api/ApiClient';
 import type { Checkpoint } from '../storage/checkpoint';
-import type { DiaryDatabase } from '../storage/DiaryDatabase';
+import { WRITE_BATCH_SIZE, type DiaryDatabase } from '../storage/DiaryDatabase';
 import type { DiaryEntry } from '../storage/shardFormat';
 import { createTimeSlicer } from '../storage/timeSlicer';
 
 /** A request takes no further change past this JSON length in UTF-16 code units. */
 const TARGET_REQUEST_LENGTH = 300_000;
-/** Received records per database operation. A save can run between two operations. */
-const WRITE_BATCH_SIZE = 50;
 
 type SyncResponse = EndpointResponse<'syncRecords'>;
 
@@ -57,6 +56,17 @@ function reconcileEntry(snapshot: RecordSnapshot, local?: DiaryEntry, sent?: Dia
   return { collection, id, record, pendingEdits: record === null ? [] : pendingEdits };
 }
 
+/** Queues every confirmed entry again, for a server that has lost revisions. */
+function requeueEntries(database: DiaryDatabase): Promise<void> {
+  const id = createUuid();
+  return database.updateEntries(() =>
+    database
+      .listEntries()
+      .filter(({ pendingEdits }) => pendingEdits.length === 0)
+      .map((entry) => ({ ...entry, pendingEdits: [{ id, kind: entry.record ? 'put' : 'delete' }] })),
+  );
+}
+
 function advanceRestore(previous: Checkpoint['restore'], page: SyncResponse['restorePage']): Checkpoint['restore'] {
   if (!page?.nextPositions) return null;
   const previousCount = page.totalCount === undefined ? (previous?.loadedCount ?? 0) : 0;
@@ -76,6 +86,8 @@ export async function exchangeRecords(
     { changes: entries.map(createChange), cursor, restorePositions: restore?.positions },
     { signal },
   );
+
+  if (cursor !== null && response.restorePage?.totalCount !== undefined) await requeueEntries(database);
 
   const sentEntries = new Map(entries.map((entry) => [getRecordKey(entry), entry]));
   const yieldIfDue = createTimeSlicer();
