@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
-import { createAttack, createMeal } from '@/services/sync/testing/records';
+import { createAttack, createMeal } from '@gallwise/core/src/sync/testing/records';
 import { createSimulation } from '@/services/sync/testing/simulation';
 import { createMemoryRecordStore, startDevice } from '@/services/sync/testing/testDevice';
 

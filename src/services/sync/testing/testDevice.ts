@@ -8,6 +8,7 @@ import { syncRecords } from '../../../../functions/src/sync/syncRecords';
 
 export { createMemoryRecordStore } from '../../../../functions/src/sync/testing/memoryRecordStore';
 
+const controllers: AbortController[] = [];
 const copyJson = (value: unknown): unknown => JSON.parse(JSON.stringify(value));
 
 /** Runs the server logic as the function does: request and reply pass through JSON and their schemas. */
@@ -23,6 +24,7 @@ export function startDevice(
   { storage = createMemoryStorage(), userId = 'user-1', failureCode = null as ApiFailureCode | null } = {},
 ) {
   const controller = new AbortController();
+  controllers.push(controller);
   const connection = { failureCode, requestCount: 0, notifyNetwork: (isOnline: boolean): void => void isOnline };
   const call = async (_name: string, request: unknown) => {
     connection.requestCount += 1;
@@ -41,5 +43,27 @@ export function startDevice(
     },
     signal: controller.signal,
   });
-  return Object.assign(connection, { store, storage, getState: store.getState, stop: () => controller.abort() });
+  const waitUntilIdle = () =>
+    new Promise((resolve) => store.subscribe((state) => state.syncStatus.phase === 'idle' && resolve(state)));
+  const stop = () => controller.abort();
+  return Object.assign(connection, { store, storage, getState: store.getState, waitUntilIdle, stop });
+}
+
+/** Resolves when the device has loaded and its first sync has succeeded or failed. */
+export async function startSyncedDevice(...parameters: Parameters<typeof startDevice>) {
+  const device = startDevice(...parameters);
+  await device.getState().syncNow();
+  return device;
+}
+
+/** Reconnects and syncs each device in turn. */
+export async function syncDevices(...devices: ReturnType<typeof startDevice>[]) {
+  for (const device of devices) {
+    device.failureCode = null;
+    await device.getState().syncNow();
+  }
+}
+
+export function stopDevices() {
+  for (const controller of controllers.splice(0)) controller.abort();
 }
