@@ -1,21 +1,26 @@
-/** One row of a data file. Weights are as served, in one usual portion. */
-export type DishDefinition = {
-  name: string;
-  synonyms?: readonly string[];
-  /** Slices or pieces in one portion; 1 when absent. */
+/** Grams by lexicon ingredient name. */
+export type GramsByIngredient = Readonly<Record<string, number>>;
+
+export type PortionCounts = {
+  /** Items in one portion of a dish that is counted by the item: "3 tacos". */
   pieceCount?: number;
+  /** Slices or pieces in one portion of a dish that is counted by the portion: "2 sushi rolls", "2 large fries". */
+  sliceCount?: number;
   /** Portions in a whole pizza, pie or cake. */
   portionsPerWhole?: number;
-  /** Grams by lexicon ingredient name. */
-  grams: Readonly<Record<string, number>>;
 };
+
+/** One row of a data file. Weights are as served, in one usual portion. */
+export type DishDefinition = PortionCounts & { name: string; synonyms?: readonly string[]; grams: GramsByIngredient };
 
 export type DishIngredient = { name: string; portionGrams: number };
 
-export type Dish = {
+export type Dish = PortionCounts & {
   name: string;
   synonyms: readonly string[];
-  pieceCount: number;
-  portionsPerWhole: number;
   ingredients: readonly DishIngredient[];
 };
+
+export function listDishIngredients(grams: GramsByIngredient): DishIngredient[] {
+  return Object.entries(grams).map(([name, portionGrams]) => ({ name, portionGrams }));
+}

@@ -1,30 +1,37 @@
+import { createLazyGetter } from '../ingredients/memoize';
+import { tokenizeName } from '../ingredients/tokenize';
 import { DISH_DEFINITIONS } from './data';
-import type { Dish } from './dish';
+import { type Dish, listDishIngredients } from './dish';
 
-let dishes: readonly Dish[] | undefined;
-let dishesByKey: Map<string, Dish> | undefined;
+const MAX_NAME_TOKEN_COUNT = 6;
 
-const splitWords = (text: string): string[] => text.toLowerCase().match(/[a-z0-9]+/g) ?? [];
-
-export function listDishes(): readonly Dish[] {
-  return (dishes ??= DISH_DEFINITIONS.map(({ name, synonyms = [], pieceCount = 1, portionsPerWhole = 1, grams }) => ({
-    name,
+export const listDishes = createLazyGetter((): readonly Dish[] =>
+  DISH_DEFINITIONS.map(({ grams, synonyms = [], ...fields }) => ({
+    ...fields,
     synonyms,
-    pieceCount,
-    portionsPerWhole,
-    ingredients: Object.entries(grams).map(([name, portionGrams]) => ({ name, portionGrams })),
-  })));
+    ingredients: listDishIngredients(grams),
+  })),
+);
+
+const getDishesByKey = createLazyGetter(() => {
+  const dishesByKey = new Map<string, Dish>();
+  for (const dish of listDishes()) {
+    for (const name of [dish.name, ...dish.synonyms]) dishesByKey.set(tokenizeName(name).join(' '), dish);
+  }
+  return dishesByKey;
+});
+
+/** Returns the dish whose name or synonym is `name`, ignoring case, accents, plurals and regional spelling. */
+export function findDishByName(name: string): Dish | null {
+  return getDishesByKey().get(tokenizeName(name).join(' ')) ?? null;
 }
 
-/** Returns the dish with the longest name that `title` contains. */
+/** Returns the dish with the longest name that `title` contains; of equally long names, the first. */
 export function findDish(title: string): Dish | null {
-  dishesByKey ??= new Map(
-    listDishes().flatMap((dish) => [dish.name, ...dish.synonyms].map((name) => [splitWords(name).join(' '), dish])),
-  );
-  const words = splitWords(title);
-  for (let length = Math.min(words.length, 6); length > 0; length--) {
-    for (let start = 0; start + length <= words.length; start++) {
-      const dish = dishesByKey.get(words.slice(start, start + length).join(' '));
+  const tokens = tokenizeName(title);
+  for (let length = Math.min(tokens.length, MAX_NAME_TOKEN_COUNT); length > 0; length--) {
+    for (let startIndex = 0; startIndex + length <= tokens.length; startIndex++) {
+      const dish = getDishesByKey().get(tokens.slice(startIndex, startIndex + length).join(' '));
       if (dish) return dish;
     }
   }

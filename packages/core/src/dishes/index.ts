@@ -1,2 +1,2 @@
 export type { Dish, DishIngredient } from './dish';
-export { findDish, listDishes } from './findDish';
+export { findDish, findDishByName, listDishes } from './findDish';

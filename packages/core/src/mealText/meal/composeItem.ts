@@ -1,0 +1,168 @@
+import { listDishIngredients } from '../../dishes/dish';
+import { type FoodGroup, resolveIngredient } from '../../ingredients';
+import { type Component, guessIngredient, isInClass, isInGroup, scaleComponents, sumGrams } from '../component';
+import { addModifier, addQualifier, PROTEIN_GROUPS } from './editDish';
+import { type Amount, isFoodPhrase, isUnknownPhrase, type MealItem } from './groupItems';
+import { getDishPortionCount, getFoodGrams } from './portionSize';
+import type { Phrase } from './scanPhrases';
+
+export type ComposedItem = { components: Component[]; isDish: boolean };
+
+const USUAL_AMOUNT: Amount = { sizeFactor: 1 };
+
+/** Neighbouring foods of two of these categories are separate foods: "tuna pasta", "chicken rice broccoli". */
+const PLATE_CATEGORIES: Partial<Record<FoodGroup, string>> = {
+  cheese: 'cheese',
+  egg: 'egg',
+  fish: 'protein',
+  grain: 'starch',
+  legume: 'legume',
+  meat: 'protein',
+  poultry: 'protein',
+  vegetable: 'vegetable',
+};
+
+const joinPhrases = (phrases: readonly Phrase[]): string => phrases.map(({ text }) => text).join(' ');
+
+function areSeparateFoods(first: Phrase, second: Phrase): boolean {
+  if (first.dish || second.dish || first.term?.kind !== 'food' || second.term?.kind !== 'food') return true;
+  const [firstEntry, secondEntry] = [first.term.entry, second.term.entry];
+  if (secondEntry.role !== undefined) return false;
+  // The lexicon's blend of "peanut butter toast" is right for fat, but the two are eaten and edited separately.
+  if (secondEntry.id === 'toast') return true;
+  const firstCategory = PLATE_CATEGORIES[firstEntry.group];
+  const secondCategory = PLATE_CATEGORIES[secondEntry.group];
+  if (!firstCategory || !secondCategory) return false;
+  return firstCategory !== secondCategory || firstEntry.parentIds.includes('processed meat');
+}
+
+/** Splits phrases into runs that each name one food or dish. Describing words stay with the food that follows. */
+function splitFoodRuns(phrases: readonly Phrase[], isSeparate: (first: Phrase, second: Phrase) => boolean): Phrase[][] {
+  const runs: Phrase[][] = [];
+  let startIndex = 0;
+  let lastFoodIndex = -1;
+  phrases.forEach((phrase, index) => {
+    if (!isFoodPhrase(phrase)) return;
+    if (lastFoodIndex >= 0 && isSeparate(phrases[lastFoodIndex]!, phrase)) {
+      runs.push(phrases.slice(startIndex, lastFoodIndex + 1));
+      startIndex = lastFoodIndex + 1;
+    }
+    lastFoodIndex = index;
+  });
+  return [...runs, phrases.slice(startIndex)];
+}
+
+/** Turns "gluten free" and "cheese flavored" into descriptors, since they name no food that is present. */
+function mergeSuffixes(phrases: readonly Phrase[]): Phrase[] {
+  const mergedPhrases: Phrase[] = [];
+  for (const phrase of phrases) {
+    const kind = phrase.term?.kind;
+    const previous = mergedPhrases[mergedPhrases.length - 1];
+    if (previous && (kind === 'negationSuffix' || (kind === 'imitationSuffix' && previous.term && !previous.dish))) {
+      mergedPhrases.pop();
+      mergedPhrases.push({ text: joinPhrases([previous, phrase]), tokens: [], term: { kind: 'descriptor' } });
+    } else {
+      mergedPhrases.push(phrase);
+    }
+  }
+  return mergedPhrases;
+}
+
+function createFoodComponent(name: string, amount: Amount): Component {
+  return { name, portionGrams: getFoodGrams(amount, guessIngredient(name)) };
+}
+
+function composeFoods(phrases: readonly Phrase[], { amount, venue }: MealItem): Component[] {
+  const isFriedByDefault = venue?.keyword?.kind === 'venue' && venue.keyword.isFried;
+  return splitFoodRuns(phrases, areSeparateFoods).map((run, index) => {
+    const name = joinPhrases(run);
+    const isFried = isFriedByDefault && isInGroup(name, PROTEIN_GROUPS) && !/grilled|steamed|fried/.test(name);
+    return createFoodComponent(isFried ? `fried ${name}` : name, index === 0 ? amount : USUAL_AMOUNT);
+  });
+}
+
+/** Lists one usual portion of each food or dish in `phrases`. */
+function listQualifiers(phrases: readonly Phrase[]): (ComposedItem & { name: string })[] {
+  const isSeparate = (first: Phrase, { dish, term }: Phrase): boolean =>
+    Boolean(first.dish ?? dish) || term?.kind !== 'food' || term.entry.role === undefined;
+  return splitFoodRuns(phrases, isSeparate).flatMap((run) => {
+    const foodPhrase = run.find(isFoodPhrase);
+    if (!foodPhrase) return [];
+    const name = joinPhrases(run);
+    // A word such as "chili" qualifies a dish as the ingredient, not as the dish of that name.
+    const ingredients =
+      foodPhrase.term?.kind === 'food' && foodPhrase.term.entry.group !== 'dish'
+        ? undefined
+        : (foodPhrase.dish?.ingredients ?? (foodPhrase.form && listDishIngredients(foodPhrase.form.base)));
+    return {
+      name,
+      isDish: Boolean(ingredients),
+      components: [...(ingredients ?? [createFoodComponent(name, USUAL_AMOUNT)])],
+    };
+  });
+}
+
+function composeDish(head: Phrase, phrases: readonly Phrase[], amount: Amount, isFollowedByWith: boolean): Component[] {
+  const otherPhrases = phrases.filter((phrase) => phrase !== head);
+  const qualifiers = listQualifiers(otherPhrases);
+  const isFilled = qualifiers.length > 0 || (isFollowedByWith && head.form?.isFilledByWith === true);
+  const form = isFilled || !head.dish ? head.form : undefined;
+
+  let components: Component[];
+  if (form) {
+    const fillings = qualifiers.flatMap(({ components, isDish }) =>
+      // Most of a dish's weight is its sauce or starch, which a filling has too.
+      scaleComponents(components, Math.min(1, (form.maxFillingGrams * (isDish ? 2 : 1)) / sumGrams(components))),
+    );
+    components = [...fillings, ...listDishIngredients(form.base)];
+    if (!isFilled) components.push({ name: `${head.text} contents` });
+  } else {
+    components = [...head.dish!.ingredients];
+    for (const qualifier of qualifiers) {
+      if (qualifier.isDish) components.push(...qualifier.components);
+      else components = addQualifier(components, qualifier.components[0]!, head, qualifier === qualifiers[0]);
+    }
+  }
+  for (const { term } of otherPhrases) {
+    if (term?.kind === 'modifier') components = addModifier(components, term.modifier);
+  }
+  const portionCount = getDishPortionCount(amount, form ?? head.dish!, sumGrams(components));
+  return scaleComponents(components, portionCount * amount.sizeFactor);
+}
+
+/** Returns the dish or form that the other phrases qualify. */
+function findHead(phrases: readonly Phrase[]): Phrase | undefined {
+  const foodPhrases = phrases.filter(isFoodPhrase).reverse();
+  return foodPhrases.find(({ dish, form, term, text }, index) => {
+    const isIngredientToo = term?.kind === 'food' && term.entry.group !== 'dish';
+    if (index === 0)
+      return (
+        dish !== undefined ||
+        (form !== undefined && (foodPhrases.length > 1 || !isIngredientToo || form.isFilledByWith))
+      );
+    // Before another food, "chili" and "cookie" are ingredients: "chili prawns".
+    return dish !== undefined && !(isIngredientToo && isInGroup(text, ['seasoning', 'vegetable']));
+  });
+}
+
+/** Turns one item into ingredients with weights. Unknown words stay among them as an unrecognized ingredient. */
+export function composeItem(item: MealItem, isFollowedByWith: boolean): ComposedItem {
+  const phrases = mergeSuffixes(item.phrases);
+  const head = findHead(phrases);
+  const unknownText = joinPhrases(phrases.filter(isUnknownPhrase));
+  if (!head) {
+    const components = composeFoods(phrases, item);
+    // The lexicon takes an unknown word before a fruit for a variety. In a meal it may be a second food.
+    const isUnknownHidden = unknownText !== '' && components.every(({ name }) => resolveIngredient(name));
+    if (!isUnknownHidden) return { components, isDish: false };
+  }
+  const knownPhrases = phrases.filter((phrase) => !isUnknownPhrase(phrase));
+  const components = head
+    ? composeDish(head, knownPhrases, item.amount, isFollowedByWith)
+    : composeFoods(knownPhrases, item);
+  if (unknownText !== '') components.push({ name: unknownText });
+  if (item.isCombo && components.some(({ name }) => isInClass(name, ['hamburger bun', 'frying oil']))) {
+    components.push(createFoodComponent('french fries', USUAL_AMOUNT));
+  }
+  return { components, isDish: head !== undefined };
+}

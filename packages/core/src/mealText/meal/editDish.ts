@@ -1,0 +1,109 @@
+import { type FoodGroup, matchIngredient } from '../../ingredients';
+import type { Modifier } from '../../ingredients/lexicon/modifiers';
+import { type Component, guessIngredient, isInClass, isInGroup, sumGrams } from '../component';
+import type { Phrase } from './scanPhrases';
+
+export const PROTEIN_GROUPS: readonly FoodGroup[] = ['fish', 'meat', 'poultry'];
+const MEAT_SUBSTITUTES = ['tofu', 'tempeh', 'seitan', 'quorn', 'paneer', 'lentil', 'chickpea', 'jackfruit'];
+export const MILKS = ['milk', 'oat milk', 'soy milk', 'almond milk', 'rice milk'];
+const DRESSINGS = ['salad dressing', 'vinaigrette'];
+/** A flavor or topping adds at most this share of a dish's weight, and a protein twice as much. */
+const MAX_QUALIFIER_SHARE = 0.2;
+
+/** What a modifier adds to a dish, by the class that it puts a food in. */
+const MODIFIER_ADDITIONS = new Map<string, Component>([
+  ['fried food', { name: 'frying oil', portionGrams: 12 }],
+  ['cream', { name: 'heavy cream', portionGrams: 40 }],
+  ['butter', { name: 'butter', portionGrams: 8 }],
+  ['cheese', { name: 'cheddar', portionGrams: 30 }],
+  ['spicy food', { name: 'chili pepper', portionGrams: 3 }],
+]);
+
+/** Words that negate a role in a dish, and the test for an ingredient in that role. */
+const ROLE_TESTS = new Map<string, (name: string) => boolean>([
+  ['sauce', (name) => isInGroup(name, ['sauce'])],
+  ['dressing', (name) => isInClass(name, [...DRESSINGS, 'mayonnaise'])],
+  ['meat', (name) => isInGroup(name, ['meat', 'poultry'])],
+  ['bun', (name) => isInClass(name, ['bread'])],
+  ['whip', (name) => isInClass(name, ['whipped cream'])],
+]);
+
+const renameComponent = (components: readonly Component[], target: Component, name: string): Component[] =>
+  components.map((component) => (component === target ? { ...component, name } : component));
+
+const findMilk = (components: readonly Component[]): Component | undefined =>
+  components.find(({ name }) => isInClass(name, ['milk']));
+
+const isMainProtein = (name: string): boolean =>
+  isInGroup(name, PROTEIN_GROUPS) && !isInClass(name, ['processed meat']);
+
+/** Applies a modifier to a whole dish. Claims of less fat change only its milk, since the recipe behind them is unknown. */
+export function addModifier(components: Component[], { id, parentId }: Modifier): Component[] {
+  if (parentId === undefined) {
+    const milk = id.includes('fat') ? findMilk(components) : undefined;
+    return milk ? renameComponent(components, milk, `${id} milk`) : components;
+  }
+  const addition = MODIFIER_ADDITIONS.get(parentId);
+  const isPresent = components.some(({ name }) => isInClass(name, [parentId]));
+  return addition && !isPresent ? [...components, addition] : components;
+}
+
+/** Applies a food that is named next to the dish `head`: "lamb korma", "mushroom pizza", "oat latte". */
+export function addQualifier(
+  components: Component[],
+  qualifier: Component,
+  head: Phrase,
+  canReplaceProtein: boolean,
+): Component[] {
+  const { name, portionGrams = 0 } = qualifier;
+  const milk = findMilk(components);
+  const milkName = [name, `${name} milk`].find(
+    (text) => /^(?:oat|soya?|almond) milk$/.test(text) || (text === name && isInClass(text, MILKS)),
+  );
+  if (milk && milkName) return renameComponent(components, milk, milkName);
+  if (components.some((component) => isInClass(component.name, [name]))) return components;
+
+  const isProtein = isMainProtein(name) || isInClass(name, MEAT_SUBSTITUTES);
+  const protein = components.find((component) => isMainProtein(component.name));
+  const isProteinNamed = matchIngredient(head.text).foods.some(
+    ({ id, group }) => PROTEIN_GROUPS.includes(group) && head.text.includes(id),
+  );
+  if (protein && canReplaceProtein && !isProteinNamed && (isProtein || /^veg/.test(name))) {
+    const groundName = `ground ${name}`;
+    const isGround = protein.name.startsWith('ground ') && guessIngredient(groundName)?.id === groundName;
+    return renameComponent(components, protein, isGround ? groundName : name);
+  }
+  const maxGrams = sumGrams(components) * MAX_QUALIFIER_SHARE * (isProtein ? 2 : 1);
+  return [...components, { name, portionGrams: Math.min(portionGrams, maxGrams) }];
+}
+
+/**
+ * Applies "with `name`" to a dish that has such an ingredient already: its milk, its dressing, or the same lean food.
+ * Returns null if `name` comes on top, as butter does on pancakes that were made with butter.
+ */
+export function mergeAccompaniment(components: Component[], name: string): Component[] | null {
+  const milk =
+    isInClass(name, MILKS) ||
+    (isInClass(name, ['water']) && components.some((part) => isInClass(part.name, ['oats', 'protein powder'])))
+      ? findMilk(components)
+      : undefined;
+  const dressing = isInClass(name, DRESSINGS)
+    ? components.find((component) => isInClass(component.name, DRESSINGS))
+    : undefined;
+  // The milk in a batter is not the glass of milk beside it.
+  const target = milk && (milk.portionGrams ?? 0) > sumGrams(components) / 2 ? milk : dressing;
+  if (target) return renameComponent(components, target, name);
+
+  const isRestated =
+    guessIngredient(name)?.modifierIds.length === 0 &&
+    guessIngredient(name)?.isExactMatch === true &&
+    !isInGroup(name, ['fat', 'dairy', 'egg', 'bakery', 'sweet']) &&
+    components.some((component) => isInClass(component.name, [name]));
+  return isRestated ? components : null;
+}
+
+/** Returns `components` without those that "no `negatedName`" rules out. */
+export function removeNegated(components: readonly Component[], negatedName: string): Component[] {
+  const isNegated = ROLE_TESTS.get(negatedName) ?? ((name: string) => isInClass(name, [negatedName]));
+  return components.filter(({ name }) => !isNegated(name));
+}

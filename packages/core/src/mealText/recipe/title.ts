@@ -1,0 +1,43 @@
+import { findDish } from '../../dishes';
+import { type FoodGroup, matchIngredient } from '../../ingredients';
+import { isInClass } from '../component';
+import { hasAmount } from './lineAmount';
+import { type FoodLine, isMeasuredLine } from './outlineText';
+
+/** "3 Ingredient Cookies" and "15-minute pasta" start with a number that is no amount. */
+const NUMBERED_TITLE_PATTERN =
+  /^\w{1,6}[ -](?:ingredients?|min(?:ute)?s?|hour|layer|pot|pan|bowl|tray|skillet|step|bean|cheese|spice)\b/i;
+const INGREDIENT_CUE_PATTERN = /\b(?:to taste|to serve|as needed|optional|for (?:[a-z-]+ing|garnish|the pan))\b/i;
+/** Groups of foods that a recipe produces. */
+const PRODUCT_GROUPS: readonly FoodGroup[] = ['bakery', 'dish', 'drink', 'sauce', 'snack', 'sweet'];
+
+/**
+ * Tests whether the first line of a recipe is its title. Taking an ingredient for the title would drop its fat, so a
+ * line that may be either is a title only if the other lines account for its food.
+ */
+export function isTitleLine(firstLine: FoodLine, otherLines: readonly FoodLine[], isEvidentRecipe: boolean): boolean {
+  const { line, amount } = firstLine;
+  if (!otherLines.some((other) => hasAmount(other.amount)) || INGREDIENT_CUE_PATTERN.test(line)) return false;
+  if (hasAmount(amount) && (isMeasuredLine(firstLine) || !NUMBERED_TITLE_PATTERN.test(line))) return false;
+
+  const { ingredient, foods } = matchIngredient(line);
+  const dish = findDish(line);
+  const isListed = (name: string): boolean => otherLines.some((other) => isInClass(other.amount.description, [name]));
+  if (ingredient?.isExactMatch && !dish) {
+    if (
+      ingredient.group === 'fat' ||
+      ingredient.group === 'seasoning' ||
+      /pastry|crust|dough|tortilla/.test(ingredient.id)
+    )
+      return false;
+    return (
+      isListed(ingredient.id) ||
+      (isEvidentRecipe &&
+        (PRODUCT_GROUPS.includes(ingredient.group) || /\b(?:recipe|best|easy|homemade|how to)\b/i.test(line)))
+    );
+  }
+  if (isEvidentRecipe)
+    return !foods.every(({ group }) => group === 'seasoning' || group === 'fat') || foods.length === 0 || dish !== null;
+  const names = [...foods.map(({ id }) => id), ...(dish?.ingredients.map(({ name }) => name) ?? [])];
+  return names.filter(isListed).length >= (dish ? 2 : 1);
+}
