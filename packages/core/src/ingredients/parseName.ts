@@ -1,5 +1,5 @@
 import type { Modifier } from './lexicon/modifiers';
-import { getPhraseTrie, type PhraseNode, type Term } from './lexiconIndex';
+import { getLexicon, getPhraseTrie, type PhraseNode, type Term } from './lexiconIndex';
 import type { LexiconEntry } from './types';
 
 /** A run of words between conjunctions or separators. Its last food is its head. */
@@ -14,13 +14,47 @@ export type NounPhrase = {
   hasUnknownHead: boolean;
 };
 
+const SHARED_HEADS = ['oil', 'stock', 'broth', 'bouillon', 'extract', 'flavor'];
 const UNKNOWN_TERM: Term = { kind: 'unknown' };
 const DESCRIPTOR_TERM: Term = { kind: 'descriptor' };
 
+export type TermSpan = { term: Term; startIndex: number; endIndex: number };
+
+/** Additive ids by the first number above their range of E numbers. */
+const E_NUMBER_RANGES = [
+  [200, 'coloring'],
+  [260, 'preservative'],
+  [280, 'food acid'],
+  [290, 'preservative'],
+  [300, 'food acid'],
+  [322, 'antioxidant'],
+  [323, 'lecithin'],
+  [400, 'food acid'],
+  [420, 'thickener'],
+  [430, 'humectant'],
+  [440, 'emulsifier'],
+  [450, 'thickener'],
+  [460, 'mineral salt'],
+  [470, 'thickener'],
+  [500, 'emulsifier'],
+  [600, 'mineral salt'],
+  [700, 'flavor enhancer'],
+] as const;
+
+function findUnlistedTerm(tokens: readonly string[], index: number): Term {
+  const token = tokens[index]!;
+  const previousToken = tokens[index - 1];
+  if ((previousToken === 'e' || previousToken === 'ins') && /^\d{3,4}$/.test(token)) {
+    const id = E_NUMBER_RANGES.find(([limit]) => Number(token) < limit)?.[1] ?? 'additive';
+    return { kind: 'food', entry: getLexicon().entriesById.get(id)! };
+  }
+  return /^(?:\d|[a-z]$)/.test(token) ? DESCRIPTOR_TERM : UNKNOWN_TERM;
+}
+
 /** Covers `tokens` with the longest lexicon phrases, from left to right. */
-export function scanTerms(tokens: readonly string[]): Term[] {
+export function scanTermSpans(tokens: readonly string[]): TermSpan[] {
   const root = getPhraseTrie();
-  const terms: Term[] = [];
+  const spans: TermSpan[] = [];
   let startIndex = 0;
   while (startIndex < tokens.length) {
     let term: Term | undefined;
@@ -33,10 +67,39 @@ export function scanTerms(tokens: readonly string[]): Term[] {
         endIndex = index + 1;
       }
     }
-    terms.push(term ?? (/^(?:\d|[a-z]$)/.test(tokens[startIndex]!) ? DESCRIPTOR_TERM : UNKNOWN_TERM));
+    spans.push({ term: term ?? findUnlistedTerm(tokens, startIndex), startIndex, endIndex });
     startIndex = endIndex;
   }
-  return terms;
+  return spans;
+}
+
+export function scanTerms(tokens: readonly string[]): Term[] {
+  return scanTermSpans(tokens).map(({ term }) => term);
+}
+
+function isDerivativeWord(token: string): boolean {
+  const term = getPhraseTrie().children?.get(token)?.term;
+  return term?.kind === 'food' && term.entry.role === 'derivative';
+}
+
+/** Rewrites "beef or chicken stock" as "beef stock or chicken stock". */
+function distributeSharedHead(tokens: readonly string[]): readonly string[] {
+  const index = tokens.indexOf('or');
+  if (index < 1) return tokens;
+  const head = tokens.slice(index + 2, index + 5).find((token) => SHARED_HEADS.includes(token));
+  const qualifiers = tokens.slice(0, tokens[index - 1] === 'and' ? index - 1 : index);
+  if (!head || qualifiers.some(isDerivativeWord)) return tokens;
+  // "butter or olive oil" has no shared head; "corn or olive oil" has.
+  const isShared = head !== 'oil' || isOilSource(qualifiers.slice(-1));
+  return isShared ? [...qualifiers, head, ...tokens.slice(index)] : tokens;
+}
+
+/** Tells whether `tokens`, followed by "oil", name one kind of oil: "corn", "high oleic sunflower". */
+export function isOilSource(tokens: readonly string[]): boolean {
+  const spans = scanTermSpans([...tokens, 'oil']);
+  const { term, startIndex } = spans.pop()!;
+  const isNamedOil = startIndex < tokens.length && term.kind === 'food' && term.entry.parentIds.includes('oil');
+  return isNamedOil && spans.every((span) => span.term.kind === 'descriptor');
 }
 
 function createPhrase(relation: NounPhrase['relation']): NounPhrase {
@@ -58,7 +121,7 @@ export function parseNounPhrases(tokens: readonly string[]): NounPhrase[] {
   let phrase = createPhrase('separator');
   const phrases = [phrase];
   let previousKind: Term['kind'] | undefined;
-  for (const term of scanTerms(tokens)) {
+  for (const term of scanTerms(distributeSharedHead(tokens))) {
     switch (term.kind) {
       case 'food':
         addFood(phrase, term.entry);

@@ -4,6 +4,8 @@ export const MAX_TITLE_LENGTH = 200;
 export const MAX_INGREDIENT_NAME_LENGTH = 200;
 export const MAX_INGREDIENT_COUNT = 300;
 export const MAX_INGREDIENTS_TEXT_LENGTH = 20_000;
+export const MAX_PORTION_GRAMS = 100_000;
+export const MAX_SERVING_GRAMS = 5000;
 
 export const titleSchema = z.string().trim().min(1).max(MAX_TITLE_LENGTH);
 export const ingredientNameSchema = z.string().trim().min(1).max(MAX_INGREDIENT_NAME_LENGTH);
@@ -20,10 +22,13 @@ export const ingredientInputSchema = z.object({
   /** Level proposed by the source. Scoring uses the higher of this level and the lexicon's. */
   fatLevel: fatLevelSchema,
   /** Grams in one portion, before `Food.portionCount` is applied. */
-  portionGrams: z.number().min(0).max(100_000).optional(),
+  portionGrams: z.number().min(0).max(MAX_PORTION_GRAMS).optional(),
   /** True when `fatLevel` came from the lexicon. Scoring then derives it again, so that it follows edits. */
   isFatLevelDerived: z.boolean().optional(),
-  /** Stated or estimated share of a packaged food's weight. An ingredient without one is eaten in addition. */
+  /**
+   * Stated or estimated share of a packaged food's weight; 0 if that weight is counted under a related ingredient.
+   * An ingredient without a share is eaten in addition to the packaged food.
+   */
   sharePercent: z.number().min(0).max(100).optional(),
   /** True when the label lists the ingredient after "2% or less". */
   isLabelTrace: z.boolean().optional(),
@@ -33,7 +38,7 @@ export type IngredientInput = z.infer<typeof ingredientInputSchema>;
 export const foodLabelSchema = z.object({
   ingredientsText: z.string().max(MAX_INGREDIENTS_TEXT_LENGTH),
   fatPer100g: z.number().min(0).max(100).optional(),
-  servingGrams: z.number().positive().max(5000).optional(),
+  servingGrams: z.number().positive().max(MAX_SERVING_GRAMS).optional(),
 });
 export type FoodLabel = z.infer<typeof foodLabelSchema>;
 

@@ -4,6 +4,7 @@ import type { AssessedIngredient, Assessment, ScoreCap, ScoreDeduction } from '.
 import { createFoodFromMeal, createFoodFromProduct, type MealInput, type ProductInput } from './createFood';
 import { measureMeal } from './measureMeal';
 import { type MeasuredFood, type MeasuredIngredient, roundToTenth } from './measurement';
+import { measureProduct } from './product/measureProduct';
 import {
   GENERAL_TRIGGER_WEIGHT,
   getBand,
@@ -98,7 +99,7 @@ function listUnrecognizedCaps(food: MeasuredFood, title: string, hasTriggers: bo
 
 /** Scores `food` for a user with the personal `triggers`. docs/scoring.md describes the method. */
 export function assessFood(food: Food, triggers: readonly TriggerWeight[]): Assessment {
-  const measured = measureMeal(food.ingredients, food.portionCount);
+  const measured = food.label ? measureProduct(food, food.label) : measureMeal(food.ingredients, food.portionCount);
   const ingredients = measured.ingredients.map((ingredient) => assessIngredient(ingredient, triggers));
   if (!measured.hasSufficientData) return { status: 'insufficientData', ingredients };
 

@@ -1,19 +1,62 @@
-import { createIngredientInput } from '../ingredients';
-import { type Food, type FoodLabel, type IngredientInput, MAX_INGREDIENT_COUNT } from '../schemas';
+import { getFatLevelPer100g } from '../ingredients/fatLevel';
+import { type LabelIngredient, parseLabel, resolveLabelIngredient } from '../ingredients/label/parseLabel';
+import {
+  type Food,
+  type FoodLabel,
+  type IngredientInput,
+  MAX_INGREDIENT_COUNT,
+  MAX_INGREDIENT_NAME_LENGTH,
+  MAX_INGREDIENTS_TEXT_LENGTH,
+  MAX_PORTION_GRAMS,
+  MAX_SERVING_GRAMS,
+  MAX_TITLE_LENGTH,
+} from '../schemas';
+import { completeFromTitle } from './completeFromTitle';
+import { DEFAULT_MEAL_TITLE, DEFAULT_PRODUCT_TITLE } from './text/defaultTitles';
 
 export type MealInput = { title: string; ingredients: readonly IngredientInput[] };
 export type ProductInput = FoodLabel & { name: string };
 
-export function createFoodFromMeal({ title, ingredients }: MealInput): Food {
-  return { title, ingredients: [...ingredients], portionCount: 1 };
+function truncateText(text: string, maxLength: number): string {
+  return text.trim().slice(0, maxLength).trim();
 }
 
-export function createFoodFromProduct({ name, ingredientsText, fatPer100g, servingGrams }: ProductInput): Food {
-  const names = ingredientsText.split(/[,;.()[\]]/).filter((text) => text.trim() !== '');
+function isInRange(value: number | undefined, maxValue: number): value is number {
+  return typeof value === 'number' && value >= 0 && value <= maxValue;
+}
+
+/** Creates a `Food` that satisfies `foodSchema`. Missing amounts come from the dish that `title` names. */
+export function createFoodFromMeal(meal: MealInput): Food {
+  const title = truncateText(meal.title, MAX_TITLE_LENGTH) || DEFAULT_MEAL_TITLE;
+  const ingredients = meal.ingredients
+    .map(({ portionGrams, ...input }) => ({
+      ...input,
+      name: truncateText(input.name, MAX_INGREDIENT_NAME_LENGTH),
+      ...(isInRange(portionGrams, MAX_PORTION_GRAMS) && { portionGrams }),
+    }))
+    .filter(({ name }) => name !== '')
+    .slice(0, MAX_INGREDIENT_COUNT);
+  return { title, ingredients: completeFromTitle(title, ingredients), portionCount: 1 };
+}
+
+function createPartInput({ name, sharePercent, isTrace }: LabelIngredient): IngredientInput {
   return {
-    title: name,
-    ingredients: names.slice(0, MAX_INGREDIENT_COUNT).map((text) => createIngredientInput(text)),
+    name,
+    fatLevel: getFatLevelPer100g(resolveLabelIngredient(name)?.fatPer100g ?? 0),
+    sharePercent: Math.min(100, Math.round(sharePercent * 100) / 100),
+    ...(isTrace && { isLabelTrace: true }),
+  };
+}
+
+/** Creates a `Food` that satisfies `foodSchema`. A figure outside its possible range counts as missing. */
+export function createFoodFromProduct({ name, ingredientsText, fatPer100g, servingGrams }: ProductInput): Food {
+  const label: FoodLabel = { ingredientsText: ingredientsText.slice(0, MAX_INGREDIENTS_TEXT_LENGTH) };
+  if (isInRange(fatPer100g, 100)) label.fatPer100g = fatPer100g;
+  if (isInRange(servingGrams, MAX_SERVING_GRAMS) && servingGrams > 0) label.servingGrams = servingGrams;
+  return {
+    title: truncateText(name, MAX_TITLE_LENGTH) || DEFAULT_PRODUCT_TITLE,
+    ingredients: parseLabel(label.ingredientsText).slice(0, MAX_INGREDIENT_COUNT).map(createPartInput),
     portionCount: 1,
-    label: { ingredientsText, fatPer100g, servingGrams },
+    label,
   };
 }

@@ -40,7 +40,7 @@ export const ADDITIVES: LexiconSection[] = [
         "wax, beeswax, carnauba, shellac, confectioner's glaze, resinous glaze, resin, rosin, mineral oil",
       'flour treatment agent':
         'dough conditioner, conditioner, improver, azodicarbonamide, cysteine, bromate, peroxide',
-      'processing aid': `additive, carbon dioxide, nitrogen, propellant, dimethylpolysiloxane, anti foaming agent,
+      additive: `processing aid, carbon dioxide, nitrogen, propellant, dimethylpolysiloxane, anti foaming agent,
         antifoaming agent, bulking agent, carrier`,
       vitamin: `vit, niacin, niacinamide, nicotinamide, thiamin, mononitrate, riboflavin, folic acid, folate, biotin,
         pyridoxine, hydrochloride, cyanocobalamin, pantothenate, pantothenic acid, ascorbic acid, ascorbate, cholecalciferol,

@@ -4,7 +4,8 @@ export const FATS: LexiconSection[] = [
   {
     defaults: { group: 'fat', parents: 'oil', triggerClass: 'addedFat', fat: 100, portion: 10, cup: 218 },
     entries: {
-      oil: { role: 'derivative', aliases: 'cooking oil, frying oil, salad oil, olein' },
+      oil: { role: 'derivative', aliases: 'cooking oil, salad oil, olein' },
+      'frying oil': { parents: 'oil, fried food', triggerClass: 'fried', aliases: 'deep frying oil' },
       'vegetable oil': 'plant oil, veg oil',
       'olive oil': 'evoo, olive pomace oil',
       'canola oil': 'rapeseed oil, canola, rapeseed, rape seed oil, colza oil',

@@ -1,0 +1,116 @@
+import { MAX_INGREDIENT_NAME_LENGTH } from '../../schemas';
+import { matchIngredient } from '../matchIngredient';
+import { memoizeByText } from '../memoize';
+import { isOilSource, scanTermSpans, type TermSpan } from '../parseName';
+import { normalizeWord, splitWords, tokenizeName } from '../tokenize';
+import type { LexiconEntry } from '../types';
+import { correctSpelling } from './correctSpelling';
+import type { LabelNode } from './parseLabelTree';
+
+/** No single name holds this many foods in a row, so its commas are missing. */
+const MIN_RUN_ON_FOOD_COUNT = 4;
+const FINAL_WORDS = ['oil', 'salt', 'water', 'flour', 'starch', 'sugar'];
+const PURPOSE_PATTERN = /^(?:(?:added|used) )?(?:to|for|as|from|an?|derived from|(?:processed|treated) with) /i;
+
+function isItemBoundary(previous: LexiconEntry, previousWord: string, next: LexiconEntry): boolean {
+  if (previous.group === next.group || next.id === 'flavoring' || next.id === 'extract') return false;
+  const isFatty = previous.triggerClass !== null || previous.group === 'nut' || previous.group === 'meat';
+  return FINAL_WORDS.includes(previousWord) || (isFatty && ['salt', 'water', 'sugar'].includes(next.id));
+}
+
+/** Splits at "and" and "with", and where a comma is missing between two foods. */
+function splitAtBoundaries(text: string): string[] {
+  const words = splitWords(text);
+  const spans = scanTermSpans(words.map(normalizeWord));
+  const isRunOn =
+    spans.filter(({ term }) => term.kind === 'food').length >=
+    MIN_RUN_ON_FOOD_COUNT +
+      2 * spans.filter(({ term }) => term.kind === 'conjunction' || term.kind === 'alternative').length;
+  const hasSharedHead = /^(?:flavor|extract|extractive|color|fiber|protein)$/.test(
+    normalizeWord(words[words.length - 1] ?? ''),
+  );
+  const ranges: [number, number][] = [];
+  let startIndex = 0;
+  let lastFood: (TermSpan & { entry: LexiconEntry }) | undefined;
+  let hasContent = false;
+  for (const span of spans) {
+    const { term } = span;
+    if (term.kind === 'origin' || term.kind === 'negation') {
+      if (!isRunOn) break;
+    } else if (term.kind === 'conjunction' && hasContent && !(hasSharedHead && lastFood?.entry.triggerClass === null)) {
+      ranges.push([startIndex, span.startIndex]);
+      [startIndex, lastFood, hasContent] = [span.endIndex, undefined, false];
+    } else if (term.kind === 'food') {
+      const isSeparate = isRunOn && (term.entry.role === undefined || term.entry.id === 'sugar');
+      if (lastFood && (isSeparate || isItemBoundary(lastFood.entry, words[lastFood.endIndex - 1]!, term.entry))) {
+        ranges.push([startIndex, lastFood.endIndex]);
+        startIndex = lastFood.endIndex;
+      }
+      lastFood = { ...span, entry: term.entry };
+    } else if (term.kind !== 'descriptor' && term.kind !== 'unknown' && term.kind !== 'modifier') {
+      lastFood = undefined;
+    }
+    hasContent ||= term.kind === 'food' || term.kind === 'unknown';
+  }
+  if (ranges.length === 0) return [text];
+  return [...ranges, [startIndex, words.length]].map((range) => words.slice(...range).join(' '));
+}
+
+/** True for text that names nothing to eat: "organic", "to preserve freshness", "gluten free", "12". */
+function isRemark(text: string): boolean {
+  const { ingredient, isNegated } = matchIngredient(text);
+  if (isNegated || (PURPOSE_PATTERN.test(text) && !ingredient?.triggerClass)) return true;
+  return !ingredient && !scanTermSpans(tokenizeName(text)).some(({ term }) => term.kind === 'unknown');
+}
+
+const listItemNames = memoizeByText((rawText): readonly string[] => {
+  const text = rawText.replace(
+    /^(?:[^a-z0-9\u00c0-\uffff]|(?:and|or|with|made (?:with|from|of)|including|containing|consists? of|of|in) )+/i,
+    '',
+  );
+  if (matchIngredient(text).ingredient?.isExactMatch && !/ (?:and|&|with|sugar|salt)\b|oil /i.test(text)) {
+    return isRemark(text) ? [] : [text];
+  }
+  return splitAtBoundaries(correctSpelling(text))
+    .map((name) => name.slice(0, MAX_INGREDIENT_NAME_LENGTH).trim())
+    .filter((name) => name.length > 1 && !isRemark(name));
+});
+
+function isBareOilSource(name: string): boolean {
+  return !/s$/i.test(name) && isOilSource(tokenizeName(name));
+}
+
+/** Joins "corn, canola or soybean oil", which commas and "and" have split, into one item. */
+function mergeOilChoices(nodes: LabelNode[]): LabelNode[] {
+  const mergedNodes: LabelNode[] = [];
+  for (const node of nodes) {
+    const match = /oils?$/i.test(node.text) ? /^(.{0,60}?) ?(\bor|\band|&) (.{2,60} oil)s?$/i.exec(node.text) : null;
+    const [, firstSource = '', conjunction = '', lastOil] = match ?? [];
+    if (!lastOil || (firstSource === '' ? conjunction.toLowerCase() !== 'or' : !isBareOilSource(firstSource))) {
+      mergedNodes.push(node);
+      continue;
+    }
+    const sources = firstSource === '' ? [] : [firstSource];
+    // The first item of "Corn, canola or soybean oil" is corn itself.
+    while (mergedNodes.length > 1 && isBareOilSource(mergedNodes[mergedNodes.length - 1]!.text)) {
+      sources.unshift(mergedNodes.pop()!.text);
+    }
+    mergedNodes.push({ ...node, text: [...sources.map((source) => `${source} oil`), lastOil].join(' / ') });
+  }
+  return mergedNodes;
+}
+
+/** Rewrites a parsed list so that each node names one ingredient. A remark keeps its node, unnamed, if it has children. */
+export function splitLabelItems(nodes: LabelNode[]): LabelNode[] {
+  return mergeOilChoices(nodes).flatMap((node) => {
+    const children = splitLabelItems(node.children);
+    const names = listItemNames(node.text);
+    if (names.length === 0) return children.length > 0 ? [{ ...node, text: '', children }] : [];
+    return names.map((text, index) => ({
+      text,
+      isTrace: node.isTrace,
+      percent: index === 0 ? node.percent : undefined,
+      children: index === names.length - 1 ? children : [],
+    }));
+  });
+}

@@ -1,0 +1,120 @@
+import { getTriggerNames, HIGH_FAT_PER_100G, LOW_FAT_PER_100G, type TriggerClass } from '../../ingredients';
+import { getFatLevelForAmount, getHigherFatLevel } from '../../ingredients/fatLevel';
+import type { Food, FoodLabel } from '../../schemas';
+import { MEAL_FAT_SAFETY_FACTOR, measureMealIngredient, sumFatGrams } from '../measureMeal';
+import { type MeasuredFood, type MeasuredIngredient, roundToTenth } from '../measurement';
+import {
+  estimateFatPer100g,
+  getMixtureFat,
+  getPartFat,
+  listProductParts,
+  type ProductPart,
+  sumSharePercent,
+} from './estimateFat';
+import { findProductKind } from './productKind';
+import { getUsualServingGrams } from './usualServing';
+
+/** Factor on a product's estimated fat before the caps apply. */
+export const PRODUCT_FAT_SAFETY_FACTOR = 1.4;
+const MAX_SAFETY_MARGIN_PER_100G = 8;
+const MIN_MAIN_SHARE_PERCENT = 10;
+const MIN_RECOGNIZED_SHARE_RATIO = 0.5;
+/** A label figure is ruled out if the ingredients indicate a high-fat food with this many times the fat. */
+const MAX_PLAUSIBLE_FAT_RATIO = 5;
+
+type ProductFat = { fatPer100g: number; maxFatPer100g: number; isEstimated: boolean; isLabelFatRejected: boolean };
+
+function hasRecognizedMajority(parts: readonly ProductPart[]): boolean {
+  const recognizedPercent = sumSharePercent(parts.filter(({ ingredient }) => ingredient));
+  return recognizedPercent > 0 && recognizedPercent >= sumSharePercent(parts) * MIN_RECOGNIZED_SHARE_RATIO;
+}
+
+function determineFat(title: string, parts: readonly ProductPart[], labelFat: number | undefined): ProductFat {
+  const isRuledOutBy = (fat: number): boolean => fat > HIGH_FAT_PER_100G && fat > labelFat! * MAX_PLAUSIBLE_FAT_RATIO;
+  if (
+    labelFat !== undefined &&
+    !(isRuledOutBy(getMixtureFat(parts)) && isRuledOutBy(estimateFatPer100g(title, parts)))
+  ) {
+    return { fatPer100g: labelFat, maxFatPer100g: labelFat, isEstimated: false, isLabelFatRejected: false };
+  }
+  const fatPer100g = estimateFatPer100g(title, parts);
+  const maxFatPer100g = Math.min(100, fatPer100g * PRODUCT_FAT_SAFETY_FACTOR, fatPer100g + MAX_SAFETY_MARGIN_PER_100G);
+  return { fatPer100g, maxFatPer100g, isEstimated: true, isLabelFatRejected: labelFat !== undefined };
+}
+
+/** Divides the product's fat among its parts, in proportion to what the lexicon expects of each. */
+function measureParts(
+  title: string,
+  parts: readonly ProductPart[],
+  fat: ProductFat,
+  eatenGrams: number,
+): MeasuredIngredient[] {
+  const productFatGrams = (fat.fatPer100g * eatenGrams) / 100;
+  const isLowFat = Math.max(fat.maxFatPer100g, (fat.maxFatPer100g * eatenGrams) / 100) <= LOW_FAT_PER_100G;
+  const expectedFats = parts.map(getPartFat);
+  const expectedTotal = expectedFats.reduce((total, value) => total + value, 0);
+  const mainFats = parts.map(({ input }, index) => (input.isLabelTrace ? -1 : expectedFats[index]!));
+  const mainSourceIndex = mainFats.indexOf(Math.max(...mainFats));
+  const kind = findProductKind(title);
+
+  return parts.map(({ input, ingredient, sharePercent }, index) => {
+    const isTrace = input.isLabelTrace === true;
+    const isMainSource = index === mainSourceIndex;
+    const fatGrams = expectedTotal > 0 ? (productFatGrams * expectedFats[index]!) / expectedTotal : 0;
+    const isMainSourceOfHighFat = isMainSource && fat.maxFatPer100g > HIGH_FAT_PER_100G;
+    const fatLevel = isTrace
+      ? 'low'
+      : getHigherFatLevel(getFatLevelForAmount(fatGrams), isMainSourceOfHighFat ? 'medium' : 'low');
+    // The label of cheddar lists milk, and that of potato chips lists oil.
+    const kindClass =
+      isMainSource &&
+      (kind?.triggerClass === 'fried'
+        ? ingredient?.group === 'fat'
+        : kind?.group === 'cheese' && ingredient?.group === 'dairy')
+        ? kind?.triggerClass
+        : null;
+    const triggerClass: TriggerClass | null =
+      kindClass ?? ingredient?.triggerClass ?? (fatLevel === 'high' || isMainSourceOfHighFat ? 'highFat' : null);
+    return {
+      input,
+      identity: ingredient?.id ?? getTriggerNames(input.name)[0] ?? input.name,
+      isRecognized: ingredient !== null,
+      isMain: sharePercent >= MIN_MAIN_SHARE_PERCENT,
+      isTrace,
+      fatLevel,
+      triggerClass: isLowFat || fatLevel === 'low' ? null : triggerClass,
+      matchNames: isMainSource && kind ? [input.name, kind.name] : [input.name],
+      eatenGrams: sharePercent > 0 ? Math.max(fatGrams, (eatenGrams * sharePercent) / 100) : null,
+      fatGrams: sharePercent > 0 && ingredient ? fatGrams : null,
+    };
+  });
+}
+
+export function measureProduct({ title, ingredients: inputs, portionCount }: Food, label: FoodLabel): MeasuredFood {
+  const parts = listProductParts(inputs);
+  const fat = determineFat(title, parts, label.fatPer100g);
+  const servingGrams = label.servingGrams ?? getUsualServingGrams(title, parts, fat.fatPer100g);
+  const eatenGrams = servingGrams * portionCount;
+  const measuredParts = measureParts(title, parts, fat, eatenGrams);
+
+  let partIndex = 0;
+  const ingredients = inputs.map((input) =>
+    input.sharePercent === undefined ? measureMealIngredient(input, portionCount) : measuredParts[partIndex++]!,
+  );
+  const additions = ingredients.filter(({ input }) => input.sharePercent === undefined);
+  const addedFatGrams = sumFatGrams(additions);
+  return {
+    ingredients,
+    hasSufficientData: !fat.isEstimated || hasRecognizedMajority(parts),
+    fatGrams: (fat.fatPer100g * eatenGrams) / 100 + addedFatGrams,
+    maxFatGrams: (fat.maxFatPer100g * eatenGrams) / 100 + addedFatGrams * MEAL_FAT_SAFETY_FACTOR,
+    isFatEstimated: fat.isEstimated || additions.length > 0,
+    maxFatPer100g: fat.maxFatPer100g,
+    label: {
+      fatPer100g: roundToTenth(fat.fatPer100g),
+      servingGrams,
+      isServingAssumed: label.servingGrams === undefined,
+      isLabelFatRejected: fat.isLabelFatRejected,
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { type FoodGroup, matchIngredient, type ResolvedIngredient } from '../../ingredients';
+import { memoizeByText } from '../../ingredients/memoize';
+
+/** In a product name, a made food outranks a raw one, which is often only its flavor. */
+const KIND_RANK_BY_GROUP: Partial<Record<FoodGroup, number>> = {
+  dish: 4,
+  snack: 4,
+  bakery: 3,
+  dairy: 2,
+  drink: 2,
+  sauce: 2,
+  sweet: 2,
+  cheese: 1,
+  fat: 1,
+  meat: 1,
+  poultry: 1,
+  fish: 1,
+};
+/** Kinds that take the name of another made food as their flavor: "Ice Cream, Cookie Dough". */
+const FLAVORED_KIND_PATTERN = /ice cream$|yogurt|cereal|dressing|chips|soup|^tea$|seasoning|creamer|candy/;
+
+export function getKindRank({ id, group }: ResolvedIngredient): number {
+  return FLAVORED_KIND_PATTERN.test(id) ? 5 : (KIND_RANK_BY_GROUP[group] ?? 0);
+}
+
+/** Finds what a product is from a name such as "Brand, Potato Chips, Sour Cream & Onion". */
+export const findProductKind = memoizeByText((productName): ResolvedIngredient | null => {
+  let kind: ResolvedIngredient | null = null;
+  for (const phrase of productName.split(/[,(:]| - /)) {
+    const [subject = ''] = phrase.split(/ (?:with|in) /i, 1);
+    const { ingredient } = matchIngredient(subject);
+    // The head of "cheese & onion crisps" follows the conjunction; "mac & cheese" is one phrase.
+    const lastPart = ingredient?.componentIds.length ? subject.split(/ and |&/i).pop()! : subject;
+    const candidate = matchIngredient(lastPart).ingredient ?? ingredient;
+    if (candidate && (!kind || getKindRank(candidate) > getKindRank(kind))) kind = candidate;
+  }
+  return kind && matchIngredient(kind.name).ingredient;
+});

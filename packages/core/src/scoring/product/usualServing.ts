@@ -1,0 +1,62 @@
+import { type FoodGroup, HIGH_FAT_PER_100G, type ResolvedIngredient } from '../../ingredients';
+import type { ProductPart } from './estimateFat';
+import { findProductKind, getKindRank } from './productKind';
+
+const DEFAULT_SERVING_GRAMS = 100;
+const READY_MEAL_GRAMS = 300;
+const BAR_GRAMS = 45;
+const SNACK_GRAMS = 30;
+const MIN_SERVING_GRAMS = 5;
+const MIN_READY_MEAL_PART_PERCENT = 5;
+/** A drink, a fruit or a staple with more fat per 100 g than this is a dry mix, a sauce or a snack. */
+const MAX_WATERY_FAT_PER_100G = 10;
+
+/** Kinds that are sold, or eaten from the package, in another amount than they add to a meal. */
+const SERVING_GRAMS_BY_CLASS = new Map([
+  ['cooking spray', 1],
+  ['oil', 14],
+  ['ice cream', 90],
+  ['cream', 30],
+  ['coconut milk', 80],
+  ['seeds', 30],
+  ['sugar', 30],
+  ['pizza', 160],
+  ['soup', 250],
+  ['salad', 150],
+  ['burger', 115],
+  ['porridge', 50],
+]);
+const WATERY_GROUPS: readonly FoodGroup[] = ['drink', 'fruit', 'vegetable', 'grain', 'legume', 'dairy'];
+const PROTEIN_GROUPS: readonly FoodGroup[] = ['meat', 'poultry', 'fish'];
+
+function isReadyMeal(parts: readonly ProductPart[]): boolean {
+  const mainIngredients = parts.flatMap(({ ingredient, sharePercent }) =>
+    ingredient && sharePercent >= MIN_READY_MEAL_PART_PERCENT ? ingredient : [],
+  );
+  return (
+    mainIngredients.some(({ group }) => PROTEIN_GROUPS.includes(group)) &&
+    mainIngredients.some(({ id }) => /(?:rice|pasta|noodles|potato|semolina)$/.test(id))
+  );
+}
+
+function getKindServingGrams({ id, parentIds, group, portionGrams }: ResolvedIngredient, fatPer100g: number): number {
+  const classId = [id, ...parentIds].find((candidate) => SERVING_GRAMS_BY_CLASS.has(candidate));
+  if (classId) return SERVING_GRAMS_BY_CLASS.get(classId)!;
+  const isWatery = WATERY_GROUPS.includes(group);
+  if (fatPer100g > HIGH_FAT_PER_100G && (isWatery || id === 'chips' || group === 'seasoning')) return SNACK_GRAMS;
+  if (fatPer100g > MAX_WATERY_FAT_PER_100G && isWatery) return Math.min(portionGrams, DEFAULT_SERVING_GRAMS);
+  return Math.max(MIN_SERVING_GRAMS, portionGrams);
+}
+
+/** Returns the usual portion of the kind of food that the product's name, or else its main ingredient, shows. */
+export function getUsualServingGrams(productName: string, parts: readonly ProductPart[], fatPer100g: number): number {
+  const namedKind = findProductKind(productName);
+  if (/\bbars?\b/i.test(productName) && namedKind?.group !== 'dairy' && namedKind?.group !== 'dish') return BAR_GRAMS;
+  const canBeMeal = !namedKind || (getKindRank(namedKind) < 3 && fatPer100g <= HIGH_FAT_PER_100G);
+  if (canBeMeal && isReadyMeal(parts)) return READY_MEAL_GRAMS;
+
+  const firstIngredient = parts[0]?.ingredient;
+  const kind = namedKind && getKindRank(namedKind) > 0 ? namedKind : (firstIngredient ?? namedKind);
+  if (kind) return getKindServingGrams(kind, fatPer100g);
+  return fatPer100g > HIGH_FAT_PER_100G ? BAR_GRAMS : DEFAULT_SERVING_GRAMS;
+}

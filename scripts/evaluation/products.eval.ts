@@ -1,0 +1,91 @@
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { type Assessment, assessProduct, HIGH_FAT_PER_100G, LOW_FAT_PER_100G } from '@gallwise/core';
+import { hasFatFigure, isHeldOut, type ProductSample, readProductSamples } from './products/productSamples';
+
+type Scorer = typeof assessProduct;
+
+const sumValues = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+const getMedian = (values: number[]): number =>
+  [...values].sort((first, second) => first - second)[values.length >> 1]!;
+const formatRatio = (count: number, total: number): string => `${((100 * count) / total).toFixed(2)}% of ${total}`;
+const formatShare = (outcomes: boolean[]): string => formatRatio(outcomes.filter(Boolean).length, outcomes.length);
+const formatMeanGrams = (values: number[]): string => `${(sumValues(values) / values.length).toFixed(2)} g`;
+const isLowerRisk = (assessment: Assessment): boolean => assessment.status === 'scored' && assessment.band === 'safe';
+const assessTextOnly = (assess: Scorer, { name, ingredientsText }: ProductSample): Assessment =>
+  assess({ name, ingredientsText }, []);
+
+function measureBands(assess: Scorer, samples: ProductSample[]): Record<string, string> {
+  const highFatSamples = samples.filter(hasFatFigure).filter(({ fatPer100g }) => fatPer100g > HIGH_FAT_PER_100G);
+  const lowFatSamples = samples.filter(hasFatFigure).filter(({ fatPer100g }) => fatPer100g <= LOW_FAT_PER_100G);
+  return {
+    'High fat called lower risk, text only': formatShare(
+      highFatSamples.map((sample) => isLowerRisk(assessTextOnly(assess, sample))),
+    ),
+    'High fat called lower risk, full label': formatShare(
+      highFatSamples.map((sample) => isLowerRisk(assess(sample, []))),
+    ),
+    'Low fat not called lower risk, text only': formatShare(
+      lowFatSamples.map((sample) => !isLowerRisk(assessTextOnly(assess, sample))),
+    ),
+    'No score, text only': formatShare(samples.map((sample) => assessTextOnly(assess, sample).status !== 'scored')),
+    'No score, full label': formatShare(samples.map((sample) => assess(sample, []).status !== 'scored')),
+  };
+}
+
+function measureGallwise(samples: ProductSample[]): Record<string, string> {
+  const fatErrors: number[] = [];
+  const servingRatios: number[] = [];
+  const unrecognizedOutcomes: boolean[] = [];
+  for (const sample of samples) {
+    const assessment = assessTextOnly(assessProduct, sample);
+    if (sample.set === 'en-2026')
+      unrecognizedOutcomes.push(...assessment.ingredients.map(({ recognized }) => !recognized));
+    if (assessment.status !== 'scored') continue;
+    if (hasFatFigure(sample)) fatErrors.push(Math.abs(assessment.label!.fatPer100g! - sample.fatPer100g));
+    if (sample.servingGrams) servingRatios.push(assessment.label!.servingGrams / sample.servingGrams);
+  }
+  return {
+    ...measureBands(assessProduct, samples),
+    'Mean error of fat per 100 g': formatMeanGrams(fatErrors),
+    'Ingredients unrecognized, en-2026': formatShare(unrecognizedOutcomes),
+    'Usual portion within 2x of the serving': formatShare(servingRatios.map(isWithinFactorTwo)),
+  };
+}
+
+function isWithinFactorTwo(ratio: number): boolean {
+  return ratio >= 0.5 && ratio <= 2;
+}
+
+/** Baselines: a keyword list for bands, the median for amounts, and Open Food Facts' parser for recognition. */
+function measureBaselines(assessKeywords: Scorer, samples: ProductSample[]): Record<string, string> {
+  const fats = samples.filter(hasFatFigure).map(({ fatPer100g }) => fatPer100g);
+  const servings = samples.flatMap(({ servingGrams }) => servingGrams ?? []);
+  const [medianFat, medianServing] = [getMedian(fats), getMedian(servings)];
+  const parsedCount = sumValues(samples.map(({ offIngredientCount = 0 }) => offIngredientCount));
+  const recognizedCount = sumValues(samples.map(({ offRecognizedCount = 0 }) => offRecognizedCount));
+  return {
+    ...measureBands(assessKeywords, samples),
+    'Mean error of fat per 100 g': formatMeanGrams(fats.map((fat) => Math.abs(fat - medianFat))),
+    'Ingredients unrecognized, en-2026': formatRatio(parsedCount - recognizedCount, parsedCount),
+    'Usual portion within 2x of the serving': formatShare(
+      servings.map((grams) => isWithinFactorTwo(medianServing / grams)),
+    ),
+  };
+}
+
+export async function evaluate(dataDirectory: string): Promise<void> {
+  const baselineUrl = pathToFileURL(path.join(dataDirectory, '../tools/keyword-baseline.mjs'));
+  const baseline = (await import(baselineUrl.href)) as { assessProduct: Scorer };
+  const samples = readProductSamples(dataDirectory);
+  const baselines = measureBaselines(baseline.assessProduct, samples);
+  const heldOutFigures = measureGallwise(samples.filter(isHeldOut));
+  console.table(
+    Object.entries(measureGallwise(samples)).map(([measure, figure]) => ({
+      measure,
+      baseline: baselines[measure],
+      'all products': figure,
+      'held out': heldOutFigures[measure],
+    })),
+  );
+}
