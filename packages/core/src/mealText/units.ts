@@ -31,7 +31,7 @@ function defineUnit(spellings: string, milliliters?: number): UnitOfMeasure {
 export const UNITS: Record<string, UnitOfMeasure> = {
   ...Object.fromEntries(
     Object.entries<UnitOfMeasure>(unitsOfMeasure).map(([id, unit]) => {
-      const spellings = EXTRA_SPELLINGS[id as keyof typeof unitsOfMeasure]?.split(' ') ?? [];
+      const spellings = EXTRA_SPELLINGS[id]?.split(' ') ?? [];
       return [
         id,
         { ...unit, alternates: [...(unit.alternates ?? []), ...spellings.map((text) => text.replace('_', ' '))] },

@@ -1,6 +1,6 @@
 import { findDishByName } from '../../dishes';
 import { matchIngredient, resolveIngredient } from '../../ingredients';
-import { type Component, guessIngredient, isInClass, isInGroup, scaleComponents, sumGrams } from '../component';
+import { type Component, guessIngredient, isInGroup, scaleComponents, sumGrams } from '../component';
 import { QUANTITY_SOURCE } from '../quantity';
 import { findSpellingCandidate, type SpellingCorrection } from '../spelling';
 import { isMassUnit } from '../units';
