@@ -22,7 +22,12 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     { ...nodeProject, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/*.emulator.test.ts'] },
-    { ...nodeProject, displayName: 'emulator', testMatch: ['**/*.emulator.test.ts'] },
+    {
+      ...nodeProject,
+      displayName: 'emulator',
+      testMatch: ['**/*.emulator.test.ts'],
+      setupFiles: ['<rootDir>/dev/scripts/setUpEmulatorTests.ts'],
+    },
     createNativeProject('ios'),
     createNativeProject('android'),
   ],

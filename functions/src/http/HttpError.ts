@@ -4,6 +4,7 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   invalidRequest: 400,
   unauthenticated: 401,
   recentSignInRequired: 401,
+  accountDeleted: 401,
   notFound: 404,
   payloadTooLarge: 413,
   quotaExceeded: 429,

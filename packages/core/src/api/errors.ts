@@ -4,6 +4,7 @@ export const apiErrorCodeSchema = z.enum([
   'invalidRequest',
   'unauthenticated',
   'recentSignInRequired',
+  'accountDeleted',
   'notFound',
   'payloadTooLarge',
   'quotaExceeded',

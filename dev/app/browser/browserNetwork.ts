@@ -1,0 +1,11 @@
+import type { NetworkMonitor } from '@/services/network/NetworkMonitor';
+
+export const browserNetwork: NetworkMonitor = {
+  subscribe: (listener) => {
+    const controller = new AbortController();
+    for (const type of ['online', 'offline'])
+      window.addEventListener(type, () => listener(navigator.onLine), { signal: controller.signal });
+    listener(navigator.onLine);
+    return () => controller.abort();
+  },
+};

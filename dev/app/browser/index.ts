@@ -1,0 +1,21 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import { enableScreens } from 'react-native-screens';
+import type { DeviceServices } from '@/services/Services';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserDocuments } from './browserDocuments';
+import { browserNetwork } from './browserNetwork';
+import { browserPhotoFiles } from './browserPhotoFiles';
+import { tesseractRecognizer } from './tesseractRecognizer';
+
+// Hides inactive tabs, as on a phone. Browsers default to leaving them focusable behind the active one.
+enableScreens();
+
+export const authPersistence = browserLocalPersistence;
+
+export const deviceServices: DeviceServices = {
+  DateTimePicker: BrowserDateTimePicker,
+  documents: browserDocuments,
+  network: browserNetwork,
+  photoFiles: browserPhotoFiles,
+  textRecognizer: tesseractRecognizer,
+};

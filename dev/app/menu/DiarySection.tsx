@@ -1,0 +1,1 @@
+export const DiarySection = (): null => null;

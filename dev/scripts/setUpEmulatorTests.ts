@@ -1,0 +1,3 @@
+import { localEnvironment } from './localStack';
+
+Object.assign(process.env, localEnvironment);

@@ -1,0 +1,6 @@
+export * from './bands';
+export * from './BandPill';
+export * from './DisclaimerFooter';
+export * from './MealPhoto';
+export * from './MealRow';
+export * from './ScoreBadge';

@@ -1,0 +1,5 @@
+import type { ScreenMap } from '@/navigation/routes';
+
+export const historyScreens = {} satisfies ScreenMap;
+
+export const HistoryScreen = (): null => null;

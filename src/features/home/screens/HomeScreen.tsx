@@ -1,0 +1,120 @@
+import { createTimestamp, getDayKey } from '@gallwise/core';
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Salad from 'lucide-react-native/icons/salad';
+import Utensils from 'lucide-react-native/icons/utensils';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AttackButton } from '@/components/AttackButton';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Screen,
+  Section,
+  TabHeader,
+} from '@/components/kit';
+import { MealRow } from '@/components/meal';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useHistoryStartMs } from '@/hooks/usePlan';
+import { formatDayAndTime } from '@/locales/formatters';
+import { useDeletions, useDiary } from '@/stores/hooks';
+import { HeroCard } from '../components/HeroCard';
+import { RetryPhotos } from '../components/RetryPhotos';
+import { SyncNotice } from '../components/SyncNotice';
+
+const RECENT_MEAL_COUNT = 5;
+/** Bounds the work of a render on a long diary; far above the meals of one day. */
+const SCANNED_MEAL_COUNT = 200;
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const currentTimeMs = useCurrentTime();
+  const historyStartMs = useHistoryStartMs();
+  const pendingIds = useDeletions((state) => state.pendingIds);
+  const meals = useDiary((state) => state.meals)
+    .slice(0, SCANNED_MEAL_COUNT)
+    .filter((meal) => !pendingIds.has(meal.id) && Date.parse(meal.eatenAt ?? meal.createdAt) >= historyStartMs);
+  const todayKey = getDayKey(createTimestamp(currentTimeMs));
+  const fatGramsToday = meals
+    .filter(({ eatenAt }) => eatenAt && getDayKey(eatenAt) === todayKey)
+    .reduce((total, meal) => total + (meal.fatGrams ?? 0), 0);
+
+  return (
+    <Screen
+      testID="home-screen"
+      header={
+        <TabHeader
+          title={t('common.appName')}
+          trailing={
+            <IconButton
+              icon={LifeBuoy}
+              accessibilityLabel={t('common.whenToGetHelp')}
+              onPress={() => navigation.navigate('GetHelp')}
+            />
+          }
+        />
+      }
+    >
+      <Column>
+        <HeroCard fatGramsToday={fatGramsToday} />
+        <AttackButton />
+        <SyncNotice />
+        <RetryPhotos />
+      </Column>
+      <ListGroup>
+        <ListRow
+          icon={Salad}
+          title={t('home.ideas.title')}
+          hint={t('home.ideas.hint')}
+          onPress={() => navigation.navigate('MealIdeas')}
+          testID="home-ideas"
+        />
+        <ListRow
+          icon={BookOpen}
+          tone="accent"
+          title={t('home.recipes.title')}
+          hint={t('home.recipes.hint')}
+          onPress={() => navigation.navigate('SavedRecipes')}
+          testID="home-recipes"
+        />
+      </ListGroup>
+      <Section
+        title={t('home.recentMeals')}
+        action={
+          meals.length > 0 && (
+            <Button
+              variant="ghost"
+              isCompact
+              label={t('home.seeAll')}
+              onPress={() => navigation.navigate('Main', { screen: 'History' })}
+            />
+          )
+        }
+      >
+        {meals.length === 0 ? (
+          <Card>
+            <EmptyState icon={Utensils} title={t('home.empty.title')} message={t('home.empty.message')} />
+          </Card>
+        ) : (
+          <ListGroup testID="recent-meals">
+            {meals.slice(0, RECENT_MEAL_COUNT).map((meal) => (
+              <MealRow
+                key={meal.id}
+                meal={meal}
+                hint={meal.eatenAt ? formatDayAndTime(meal.eatenAt, currentTimeMs) : t('home.savedForLater')}
+                onPress={() => navigation.navigate('MealDetail', { mealId: meal.id })}
+              />
+            ))}
+          </ListGroup>
+        )}
+      </Section>
+    </Screen>
+  );
+}

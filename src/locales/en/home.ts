@@ -1,0 +1,22 @@
+export const home = {
+  heroTitle: 'Check before you eat',
+  scansUsed: '{{usedCount}}/{{limit}} photo scans today',
+  scansUnlimited: 'Unlimited photo scans',
+  scansReset: 'More scans at {{time}}',
+  fatToday: '{{grams}} fat today',
+  actions: { photo: 'Photo scan', barcode: 'Barcode', type: 'Type a meal' },
+  ideas: { title: 'What can I eat?', hint: 'Lower-fat ideas picked for you' },
+  recipes: { title: 'Saved recipes', hint: 'Your safer versions' },
+  recentMeals: 'Recent meals',
+  seeAll: 'See all',
+  savedForLater: 'Saved for later',
+  empty: { title: 'No meals yet', message: 'Scan or type your next meal, and it will show up here with its score.' },
+  retryPhoto: { title: 'A photo is waiting', hint: 'Tap to finish its scan' },
+  sync: {
+    restoring: 'Restoring your diary: {{loadedCount}} of {{totalCount}}',
+    unsent_one: '{{count}} change is saved on this phone and will be backed up when Gallwise can be reached.',
+    unsent_other: '{{count}} changes are saved on this phone and will be backed up when Gallwise can be reached.',
+    rejected_one: "{{count}} entry couldn't be backed up. It stays on this phone and in your exports.",
+    rejected_other: "{{count}} entries couldn't be backed up. They stay on this phone and in your exports.",
+  },
+} as const;

@@ -1,0 +1,8 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { NetworkMonitor } from './NetworkMonitor';
+
+export function createNetInfoMonitor(): NetworkMonitor {
+  // By default NetInfo polls a Google host to test reachability.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return { subscribe: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)) };
+}

@@ -1,0 +1,3 @@
+export type { Tone } from './palettes';
+export * from './theme';
+export type { SpacingName, TextVariant } from './tokens';
