@@ -1,5 +1,7 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { openSync } from 'node:fs';
 import { setTimeout as delay } from 'node:timers/promises';
-import { execa } from 'execa';
 import { localEnvironment } from './localStack';
 
 const STARTUP_TIMEOUT_MS = 240_000;
@@ -17,27 +19,28 @@ export function startProcess(
   commandArguments: string[],
   options: ChildProcessOptions,
 ): ChildProcessHandle {
-  const output = options.logFile ? ({ file: options.logFile, append: true } as const) : 'inherit';
-  const child = execa(command, commandArguments, {
+  const output = options.logFile ? openSync(options.logFile, 'w') : 'inherit';
+  const child = spawn(command, commandArguments, {
     cwd: options.cwd,
-    env: { ...localEnvironment, ...options.env },
+    env: { ...process.env, ...localEnvironment, ...options.env },
     stdio: ['ignore', output, output],
-    buffer: false,
     detached: true,
-    preferLocal: true,
-    reject: false,
-    killSignal: 'SIGINT',
-    forceKillAfterDelay: SHUTDOWN_TIMEOUT_MS,
   });
   const handle: ChildProcessHandle = {
-    exitCode: child.then((result) => {
-      runningProcesses.delete(handle);
-      if (result.code === 'ENOENT') console.error(`${command} is not on PATH. README.md lists the prerequisites.`);
-      return result.exitCode ?? 1;
-    }),
+    exitCode: once(child, 'exit')
+      .then(() => child.exitCode ?? 1)
+      .catch((error: Error) => {
+        console.error(`${command} did not start (${error.message}). README.md lists the prerequisites.`);
+        return 1;
+      })
+      .finally(() => runningProcesses.delete(handle)),
     stop: async () => {
-      child.kill();
+      if (child.pid === undefined || !runningProcesses.has(handle)) return;
+      const processGroup = -child.pid;
+      process.kill(processGroup, 'SIGINT');
+      const timer = setTimeout(() => process.kill(processGroup, 'SIGKILL'), SHUTDOWN_TIMEOUT_MS);
       await handle.exitCode;
+      clearTimeout(timer);
     },
   };
   runningProcesses.add(handle);

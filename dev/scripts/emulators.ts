@@ -1,4 +1,4 @@
-import { copyFile, mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { context as createBuildContext } from 'esbuild';
 import functionsManifest from '../../functions/package.json';
@@ -31,11 +31,11 @@ async function bundleFunctions(): Promise<void> {
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest));
 }
 
+/** Names no rules file: the functions use the Admin SDK, and the rules tests load firestore.rules themselves. */
 async function writeFirebaseConfiguration(host: string): Promise<void> {
   const { app, firestoreWebsocket, firestore, ...otherPorts } = localStack.ports;
   const configuration = {
     functions: { source: 'functions' },
-    firestore: { rules: 'firestore.rules' },
     emulators: {
       ...Object.fromEntries(Object.entries(otherPorts).map(([name, port]) => [name, { host, port }])),
       firestore: { host, port: firestore, websocketPort: firestoreWebsocket },
@@ -43,14 +43,13 @@ async function writeFirebaseConfiguration(host: string): Promise<void> {
       singleProjectMode: false,
     },
   };
-  await copyFile(path.join(ROOT_DIRECTORY, 'firestore.rules'), path.join(GENERATED_DIRECTORY, 'firestore.rules'));
   await writeFile(path.join(GENERATED_DIRECTORY, 'firebase.json'), JSON.stringify(configuration));
 }
 
 /** Starts the Auth, Firestore and Functions emulators and resolves when they accept requests. */
 export async function startEmulators({ host, dataDirectory }: EmulatorOptions): Promise<ChildProcessHandle> {
   await mkdir(GENERATED_DIRECTORY, { recursive: true });
-  await Promise.all([bundleFunctions(), writeFirebaseConfiguration(host), writeFile(EMULATOR_LOG_FILE, '')]);
+  await Promise.all([bundleFunctions(), writeFirebaseConfiguration(host)]);
 
   const commandArguments = ['emulators:start', '--only', 'auth,firestore,functions', '--project', localStack.projectId];
   if (dataDirectory) {
