@@ -16,6 +16,8 @@ function normalizeNumbers(line: string): string {
     .replace(/(\d),(?=\d{1,3}(?![\d/]))/g, '$1.')
     .replace(/(^|[^\d/])(\d{1,2})(?:-| and | & )(?=\d\/\d|[¼-¾⅐-⅞])/gi, '$1$2 ')
     .replace(/(\d) ?- (?=[a-z])/gi, '$1 ')
+    .replace(/\b([1-9])(?=1\/[23468]\b|2\/3\b|3\/4\b)/g, '$1 ')
+    .replace(/([a-z.])\/(?=[\d¼-¾⅐-⅞])/gi, '$1 / ')
     .replace(/([\d¼-¾⅐-⅞])(?=[a-z×])(?!up\b)/gi, '$1 ')
     .replace(/(^| )[x×](?=\d)/gi, '$1x ')
     .replaceAll('×', 'x');

@@ -6,7 +6,7 @@ import { splitLines } from './normalizeText';
 import { hasAmount } from './recipe/lineAmount';
 import { isMeasuredLine, outlineText, type TextOutline } from './recipe/outlineText';
 import { parseRecipe } from './recipe/parseRecipe';
-import { estimateServingCount } from './recipe/servings';
+
 import { isTitleLine } from './recipe/title';
 import type { SpellingCorrection } from './spelling';
 
@@ -37,10 +37,10 @@ export type MealTextOptions = { /** Overrides a recipe's own serving count. */ s
 type Reading = Pick<ParsedMealText, 'servings' | 'corrections'> & { title?: string; components: Component[] };
 
 function isRecipe(outline: TextOutline, servingCount: number | undefined): boolean {
-  const { foodLines, hasRecipeHeading, methodLines } = outline;
+  const { foodLines, hasIngredientsHeading, methodLines } = outline;
   const measuredLineCount = foodLines.filter(isMeasuredLine).length;
   const hasServingCount = outline.servingCount !== null || servingCount !== undefined;
-  if (hasRecipeHeading || measuredLineCount >= MIN_RECIPE_MEASURED_LINE_COUNT) return true;
+  if (hasIngredientsHeading || measuredLineCount >= MIN_RECIPE_MEASURED_LINE_COUNT) return true;
   return (
     (hasServingCount && foodLines.some(({ amount }) => hasAmount(amount))) ||
     (methodLines.length > 0 && measuredLineCount > 0)
@@ -54,18 +54,14 @@ function readRecipe(outline: TextOutline, servingCount: number | undefined): Rea
   const isEvidentRecipe =
     statedCount !== null || methodLines.length > 0 || otherLines.length >= MIN_EVIDENT_RECIPE_LINE_COUNT;
   const hasTitleLine =
-    preambleLines.length === 0 && firstLine !== undefined && isTitleLine(firstLine, otherLines, isEvidentRecipe);
-  const { components, corrections } = parseRecipe(hasTitleLine ? otherLines : foodLines, methodLines);
-
-  const count = statedCount ?? estimateServingCount(components.filter(({ isPerServing }) => !isPerServing));
+    !outline.hasIngredientsHeading && firstLine !== undefined && isTitleLine(firstLine, otherLines, isEvidentRecipe);
+  const recipe = parseRecipe(hasTitleLine ? otherLines : foodLines, methodLines, statedCount);
+  const source = servingCount !== undefined ? 'option' : statedCount === null ? 'assumed' : 'text';
   return {
     title: hasTitleLine ? firstLine.line : preambleLines[0],
-    components: components.map(({ name, portionGrams, isPerServing }) => ({
-      name,
-      portionGrams: portionGrams === undefined || isPerServing ? portionGrams : portionGrams / count,
-    })),
-    servings: { count, source: servingCount !== undefined ? 'option' : statedCount === null ? 'assumed' : 'text' },
-    corrections,
+    components: recipe.components,
+    servings: { count: recipe.servingCount, source },
+    corrections: recipe.corrections,
   };
 }
 

@@ -45,7 +45,7 @@ export const UNITS: Record<string, UnitOfMeasure> = {
   drizzle: defineUnit('drizzle pat dab squeeze smear scrape', 6),
   sprinkle: defineUnit('sprinkle sprinkling', 8),
   handful: defineUnit('handful fistful', 60),
-  shot: defineUnit('shot', 40),
+  shot: defineUnit('shot jigger', 40),
   glass: defineUnit('glass', 240),
   mug: defineUnit('mug', 300),
   ladle: defineUnit('ladle', 120),

@@ -4,10 +4,11 @@ import { getPhraseTrie } from '../ingredients/lexiconIndex';
 import { createLazyGetter } from '../ingredients/memoize';
 import { splitList, tokenizeName } from '../ingredients/tokenize';
 import { type Keyword, KEYWORDS } from './keywords';
+import { NEUTRAL_WORDS } from './neutralWords';
 import { UNITS } from './units';
 
 /** The meanings that a phrase has beyond the ingredient lexicon. Context selects one. */
-export type Readings = { dish?: Dish; form?: DishForm; keyword?: Keyword };
+export type Readings = { dish?: Dish; form?: DishForm; keyword?: Keyword; isNeutral?: boolean };
 
 export type TrieNode<Value> = { term?: Value; children?: Map<string, TrieNode<Value>> };
 
@@ -28,6 +29,7 @@ export const getMealTrie = createLazyGetter((): TrieNode<Readings> => {
   for (const dish of listDishes()) addPhrases([dish.name, ...dish.synonyms], { dish });
   for (const form of DISH_FORMS) addPhrases(splitList(form.names), { form });
   for (const [keyword, spellings] of KEYWORDS) addPhrases(splitList(spellings), { keyword });
+  addPhrases(splitList(NEUTRAL_WORDS), { isNeutral: true });
   for (const [unitId, { short, plural, alternates = [], type }] of Object.entries(UNITS)) {
     if (type === 'other' || (type === 'length' && unitId !== 'inch')) continue;
     const spellings = [unitId, short, plural, ...alternates].filter((spelling) => !/^[tc]\.?$/i.test(spelling));

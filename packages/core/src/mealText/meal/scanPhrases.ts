@@ -63,7 +63,7 @@ function segmentTokens(tokens: Token[]): Phrase[] {
     const phrase: Phrase = { ...readings, term, text, tokens: phraseTokens };
     const value = QUANTITY_PATTERN.test(text) ? parseQuantity(text) : null;
     if (value) phrase.keyword = { kind: 'count', value };
-    else if (text.endsWith('%')) phrase.term ??= { kind: 'descriptor' };
+    else if (phrase.isNeutral || text.endsWith('%')) phrase.term ??= { kind: 'descriptor' };
     phrases.push(phrase);
   }
   return phrases.reverse();

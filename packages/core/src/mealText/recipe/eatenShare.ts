@@ -9,11 +9,16 @@ const EDIBLE_SHARES: readonly (readonly [RegExp, number])[] = [
   [/\b(?:bone[- ]in|on the bone|with bones?)\b/, 0.8],
 ];
 
-/** Returns the share of a weighed meat or fish that is eaten. `description` is the line in lower case. */
-export function getEdibleShare(name: string, description: string): number {
-  if (!isInGroup(name, ['meat', 'poultry', 'fish']) || /\b(?:boneless|boned|shelled|shucked|meat)\b/.test(description))
-    return 1;
-  return EDIBLE_SHARES.find(([pattern]) => pattern.test(description))?.[1] ?? 1;
+/** Raw meat and fish lose water and some fat in cooking, and the lexicon's figures lie between raw and cooked. */
+const COOKING_YIELD = 0.85;
+
+/** Returns the share of an ingredient's stated amount that is eaten. `line` is in lower case. */
+export function getEatenShare(name: string, line: string, isWeighed: boolean): number {
+  if (!isInGroup(name, ['meat', 'poultry', 'fish']) || isInClass(name, ['processed meat'])) return 1;
+  const hasRefuse = isWeighed && !/\b(?:boneless|boned|shelled|shucked|meat)\b/.test(line);
+  const edibleShare = (hasRefuse ? EDIBLE_SHARES.find(([pattern]) => pattern.test(line))?.[1] : undefined) ?? 1;
+  const keepsFat = /\b(?:cooked|rotisserie|leftover|smoked|canned|ground|minced?)\b/.test(name);
+  return edibleShare * (keepsFat ? 1 : COOKING_YIELD);
 }
 
 /** Oil that deep-fried food takes up, as a share of its raw weight. */
@@ -27,17 +32,17 @@ const MAX_EATEN_OIL_GRAMS = 600;
 
 export const mentionsDeepFrying = (text: string): boolean => /\b(?:deep|shallow)[- ]?(?:fat )?fr[yi]/i.test(text);
 
-/** Tests whether a line is oil to fry in, most of which stays in the pan. `grams` is null if the line has no amount. */
-export function isFryingBath(name: string, grams: number | null, description: string, isFriedRecipe: boolean): boolean {
+/** Tests whether a line is oil to fry in, most of which stays in the pan. `grams` is absent if the line has no amount. */
+export function isFryingBath(name: string, grams: number | undefined, line: string, isFriedRecipe: boolean): boolean {
   if (!isInClass(name, ['oil', 'lard', 'shortening']) || isInClass(name, ['cooking spray'])) return false;
-  const isForFrying = /\b(?<!(?:stir|pan|air)[- ])fry(?:ing|er)?\b/.test(description);
-  if (grams === null) return isForFrying;
+  const isForFrying = /\b(?<!(?:stir|pan|air)[- ])fry(?:ing|er)?\b/.test(line);
+  if (grams === undefined) return isForFrying;
   return grams > (isForFrying ? MAX_FULLY_ABSORBED_GRAMS : isFriedRecipe ? MIN_FRYING_BATH_GRAMS : MAX_EATEN_OIL_GRAMS);
 }
 
-/** Returns the grams of oil that the solid foods among `components` absorb from a bath of `bathGrams`. */
-export function getAbsorbedOilGrams(components: readonly Component[], bathGrams: number | null): number {
+/** Returns the grams of oil that the solid foods among `components` absorb from a bath of `bathGrams`; 0 means unmeasured. */
+export function getAbsorbedOilGrams(components: readonly Component[], bathGrams: number): number {
   const solids = components.filter(({ name }) => !isInGroup(name, ['dairy', 'drink', 'fat', 'sauce', 'sweet']));
   const absorbedGrams = sumGrams(solids) * ABSORBED_OIL_SHARE;
-  return bathGrams === null ? absorbedGrams : Math.min(bathGrams, Math.max(absorbedGrams, MAX_FULLY_ABSORBED_GRAMS));
+  return bathGrams < 1 ? absorbedGrams : Math.min(bathGrams, Math.max(absorbedGrams, MAX_FULLY_ABSORBED_GRAMS));
 }

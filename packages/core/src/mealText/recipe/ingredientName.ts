@@ -1,20 +1,32 @@
-import { matchIngredient } from '../../ingredients';
-import { splitWords } from '../../ingredients/tokenize';
+import { resolveIngredient } from '../../ingredients';
+import { createLazyGetter } from '../../ingredients/memoize';
+import { splitList, splitWords } from '../../ingredients/tokenize';
 import { guessIngredient } from '../component';
+import { NEUTRAL_WORDS } from '../neutralWords';
 
 /** Starts a comment on the food: its purpose, an example or a second amount. */
 const COMMENT_PATTERN =
-  / (?:for|plus|such as|like|to taste|to serve|to garnish|to top|as needed|if |from|about|cut|at room|of (?:your )?choice|divided|optional|see|i use|i like|preferably)(?:\b|(?<= )).*/;
+  / (?:for|plus|such as|like|to|as|if|from|about|approximately|weighing|according|per|(?:[a-z]+ )?into|cut in|dissolved|at room|of (?:your )?choice|divided|optional|see|i use|i like|preferably|(?:with |and )?(?:the )?(?!skin |fat )[a-z]+ (?:removed|attached|reserved))\b.*/;
 const ALTERNATIVE_PATTERN = /\b(?:or|substitute|instead|can use|if)\b/;
 /** Words outside the name that change a food's fat: "ground beef (93% lean)", "chicken thighs, skinless". */
 const FAT_QUALIFIER_PATTERN =
-  /\d{1,2} ?% ?(?:lean|fat)|\b(?:skinless|skin removed|skin[- ]on|(?:extra[- ])?lean|(?:low|reduced|non)[- ]?fat|fat[- ]free|in (?:olive )?oil)\b/;
+  /\d{1,2} ?% ?(?:lean|fat)|\b(?:skinless|skin removed|skin off|skin[- ]on|(?:extra[- ])?lean|(?:low|reduced|non)[- ]?fat|fat[- ]free|in (?:olive )?oil)\b/;
 
 const trimName = (text: string): string =>
   text
     .replace(/\s+/g, ' ')
     .replace(/^(?:[\s.,;:/+"'x-]+(?= |$)|[\s.,;:/+"'-]+|(?:of|a|an|the|each|plus)\b)+/, '')
     .replace(/[\s.,;:/+"!-]{1,9}$/, '');
+
+const getNeutralWordPattern = createLazyGetter(
+  () => new RegExp(String.raw`\b(?:${splitList(NEUTRAL_WORDS).join('|')})(?![a-z'])-?`, 'g'),
+);
+
+function removeNeutralWords(name: string): string {
+  if (resolveIngredient(name)) return name;
+  const plainName = trimName(name.replace(getNeutralWordPattern(), ''));
+  return guessIngredient(plainName) ? plainName : name;
+}
 
 /** Separates `text` into the parts outside and inside brackets. */
 function splitBrackets(text: string): { mainText: string; bracketText: string } {
@@ -32,7 +44,7 @@ function splitBrackets(text: string): { mainText: string; bracketText: string } 
 
 /** Returns the first of several alternatives. In "chicken or vegetable stock" they share their last word. */
 function selectAlternative(name: string): string {
-  const [first = '', ...others] = name.split(/ (?:and\/)?or |(?<=[a-z]{3}) ?\/ ?(?=[a-z]{3})/);
+  const [first = '', ...others] = name.split(/[ -](?:and\/)?or |(?<=[a-z]{3}) ?\/ ?(?=[a-z]{3})/);
   const sharedWords = others[others.length - 1]?.split(' ').slice(1) ?? [];
   const completedName = `${first} ${sharedWords[sharedWords.length - 1] ?? ''}`;
   const completed = sharedWords.length > 0 ? guessIngredient(completedName) : null;
@@ -53,7 +65,9 @@ export function extractIngredientName(description: string): string {
 
   const foodText = trimName(segments.slice(0, foodIndex + 1).join(' '));
   const uncommentedText = foodText.replace(COMMENT_PATTERN, '');
-  const name = selectAlternative(trimName(matchIngredient(uncommentedText).ingredient ? uncommentedText : foodText));
+  const name = removeNeutralWords(
+    selectAlternative(trimName(guessIngredient(uncommentedText) ? uncommentedText : foodText)),
+  );
 
   const comments = [...segments.slice(foodIndex + 1), ...bracketText.split(',')];
   const qualifier = comments

@@ -23,20 +23,21 @@ const BARE_UNIT_PATTERN = new RegExp(
   'i',
 );
 const PREFIX_PATTERN =
-  /^(?:\(?optional\)?:?|about|approx\.?|approximately|around|scant|up to|(?:(?:finely |grated |the )*(?:juice|zest)(?: and| &)? )+(?:of|from)?) ?/i;
+  /^(?:\(?optional\)?:?|about|approximately|approx\.?|around|scant|up to|(?:(?:finely |grated |the )*(?:juice|zest)(?: and| &)? )+(?:of|from)?) ?/i;
 const NUMBER_WORD_PATTERN = new RegExp(`^(${NUMBER_WORDS.join('|')}) (?!spice)`, 'i');
 const LEADING_COUNT_PATTERN = new RegExp(String.raw`^(${QUANTITY_SOURCE})(?![\d.]| ?%)(?: ?x\b)?`, 'i');
 const TRAILING_COUNT_PATTERN = new RegExp(String.raw`(?:[,:(-]| x)? ?(?<![\d#/.])(${QUANTITY_SOURCE})\)?$`, 'i');
-/** Names of sizes and shapes, which say nothing of a line's total when a count precedes them. */
+
 const isLengthUnit = (unitId: string): boolean => UNITS[unitId]?.type === 'length';
 
 function spellQuantityAsDigits(line: string): string {
   return line
     .replace(PREFIX_PATTERN, '')
+    .replace(/\b(?:small|medium)(?: to | or |-to-|-)(?=medium|large)/gi, '')
     .replace(SIZED_UNIT_PATTERN, '')
     .replace(/^(?:a |one )?half (?!(?:and|&|n) half|fat)(?:of )?(?:an? )?/i, '1/2 ')
     .replace(/^(?:a )?quarter (?:of )?(?:an? )?/i, '1/4 ')
-    .replace(/^(?:a )?(?:couple|few)(?: of)? /i, '2 ')
+    .replace(/^(?:a )?(?:couple|few|several)(?: of)? /i, '2 ')
     .replace(/^an? (?!little|bit|lot)/i, '1 ')
     .replace(NUMBER_WORD_PATTERN, (_match, word: string) => `${NUMBER_WORDS.indexOf(word.toLowerCase()) + 1} `)
     .replace(BARE_UNIT_PATTERN, '1 ');

@@ -14,7 +14,7 @@ export type TextOutline = {
   foodLines: FoodLine[];
   methodLines: string[];
   servingCount: number | null;
-  hasRecipeHeading: boolean;
+  hasIngredientsHeading: boolean;
 };
 
 type Section = 'preamble' | 'ingredients' | 'method' | 'appendix';
@@ -54,7 +54,7 @@ const PART_NAME_PATTERN =
 const LIST_NUMBER_PATTERN = /^(?:step \d{1,2}[.:)]?|\d{1,2}[.)]) /i;
 const LEADING_QUANTITY_PATTERN = new RegExp(`^${QUANTITY_SOURCE}`);
 const COOKING_VERB_PATTERN =
-  /^(?:(?:then|next|now|first|finally|meanwhile|gently|slowly|lightly|carefully),? )?(?:add|allow|arrange|bake|beat|blend|boil|bring|brush|chill|chop|combine|cook|cover|cut|divide|drain|enjoy|flip|fold|heat|in an? (?:small|medium|large|separate|bowl|pan)|knead|leave|let|line|marinate|meanwhile|melt|mix|once|place|pour|pre-?heat|put|reduce|refrigerate|remove|repeat|return|rinse|saut[eé]|season|serve|set|sift|simmer|stir(?![ -]fr)|toss|transfer|turn|when|while|whisk|(?:brown|butter|cream|drizzle|fry|garnish|grease|grill|mash|oil|roast|roll|slice|spread|sprinkle|toast|top) (?:the|a|an|in|for|until|with|over|out|each|\d+))(?![a-zé-])/i;
+  /^(?:(?:then|next|now|first|finally|meanwhile|gently|slowly|lightly|carefully),? )?(?:add|allow|arrange|bake|beat|blend|boil|bring|brush|chill|chop|combine|cook|cover|cut|divide|drain|enjoy|flip|fold|heat|in an? (?:small|medium|large|separate|bowl|pan)|knead|leave|let|line|marinate|meanwhile|melt|mix|once|place|pour|pre-?heat|put|reduce|refrigerate|remove|repeat|return|rinse|saut[eé]|season|serve|set|sift|simmer|stir(?![ -]fr)|toss|transfer|turn|when|while|whisk|(?:butter|cream|oil) (?:the|an?|together)|(?:brown|drizzle|(?:deep[ -]|stir[ -])?fry|garnish|grease|grill|mash|roast|roll|slice|spread|sprinkle|toast|top) (?:the|a|an|in|for|until|with|over|out|each|\d+))(?![a-zé-])/i;
 
 function isMethodSentence(line: string): boolean {
   if (LEADING_QUANTITY_PATTERN.test(line)) return false;
@@ -67,7 +67,7 @@ function isMethodSentence(line: string): boolean {
 
 /** Splits a run-on list before each amount that names a further food: "200 g pasta, 2 eggs and 50 g bacon". */
 export function splitRunOnList(line: string): string[] {
-  const parts = line.split(/(?:[,;]| and| with| &| \+)(?: and)? (?=[\d¼-¾⅐-⅞])/i);
+  const parts = line.split(/(?:[,;]| and| with| &| \+)(?: and)? (?=[\d¼-¾⅐-⅞])(?!\d{1,3} ?%)/i);
   const foodParts: string[] = [];
   let startIndex = 0;
   let partIndex = 0;
@@ -112,14 +112,15 @@ function isEvidentIngredient(line: string): boolean {
 }
 
 export function outlineText(lines: readonly string[]): TextOutline {
+  const firstListIndex = lines.findIndex((line) => SECTION_HEADINGS[0]![1].test(line));
   const outline: TextOutline = {
     preambleLines: [],
     foodLines: [],
     methodLines: [],
     servingCount: null,
-    hasRecipeHeading: false,
+    hasIngredientsHeading: firstListIndex >= 0,
   };
-  const firstListIndex = lines.findIndex((line) => SECTION_HEADINGS[0]![1].test(line));
+
   let section: Section = firstListIndex > 0 ? 'preamble' : 'ingredients';
 
   lines.forEach((fullLine, index) => {
@@ -134,7 +135,7 @@ export function outlineText(lines: readonly string[]): TextOutline {
     const heading = SECTION_HEADINGS.find(([, pattern]) => pattern.test(line));
     if (heading && !METADATA_PATTERN.test(`${line}.`)) {
       section = heading[0];
-      outline.hasRecipeHeading = true;
+
       line = line.replace(heading[1], '');
     }
     line = line.replace(LIST_NUMBER_PATTERN, '');

@@ -1,26 +1,25 @@
 import { findDishByName } from '../../dishes';
 import { matchIngredient, resolveIngredient } from '../../ingredients';
-import { type Component, guessIngredient, isInGroup, scaleComponents, sumGrams } from '../component';
+import { type Component, guessIngredient, scaleComponents, sumGrams } from '../component';
 import { QUANTITY_SOURCE } from '../quantity';
 import { findSpellingCandidate, type SpellingCorrection } from '../spelling';
 import { isMassUnit } from '../units';
-import { hasUnknownWord } from '../vocabulary';
-import { getAbsorbedOilGrams, getEdibleShare, isFryingBath, mentionsDeepFrying } from './eatenShare';
+
+import { getAbsorbedOilGrams, getEatenShare, isFryingBath, mentionsDeepFrying } from './eatenShare';
 import { extractIngredientName } from './ingredientName';
 import { getLineGrams, hasAmount } from './lineAmount';
 import { createFoodLine, type FoodLine, isMeasuredLine } from './outlineText';
+import { estimateServingCount } from './servings';
+import { listUnmeasuredComponents, listUnmeasuredNames } from './unmeasuredLine';
 
 export type ParsedRecipe = {
-  /** Weights are for the whole recipe, except where `isPerServing` is set. */
-  components: (Component & { isPerServing?: boolean })[];
+  /** One serving. */
+  components: Component[];
+  servingCount: number;
   corrections: SpellingCorrection[];
 };
 
-/** Grams per serving of an ingredient that is only for looks or for the tin. */
-const GARNISH_GRAMS = 3;
-const GREASING_GRAMS = 0.7;
-/** Share of a usual portion that is assumed for a topping or side without an amount. */
-const TOPPING_PORTION_SHARE = 0.5;
+const PER_SERVING_PATTERN = /^[^(]*\bper (?:person|serving|portion)\b/;
 const METHOD_AMOUNT_PATTERN = new RegExp(
   `${QUANTITY_SOURCE}(?: (?!(?:and|in|into|to|with|over|until|for|on|then)\\b)[a-z-]{1,20}){2,5}`,
   'gi',
@@ -40,23 +39,23 @@ function correctSpelling(name: string, corrections: SpellingCorrection[]): strin
   return correctedName;
 }
 
-/** Lists the foods of a line without an amount, such as "To serve: sour cream, chives and lime". */
-function listUnmeasuredNames(line: string): string[] {
-  const listText = line.replace(/^[^:]{1,40}: (?=.)/, (label) => (guessIngredient(label) ? `${label}, ` : ''));
-  const mainText = listText.replace(/\([^()]{0,200}\)/g, ' ');
-  const parts = guessIngredient(mainText)?.isExactMatch ? [] : mainText.split(/[,;]| and | & /);
-  const names = parts.filter((part) => !/^ ?or /.test(part)).map(extractIngredientName);
-  const foodNames = names.filter((name) => guessIngredient(name) !== null || hasUnknownWord(name));
-  return foodNames.length > 1 ? foodNames : [extractIngredientName(listText) || line];
-}
+/** A food of the recipe with its total weight, if its lower-case `line` states one. */
+type RecipeEntry = Component & { line: string };
 
-function getUnmeasuredGrams(name: string, line: string): number | undefined {
-  const portionGrams = guessIngredient(name)?.portionGrams;
-  if (/\bgreas(?:e|ing)\b|for the (?:pan|tin|dish|bowl)/.test(line))
-    return Math.min(portionGrams ?? Infinity, GREASING_GRAMS);
-  if (/\b(?:garnish|dust|sprinkl|decorat|brush)/.test(line)) return Math.min(portionGrams ?? Infinity, GARNISH_GRAMS);
-  const isMainFood = isInGroup(name, ['meat', 'poultry', 'fish']) && !/optional|topping/.test(line);
-  return portionGrams === undefined ? undefined : portionGrams * (isMainFood ? 1 : TOPPING_PORTION_SHARE);
+function listEntries({ line: typedLine, amount }: FoodLine, corrections: SpellingCorrection[]): RecipeEntry[] {
+  const line = typedLine.toLowerCase();
+  if (!hasAmount(amount)) {
+    return listUnmeasuredNames(line).map((name) => ({ name: correctSpelling(name, corrections), line }));
+  }
+  const name = correctSpelling(extractIngredientName(amount.description) || line, corrections);
+  const dish = resolveIngredient(name) ? null : findDishByName(name);
+  const grams = getLineGrams(amount, dish ? null : guessIngredient(name));
+  if (dish) {
+    const portionCount = grams === null ? (amount.count ?? 1) : grams / sumGrams(dish.ingredients);
+    return scaleComponents(dish.ingredients, portionCount).map((component) => ({ ...component, line }));
+  }
+  const isWeighed = amount.measurements.some(({ unitId }) => isMassUnit(unitId));
+  return [{ name, portionGrams: grams === null ? undefined : grams * getEatenShare(name, line, isWeighed), line }];
 }
 
 /** Finds measured foods that only the method names: "Stir in 200 ml cream". */
@@ -73,39 +72,34 @@ function listMethodFoodLines(methodLines: readonly string[], foodLines: readonly
     });
 }
 
-/** Parses the ingredient lines of a recipe. Its method adds what the list leaves out. */
-export function parseRecipe(foodLines: readonly FoodLine[], methodLines: readonly string[]): ParsedRecipe {
-  const components: ParsedRecipe['components'] = [];
+/**
+ * Parses the ingredient lines of a recipe into one serving. Its method adds what the list leaves out. Without a
+ * `statedServingCount`, the count is estimated.
+ */
+export function parseRecipe(
+  foodLines: readonly FoodLine[],
+  methodLines: readonly string[],
+  statedServingCount: number | null,
+): ParsedRecipe {
   const corrections: SpellingCorrection[] = [];
   const isFriedRecipe = methodLines.some((line) => /\bfr(?:y|ying|yer)\b/i.test(line));
-  let fryingBath: { grams: number | null } | undefined;
+  const allEntries = [...foodLines, ...listMethodFoodLines(methodLines, foodLines)].flatMap((foodLine) =>
+    listEntries(foodLine, corrections),
+  );
+  const entries = allEntries.filter(
+    ({ name, portionGrams, line }) => !isFryingBath(name, portionGrams, line, isFriedRecipe),
+  );
+  if (entries.length < allEntries.length || methodLines.some(mentionsDeepFrying)) {
+    const bathGrams = sumGrams(allEntries) - sumGrams(entries);
+    entries.push({ name: 'frying oil', portionGrams: getAbsorbedOilGrams(entries, bathGrams), line: '' });
+  }
 
-  for (const { line, amount } of [...foodLines, ...listMethodFoodLines(methodLines, foodLines)]) {
-    const lowerLine = line.toLowerCase();
-    const typedNames = hasAmount(amount)
-      ? [extractIngredientName(amount.description) || lowerLine]
-      : listUnmeasuredNames(lowerLine);
-    for (const typedName of typedNames) {
-      const name = correctSpelling(typedName, corrections);
-      const dish = resolveIngredient(name) ? null : findDishByName(name);
-      const grams = getLineGrams(amount, dish ? null : guessIngredient(name));
-      if (isFryingBath(name, grams, lowerLine, isFriedRecipe)) {
-        fryingBath = { grams };
-      } else if (dish) {
-        const portionCount = grams === null ? (amount.count ?? 1) : grams / sumGrams(dish.ingredients);
-        const isPerServing = !hasAmount(amount);
-        components.push(...scaleComponents(dish.ingredients, portionCount).map((part) => ({ ...part, isPerServing })));
-      } else if (grams === null) {
-        components.push({ name, portionGrams: getUnmeasuredGrams(name, lowerLine), isPerServing: true });
-      } else {
-        const isWeighed = amount.measurements.some(({ unitId }) => isMassUnit(unitId));
-        const portionGrams = grams * (isWeighed ? getEdibleShare(name, lowerLine) : 1);
-        components.push({ name, portionGrams, isPerServing: /\bper (?:person|serving|portion)\b/.test(lowerLine) });
-      }
-    }
-  }
-  if (fryingBath ?? methodLines.some(mentionsDeepFrying)) {
-    components.push({ name: 'frying oil', portionGrams: getAbsorbedOilGrams(components, fryingBath?.grams ?? null) });
-  }
-  return { components, corrections };
+  const servingCount = statedServingCount ?? estimateServingCount(entries);
+  const servingGrams = sumGrams(entries) / servingCount;
+  const components = entries.flatMap(({ name, portionGrams, line }) =>
+    portionGrams === undefined
+      ? listUnmeasuredComponents(name, line, { servingCount, servingGrams })
+      : { name, portionGrams: PER_SERVING_PATTERN.test(line) ? portionGrams : portionGrams / servingCount },
+  );
+  return { components, servingCount, corrections };
 }

@@ -1,13 +1,14 @@
 import { findDish } from '../../dishes';
-import { type FoodGroup, matchIngredient } from '../../ingredients';
-import { isInClass } from '../component';
+import { type FoodGroup, HIGH_FAT_PER_100G, matchIngredient, resolveIngredient } from '../../ingredients';
+import { guessIngredient, isInClass } from '../component';
 import { hasAmount } from './lineAmount';
 import { type FoodLine, isMeasuredLine } from './outlineText';
 
 /** "3 Ingredient Cookies" and "15-minute pasta" start with a number that is no amount. */
 const NUMBERED_TITLE_PATTERN =
   /^\w{1,6}[ -](?:ingredients?|min(?:ute)?s?|hour|layer|pot|pan|bowl|tray|skillet|step|bean|cheese|spice)\b/i;
-const INGREDIENT_CUE_PATTERN = /\b(?:to taste|to serve|as needed|optional|for (?:[a-z-]+ing|garnish|the pan))\b/i;
+const INGREDIENT_CUE_PATTERN =
+  /\b(?:to (?:taste|serve|dust|decorate|(?:deep |shallow )?fry)|as needed|optional|recipe follows|see|for (?:[a-z -]+ing|garnish|the pan))\b|^garnish/i;
 /** Groups of foods that a recipe produces. */
 const PRODUCT_GROUPS: readonly FoodGroup[] = ['bakery', 'dish', 'drink', 'sauce', 'snack', 'sweet'];
 
@@ -23,6 +24,10 @@ export function isTitleLine(firstLine: FoodLine, otherLines: readonly FoodLine[]
   const { ingredient, foods } = matchIngredient(line);
   const dish = findDish(line);
   const isListed = (name: string): boolean => otherLines.some((other) => isInClass(other.amount.description, [name]));
+  // Lean ingredients cannot make a fatty food, so "Pesto" above only pasta is one of them.
+  const isFatty = (name: string): boolean => (guessIngredient(name)?.fatPer100g ?? 0) > HIGH_FAT_PER_100G;
+  if (resolveIngredient(line) && isFatty(line) && !otherLines.some((other) => isFatty(other.amount.description)))
+    return false;
   if (ingredient?.isExactMatch && !dish) {
     if (
       ingredient.group === 'fat' ||

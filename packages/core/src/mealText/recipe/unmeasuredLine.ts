@@ -1,0 +1,52 @@
+import { findDishByName } from '../../dishes';
+import { resolveIngredient } from '../../ingredients';
+import { type Component, guessIngredient, isInGroup } from '../component';
+import { hasUnknownWord } from '../vocabulary';
+import { extractIngredientName } from './ingredientName';
+
+/** Grams per serving of an ingredient that is only for looks or for the tin. */
+const GARNISH_GRAMS = 3;
+const GREASING_GRAMS = 0.7;
+/** Shares of a usual portion that are assumed for a topping, and for one that is merely suggested. */
+const TOPPING_PORTION_SHARE = 0.5;
+const SUGGESTION_PORTION_SHARE = 0.25;
+/** In a batch of cookies or slices, a topping weighs at most this share of one piece. */
+const MAX_BATCH_TOPPING_SHARE = 0.05;
+const MIN_BATCH_SERVING_COUNT = 8;
+
+/** Lists the foods of a lower-case line without an amount, such as "to serve: sour cream, chives and lime". */
+export function listUnmeasuredNames(line: string): string[] {
+  const listText = line
+    .replace(/^[^:]{1,40}: (?=.)/, (label) => (guessIngredient(label) ? `${label}, ` : ''))
+    .replace(/^\((.*)\)$/, '$1');
+  const mainText = listText.replace(/\([^()]{0,200}\)/g, ' ');
+  const parts = guessIngredient(mainText)?.isExactMatch ? [] : mainText.split(/[,;]| and | & /);
+  const names = parts.filter((part) => !/^ ?(?:or|for|to|such as|plus) /.test(part)).map(extractIngredientName);
+  const foodNames = names.filter((name) => guessIngredient(name) !== null || hasUnknownWord(name));
+  return foodNames.length > 1 ? foodNames : [extractIngredientName(listText) || line];
+}
+
+/** Returns one serving of a food whose lower-case `line` gives no amount. */
+export function listUnmeasuredComponents(
+  name: string,
+  line: string,
+  { servingCount, servingGrams }: { servingCount: number; servingGrams: number },
+): readonly Component[] {
+  const dish = resolveIngredient(name) ? null : findDishByName(name);
+  if (dish) return dish.ingredients;
+
+  const usualGrams = guessIngredient(name)?.portionGrams;
+  const limitGrams = (maxGrams: number): Component[] => [
+    { name, portionGrams: Math.min(usualGrams ?? Infinity, maxGrams) },
+  ];
+  if (/\bgreas(?:e|ing)\b|for (?:the )?(?:pan|tin|dish|bowl)\b/.test(line)) return limitGrams(GREASING_GRAMS);
+  if (/\b(?:garnish|dust|sprinkl|decorat|brush)/.test(line)) return limitGrams(GARNISH_GRAMS);
+  if (usualGrams === undefined) return [{ name }];
+
+  const isSuggestion = /optional|if desired|toppings|\bserv(?:e|ing)\b/.test(line);
+  if (!isSuggestion && isInGroup(name, ['meat', 'poultry', 'fish', 'dish'])) return limitGrams(usualGrams);
+  const toppingGrams = usualGrams * (isSuggestion ? SUGGESTION_PORTION_SHARE : TOPPING_PORTION_SHARE);
+  const isBatchTopping =
+    servingCount >= MIN_BATCH_SERVING_COUNT && servingGrams > 0 && !/pastry|crust|dough/.test(name);
+  return limitGrams(isBatchTopping ? Math.min(toppingGrams, servingGrams * MAX_BATCH_TOPPING_SHARE) : toppingGrams);
+}
