@@ -1,0 +1,2 @@
+export type { ProductCatalog } from './ProductCatalog';
+export { createShardedCatalog } from './shardedCatalog';
