@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { analyzeDiary, createRandom, getTriggerNames, type DiaryAnalysis } from '@gallwise/core';
+import { analyzeDiary, createRandom, type DiaryAnalysis } from '@gallwise/core';
 import { DIARY_VARIANTS, type DiaryVariant, type Scenario, type SimulatedDiary } from './patterns/diaryVariants';
 
 type Simulator = (options: { seed: number; dayCount: number; scenario: Scenario }) => SimulatedDiary;
@@ -39,7 +39,7 @@ function collectSamples(simulateDiary: Simulator, variant: DiaryVariant, diaryCo
           simulateDiary({ seed, dayCount, scenario: simulatedScenario }),
         getRandom: createRandom(seed),
       });
-      return { analysis: analyzeDiary(diary), triggers: diary.truth.triggers.map((name) => getTriggerNames(name)[0]!) };
+      return { analysis: analyzeDiary(diary), triggers: diary.truth.triggers };
     });
   return { none: collectScenario('none'), ingredient: collectScenario('ingredient'), fat: collectScenario('fat') };
 }

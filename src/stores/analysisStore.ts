@@ -6,6 +6,7 @@ import {
   findLearnedTriggers,
   findLinkedMeals,
   findMealLink,
+  getFoodId,
   getLastPainRecordedAtMs,
   indexDiary,
   isTriggerDismissed,
@@ -169,7 +170,8 @@ export function createAnalysisStore({ diaryStore, signal }: AnalysisStoreOptions
 
   async function restoreTrigger(name: string): Promise<void> {
     const { dismissals, deleteRecord } = diaryStore.getState();
-    for (const dismissal of dismissals) if (dismissal.name === name) await deleteRecord('dismissals', dismissal.id);
+    for (const dismissal of dismissals)
+      if (getFoodId(dismissal.name) === getFoodId(name)) await deleteRecord('dismissals', dismissal.id);
   }
 
   if (signal.aborted) return store;

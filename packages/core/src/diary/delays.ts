@@ -1,4 +1,4 @@
-import type { IndexedAttack } from './diaryIndex';
+import type { IndexedAttack } from './types';
 import { getDelayMinutes } from './links';
 
 /** Returns the minutes from the nearest earlier meal to each attack that has a linked meal. */

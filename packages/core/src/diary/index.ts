@@ -1,10 +1,9 @@
 export { indexDiary } from './diaryIndex';
-export type { DiaryAttack, DiaryInput, DiaryMeal, MealCounts, StoredDiaryIndex } from './diaryIndex';
+export { getFoodId, getPainfulRatio, MIN_PAINFUL_MEAL_COUNT } from './foodIndex';
 export {
   findLearnedTriggers,
   getLastPainRecordedAtMs,
   isTriggerDismissed,
-  MIN_PAINFUL_MEAL_COUNT,
   type LearnedTrigger,
 } from './learnedTriggers';
 export {
@@ -19,3 +18,4 @@ export type { LinkedMeal, MealLink } from './links';
 export { getRecentRange, shiftDayKey, type DayRange } from './period';
 export type { Distribution } from './statistics';
 export { runTask, type Task } from './task';
+export type { DiaryAttack, DiaryInput, DiaryMeal, MealCounts, StoredDiaryIndex } from './types';

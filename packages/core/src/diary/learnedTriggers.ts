@@ -1,12 +1,11 @@
-import { getTriggerNames } from '../ingredients';
 import type { TriggerDismissal } from '../schemas';
-import type { DiaryIndex, IndexedFood, IndexedMeal } from './diaryIndex';
+import { getFoodId, getPainfulRatio, getParentIds, MIN_PAINFUL_MEAL_COUNT } from './foodIndex';
+import type { DiaryIndex, IndexedFood, IndexedMeal } from './types';
 
-export const MIN_PAINFUL_MEAL_COUNT = 2;
 const MIN_PAINFUL_RATIO = 0.5;
 
 /** Listed on most labels and absent from most typed meals, so their counts reflect how a meal was logged. */
-const INERT_FOOD_NAMES = new Set(['water', 'salt']);
+const INERT_FOOD_IDS = new Set(['water', 'salt']);
 
 export type LearnedTrigger = {
   name: string;
@@ -18,12 +17,7 @@ export type LearnedTrigger = {
 };
 
 export function isInertFood(food: IndexedFood): boolean {
-  return INERT_FOOD_NAMES.has(food.name);
-}
-
-/** Returns the parent classes of the food `name`. */
-export function getParentNames(name: string): string[] {
-  return getTriggerNames(name).filter((parentName) => parentName !== name);
+  return INERT_FOOD_IDS.has(food.id);
 }
 
 /**
@@ -34,18 +28,19 @@ export function findLearnedTriggers(index: DiaryIndex): LearnedTrigger[] {
   const foods = [...index.foods.values()].filter(
     (food) =>
       food.painfulMealCount >= MIN_PAINFUL_MEAL_COUNT &&
-      food.painfulMealCount >= MIN_PAINFUL_RATIO * food.mealCount &&
+      getPainfulRatio(food) >= MIN_PAINFUL_RATIO &&
       !isInertFood(food),
   );
-  const redundantNames = new Set(
+  const redundantIds = new Set(
     foods.flatMap((food) =>
-      getParentNames(food.name).filter((name) => index.foods.get(name)?.painfulMealCount === food.painfulMealCount),
+      getParentIds(food).filter((id) => index.foods.get(id)?.mealSets[0]!.painfulMealCount === food.painfulMealCount),
     ),
   );
   return foods
-    .filter(({ name }) => !redundantNames.has(name))
-    .map(({ name, painfulMealCount, mealCount }): LearnedTrigger => {
-      return { name, weight: painfulMealCount / mealCount, source: 'learned', painfulMealCount, mealCount };
+    .filter(({ id }) => !redundantIds.has(id))
+    .map((food): LearnedTrigger => {
+      const { name, painfulMealCount, mealCount } = food;
+      return { name, weight: getPainfulRatio(food), source: 'learned', painfulMealCount, mealCount };
     })
     .sort((left, right) => right.weight - left.weight || (left.name < right.name ? -1 : 1));
 }
@@ -59,7 +54,7 @@ function getPainRecordedAtMs(meal: IndexedMeal): number {
 
 /** Returns when the diary last gained a painful meal with the food `name`; 0 if it has none. */
 export function getLastPainRecordedAtMs(index: DiaryIndex, name: string): number {
-  return (index.foods.get(name)?.meals ?? [])
+  return (index.foods.get(getFoodId(name))?.meals ?? [])
     .filter((meal) => meal.outcome === 'painful')
     .reduce((latestMs, meal) => Math.max(latestMs, getPainRecordedAtMs(meal)), 0);
 }
@@ -71,6 +66,8 @@ export function isTriggerDismissed(
   dismissals: readonly Pick<TriggerDismissal, 'name' | 'createdAt'>[],
 ): boolean {
   return dismissals.some(
-    (dismissal) => dismissal.name === name && Date.parse(dismissal.createdAt) >= getLastPainRecordedAtMs(index, name),
+    (dismissal) =>
+      getFoodId(dismissal.name) === getFoodId(name) &&
+      Date.parse(dismissal.createdAt) >= getLastPainRecordedAtMs(index, name),
   );
 }

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { getDayKey } from '../time';
-import type { IndexedMeal, StoredDiaryIndex } from './diaryIndex';
 import { sliceTimeRange } from './links';
+import type { IndexedMeal, StoredDiaryIndex } from './types';
 
 /** Calendar days (`yyyy-MM-dd`), both included. A record belongs to the day of the UTC offset it was logged in. */
 export type DayRange = { firstDay: string; lastDay: string };

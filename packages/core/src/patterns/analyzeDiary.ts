@@ -1,8 +1,9 @@
 import { getNearestMealDelays } from '../diary/delays';
-import { indexDiary, type DiaryInput } from '../diary/diaryIndex';
+import { indexDiary } from '../diary/diaryIndex';
 import { findLearnedTriggers, type LearnedTrigger } from '../diary/learnedTriggers';
 import { summarizeDistribution } from '../diary/statistics';
 import { runTask } from '../diary/task';
+import type { DiaryInput } from '../diary/types';
 import { weighEvidence } from './evidence';
 import { findFatTolerance, type FatTolerance } from './fatTolerance';
 import { rankTriggers, type RankedTrigger } from './triggerRanking';

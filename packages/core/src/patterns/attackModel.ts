@@ -1,8 +1,8 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import type { DiaryIndex, IndexedAttack, IndexedMeal } from '../diary/diaryIndex';
 import { LINK_WINDOW_MS } from '../diary/links';
 import { getQuantile } from '../diary/statistics';
 import { TASK_BATCH_SIZE, type Task } from '../diary/task';
+import type { DiaryIndex, IndexedAttack, IndexedMeal } from '../diary/types';
 import type { FatLevel } from '../schemas';
 import { getWallClockDate } from '../time';
 

@@ -1,10 +1,13 @@
-import type { DiaryIndex, IndexedFood, IndexedMeal } from '../diary/diaryIndex';
-import { getParentNames, isInertFood } from '../diary/learnedTriggers';
+import { getParentIds } from '../diary/foodIndex';
+import { isInertFood } from '../diary/learnedTriggers';
 import type { Task } from '../diary/task';
+import type { DiaryIndex, IndexedFood, IndexedMeal, MealSet } from '../diary/types';
+import { resolveIngredient } from '../ingredients';
 
 /** A possible cause: one food, or several that occur in exactly the same meals. */
 export type Candidate = {
-  foods: IndexedFood[];
+  /** The shares sum to 1. */
+  members: { food: IndexedFood; priorShare: number }[];
   painfulMeals: IndexedMeal[];
   /** Meals whose outcome is known. */
   mealCount: number;
@@ -12,37 +15,57 @@ export type Candidate = {
   priorWeight: number;
 };
 
+/** Prior weights, relative to an ordinary food. */
+const CLASS_WEIGHT = 0.2;
+const ADDITIVE_WEIGHT = 0.1;
+/** A product is not thirty times as suspect because its label has thirty ingredients. */
+const MAX_GROUP_WEIGHT = 3;
 /** A short diary shows only part of a diet, so the prior is spread over at least this many foods. */
-const MIN_DIET_FOOD_COUNT = 60;
+const MIN_DIET_WEIGHT = 60;
+
+function* groupFoodsByMeals(index: DiaryIndex): Task<{ mealSet: MealSet; foods: IndexedFood[] }[]> {
+  const groups = new Map<string, { mealSet: MealSet; foods: IndexedFood[] }>();
+  for (const food of index.foods.values()) {
+    for (const mealSet of isInertFood(food) ? [] : food.mealSets) {
+      const key = mealSet.meals
+        .filter((meal) => meal.outcome !== 'unknown')
+        .map((meal) => meal.index)
+        .join();
+      const group = groups.get(key) ?? { mealSet, foods: [] };
+      groups.set(key, group);
+      if (group.foods.at(-1) !== food) group.foods.push(food);
+      yield;
+    }
+  }
+  return [...groups.values()];
+}
 
 /** Returns the candidates that have a painful meal. A class that adds no meal to one of its members is omitted. */
 export function* findCandidates(index: DiaryIndex): Task<Candidate[]> {
-  const foodsByMealSet = new Map<string, IndexedFood[]>();
-  for (const food of index.foods.values()) {
-    if (food.mealCount === 0 || isInertFood(food)) continue;
-    const key = food.meals
-      .filter((meal) => meal.outcome !== 'unknown')
-      .map((meal) => meal.index)
-      .join();
-    const group = foodsByMealSet.get(key);
-    if (group) group.push(food);
-    else foodsByMealSet.set(key, [food]);
-    yield;
-  }
-
-  const priorWeight = 1 / Math.max(MIN_DIET_FOOD_COUNT, foodsByMealSet.size);
+  const groups = yield* groupFoodsByMeals(index);
+  const classIds = new Set([...index.foods.values()].flatMap(getParentIds));
   const candidates: Candidate[] = [];
-  for (const group of foodsByMealSet.values()) {
-    const { meals, mealCount, painfulMealCount } = group[0]!;
-    if (painfulMealCount === 0) continue;
-    const parentNames = new Set(group.flatMap(({ name }) => getParentNames(name)));
-    candidates.push({
-      foods: group.filter(({ name }) => !parentNames.has(name)),
-      painfulMeals: meals.filter((meal) => meal.outcome === 'painful'),
-      mealCount,
-      priorWeight,
+  let dietWeight = 0;
+  for (const { mealSet, foods: groupFoods } of groups) {
+    const parentIds = new Set(groupFoods.flatMap(getParentIds));
+    const foods = groupFoods.filter(({ id }) => !parentIds.has(id));
+    const weights = foods.map(({ id, mealSets }): number => {
+      if (resolveIngredient(id)?.group === 'additive') return ADDITIVE_WEIGHT;
+      return classIds.has(id) && mealSets[0]!.mealCount === mealSet.mealCount ? CLASS_WEIGHT : 1;
     });
+    const totalWeight = weights.reduce((total, weight) => total + weight, 0);
+    const priorWeight = Math.min(MAX_GROUP_WEIGHT, totalWeight);
+    dietWeight += priorWeight;
+    if (mealSet.painfulMealCount > 0) {
+      candidates.push({
+        members: foods.map((food, position) => ({ food, priorShare: weights[position]! / totalWeight })),
+        painfulMeals: mealSet.meals.filter((meal) => meal.outcome === 'painful'),
+        mealCount: mealSet.mealCount,
+        priorWeight,
+      });
+    }
     yield;
   }
+  for (const candidate of candidates) candidate.priorWeight /= Math.max(MIN_DIET_WEIGHT, dietWeight);
   return candidates;
 }

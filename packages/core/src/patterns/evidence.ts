@@ -1,6 +1,6 @@
-import type { DiaryIndex, IndexedFood } from '../diary/diaryIndex';
-import { getParentNames, MIN_PAINFUL_MEAL_COUNT } from '../diary/learnedTriggers';
+import { getParentIds, MIN_PAINFUL_MEAL_COUNT } from '../diary/foodIndex';
 import type { Task } from '../diary/task';
+import type { DiaryIndex, IndexedFood } from '../diary/types';
 import { createAttackModel } from './attackModel';
 import { findCandidates, type Candidate } from './candidates';
 import { samplePosterior } from './posterior';
@@ -8,16 +8,19 @@ import { samplePosterior } from './posterior';
 export type EvidenceGrade = 'strong' | 'moderate' | 'weak';
 
 export type FoodEvidence = {
-  /** The foods that occur in exactly the same meals, this one included. */
-  group: IndexedFood[];
-  /** Probability that the group itself holds a trigger. */
+  food: IndexedFood;
+  /** Probability that the food itself is a trigger. */
   ownProbability: number;
   /** Probability that a parent class of the food is a trigger. */
   inheritedProbability: number;
+  /** Shared by the foods that occur in exactly the same meals. */
+  groupId: string;
+  /** Probability that the food or another in its group is a trigger. */
+  groupProbability: number;
 };
 
 export type Evidence = {
-  /** Has an entry for each food with a painful meal. */
+  /** By id, for the foods with a painful meal. */
   foods: Map<string, FoodEvidence>;
   /** Probability that fat above a threshold starts attacks, by threshold in ascending order. */
   fatThresholds: { thresholdGrams: number; probability: number }[];
@@ -34,15 +37,24 @@ export function getEvidenceGrade(probability: number, attackCount: number): Evid
 
 function getFoodEvidence(candidates: Candidate[], probabilities: number[]): Evidence['foods'] {
   const foods: Evidence['foods'] = new Map();
-  candidates.forEach(({ foods: group }, index) => {
-    const ownProbability = Math.min(1, probabilities[index]!);
-    for (const { name } of group) foods.set(name, { group, ownProbability, inheritedProbability: 0 });
-  });
-  for (const [name, evidence] of foods) {
-    for (const parentName of getParentNames(name)) {
-      const parent = foods.get(parentName);
-      if (parent) evidence.inheritedProbability += parent.ownProbability / parent.group.length;
+  candidates.forEach(({ members, mealCount }, index) => {
+    const probability = probabilities[index]!;
+    for (const { food, priorShare } of members) {
+      const evidence = foods.get(food.id) ?? {
+        food,
+        ownProbability: 0,
+        inheritedProbability: 0,
+        groupId: food.id,
+        groupProbability: 0,
+      };
+      foods.set(food.id, evidence);
+      evidence.ownProbability += probability * priorShare;
+      evidence.groupProbability += probability;
+      if (mealCount === food.mealCount) evidence.groupId = `#${index}`;
     }
+  });
+  for (const evidence of foods.values()) {
+    for (const id of getParentIds(evidence.food)) evidence.inheritedProbability += foods.get(id)?.ownProbability ?? 0;
   }
   return foods;
 }

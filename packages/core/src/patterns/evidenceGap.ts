@@ -1,6 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import type { IndexedMeal, MealCounts } from '../diary/diaryIndex';
-import { MIN_PAINFUL_MEAL_COUNT } from '../diary/learnedTriggers';
+import { getPainfulRatio, MIN_PAINFUL_MEAL_COUNT } from '../diary/foodIndex';
+import type { IndexedMeal, MealSet } from '../diary/types';
 import type { Evidence } from './evidence';
 import { getFatProbability, getFatThresholdGrams } from './fatTolerance';
 import { countSeparateAttacks } from './triggerRanking';
@@ -10,7 +10,7 @@ export type EvidenceGap =
   | { kind: 'noMeals' | 'noPain' | 'singleAttack' | 'highFat' | 'mostlyTolerated' | 'lateOnset' | 'fewMeals' }
   | { kind: 'rivalFood'; rivalName: string };
 
-type Suspect = MealCounts & { foods: { name: string }[]; meals: IndexedMeal[] };
+type Suspect = MealSet & { foods: { name: string }[] };
 
 const LATE_ONSET_MS = 6 * millisecondsInHour;
 const MAX_TOLERATED_RATIO = 0.25;
@@ -21,7 +21,7 @@ export function findEvidenceGap(suspect: Suspect, rivals: Suspect[], evidence: E
   const { meals, mealCount, painfulMealCount } = suspect;
   if (mealCount === 0) return { kind: 'noMeals' };
   if (painfulMealCount === 0) return { kind: 'noPain' };
-  if (painfulMealCount <= MAX_TOLERATED_RATIO * mealCount) return { kind: 'mostlyTolerated' };
+  if (getPainfulRatio(suspect) <= MAX_TOLERATED_RATIO) return { kind: 'mostlyTolerated' };
   if (countSeparateAttacks(meals) < MIN_PAINFUL_MEAL_COUNT) return { kind: 'singleAttack' };
 
   const holdsForMostPainfulMeals = (isMatch: (meal: IndexedMeal) => boolean): boolean =>

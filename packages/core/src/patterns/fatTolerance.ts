@@ -1,4 +1,5 @@
-import { countMeals, type DiaryIndex, type MealCounts } from '../diary/diaryIndex';
+import { countMeals, getPainfulRatio } from '../diary/foodIndex';
+import type { DiaryIndex, MealCounts } from '../diary/types';
 import type { Evidence } from './evidence';
 
 /** Outcomes of the meals with less fat than `lower.limitGrams` and with more than `upper.limitGrams`. */
@@ -7,7 +8,7 @@ export type FatTolerance = Record<'lower' | 'upper', MealCounts & { limitGrams: 
 const MIN_FAT_PROBABILITY = 0.75;
 const MIN_UPPER_PAINFUL_MEAL_COUNT = 2;
 const MIN_LOWER_MEAL_COUNT = 5;
-const MIN_PAIN_RATE_RATIO = 2;
+const MIN_PAIN_RATE_RATIO = 1.5;
 const LIMIT_STEP_GRAMS = 5;
 
 export function getFatProbability({ fatThresholds }: Evidence): number {
@@ -39,6 +40,6 @@ export function findFatTolerance(index: DiaryIndex, evidence: Evidence): FatTole
   const isSupported =
     upper.painfulMealCount >= MIN_UPPER_PAINFUL_MEAL_COUNT &&
     lower.mealCount >= MIN_LOWER_MEAL_COUNT &&
-    upper.painfulMealCount / upper.mealCount >= (MIN_PAIN_RATE_RATIO * lower.painfulMealCount) / lower.mealCount;
+    getPainfulRatio(upper) >= MIN_PAIN_RATE_RATIO * getPainfulRatio(lower);
   return isSupported ? { lower, upper } : null;
 }

@@ -16,16 +16,19 @@ const TRIGGER_STRENGTHS = [0.2, 0.4, 0.6, 0.85].map((probability) => ({
   odds: probability / (1 - probability),
 }));
 const MAX_TRIGGER_COUNT = 8;
-/** Prior ratio P(k + 1 triggers) / P(k triggers). */
-const TRIGGER_COUNT_RATIO = 0.8;
+/** Mean of the Poisson prior on the number of triggers. */
+const EXPECTED_TRIGGER_COUNT = 2;
 
 /** Sweeps times exposures. Short diaries, whose posterior is widest, get the most sweeps. */
 const SAMPLING_BUDGET = 40_000;
 const MIN_SWEEP_COUNT = 60;
-const MAX_SWEEP_COUNT = 400;
+const MAX_SWEEP_COUNT = 200;
 const BURN_IN_SWEEP_COUNT = 10;
 /** Fixed, so that one diary always gives one result. */
 const SEED = 1;
+
+/** Sampling error can carry an estimate past 1, and half of it must stay below one half. */
+const MAX_PROBABILITY = 0.999;
 
 type Trigger = { candidateIndex: number; odds: number };
 
@@ -108,7 +111,7 @@ export function* samplePosterior(model: AttackModel, candidates: Candidate[]): T
         (factor * state.fatResponse.values[index]! * state.delay.values[index]!) / rates[episodeIndexes[index]!]!,
     );
     const activeIndexes = slots.flatMap((trigger) => (trigger ? [trigger.candidateIndex] : []));
-    const slotOdds = (TRIGGER_COUNT_RATIO * (activeIndexes.length + 1)) / (MAX_TRIGGER_COUNT - activeIndexes.length);
+    const slotOdds = EXPECTED_TRIGGER_COUNT / (MAX_TRIGGER_COUNT - activeIndexes.length);
 
     const logWeights: number[] = [];
     candidates.forEach(({ priorWeight, mealCount }, candidateIndex) => {
@@ -168,5 +171,8 @@ export function* samplePosterior(model: AttackModel, candidates: Candidate[]): T
       distribution = null;
     }
   }
-  return { triggerProbabilities, fatResponseProbabilities };
+  return {
+    triggerProbabilities: triggerProbabilities.map((probability) => Math.min(MAX_PROBABILITY, probability)),
+    fatResponseProbabilities,
+  };
 }

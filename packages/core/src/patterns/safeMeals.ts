@@ -1,5 +1,5 @@
-import type { StoredDiaryIndex } from '../diary/diaryIndex';
 import { TASK_BATCH_SIZE, type Task } from '../diary/task';
+import type { StoredDiaryIndex } from '../diary/types';
 import type { Meal } from '../schemas';
 
 /** `meal` is the newest of `mealCount` meals with one title and the outcome `safe`. */

@@ -1,9 +1,10 @@
 import { millisecondsInHour, minutesInHour } from 'date-fns/constants';
 import { getNearestMealDelays } from '../diary/delays';
-import { countMeals, type IndexedMeal, type MealCounts, type StoredDiaryIndex } from '../diary/diaryIndex';
+import { countMeals } from '../diary/foodIndex';
 import { LINK_WINDOW_MS } from '../diary/links';
 import { countRangeDays, selectAttacksInRange, selectMealsInRange, shiftDayKey, type DayRange } from '../diary/period';
 import type { Task } from '../diary/task';
+import type { IndexedMeal, MealCounts, StoredDiaryIndex } from '../diary/types';
 import { getDayKey, getWallClockDate } from '../time';
 
 export type TrendUnit = 'week' | 'month' | 'year';

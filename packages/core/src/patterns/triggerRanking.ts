@@ -1,5 +1,6 @@
-import type { DiaryIndex, IndexedMeal } from '../diary/diaryIndex';
-import { MIN_PAINFUL_MEAL_COUNT, type LearnedTrigger } from '../diary/learnedTriggers';
+import { getPainfulRatio, MIN_PAINFUL_MEAL_COUNT } from '../diary/foodIndex';
+import type { LearnedTrigger } from '../diary/learnedTriggers';
+import type { DiaryIndex, IndexedMeal } from '../diary/types';
 import { getEvidenceGrade, type Evidence, type EvidenceGrade } from './evidence';
 
 export type RankedTrigger = {
@@ -30,16 +31,17 @@ export function rankTriggers(
 ): RankedTrigger[] {
   const learnedNames = new Set(learnedTriggers.map(({ name }) => name));
   const ranking: RankedTrigger[] = [];
-  for (const [name, { group, ownProbability, inheritedProbability }] of evidence.foods) {
-    const { meals, painfulMealCount, mealCount } = index.foods.get(name)!;
+  for (const food of index.foods.values()) {
+    const { name, meals, painfulMealCount, mealCount } = food;
+    const { ownProbability = 0, inheritedProbability = 0, groupProbability = 0 } = evidence.foods.get(food.id) ?? {};
     const isLearned = learnedNames.has(name);
-    const isSuspect = ownProbability >= MIN_SUSPECT_PROBABILITY && painfulMealCount >= MIN_PAINFUL_MEAL_COUNT;
+    const isSuspect = groupProbability >= MIN_SUSPECT_PROBABILITY && painfulMealCount >= MIN_PAINFUL_MEAL_COUNT;
     if (!isLearned && !isSuspect) continue;
-    const probability = Math.min(1, (0.999 * ownProbability) / group.length + inheritedProbability);
+    const probability = Math.min(1, ownProbability + inheritedProbability);
     const evidenceGrade = getEvidenceGrade(probability, countSeparateAttacks(meals));
     ranking.push({
       name,
-      weight: painfulMealCount / mealCount,
+      weight: getPainfulRatio(food),
       isLearned,
       painfulMealCount,
       mealCount,
@@ -47,5 +49,7 @@ export function rankTriggers(
       evidenceGrade,
     });
   }
-  return ranking.sort((left, right) => right.probability - left.probability);
+  return ranking.sort(
+    (left, right) => right.probability - left.probability || right.painfulMealCount - left.painfulMealCount,
+  );
 }

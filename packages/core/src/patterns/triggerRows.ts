@@ -1,7 +1,8 @@
-import { countMeals, type DiaryIndex, type IndexedMeal, type MealCounts } from '../diary/diaryIndex';
+import { createMealSet, getFoodId } from '../diary/foodIndex';
 import { findLearnedTriggers, isTriggerDismissed } from '../diary/learnedTriggers';
 import { TASK_BATCH_SIZE, type Task } from '../diary/task';
-import { getTriggerNames, matchesTrigger } from '../ingredients';
+import type { DiaryIndex, IndexedMeal, MealSet } from '../diary/types';
+import { matchesTrigger } from '../ingredients';
 import type { TriggerDismissal, TriggerWeight } from '../schemas';
 import { getEvidenceGrade, type Evidence, type EvidenceGrade } from './evidence';
 import { findEvidenceGap, type EvidenceGap } from './evidenceGap';
@@ -11,10 +12,8 @@ import { countSeparateAttacks, rankTriggers } from './triggerRanking';
 export type TriggerRowFood = { name: string; declaredWeight: number | null; learnedWeight: number | null };
 
 /** One row of the ranking: a food, or several that were only ever eaten together. */
-export type TriggerRow = MealCounts & {
+export type TriggerRow = MealSet & {
   foods: TriggerRowFood[];
-  /** Newest first. */
-  meals: IndexedMeal[];
   /** Probability that one of `foods` is a trigger. */
   probability: number;
   evidenceGrade: EvidenceGrade;
@@ -28,11 +27,6 @@ type TriggerChoices = {
   triggers: readonly TriggerWeight[];
   dismissals: readonly Pick<TriggerDismissal, 'name' | 'createdAt'>[];
 };
-
-/** Returns the name under which the diary counts the declared trigger `name`: "shrimp" for "Prawns". */
-function getFoodName(name: string): string {
-  return getTriggerNames(name).find((foodName) => matchesTrigger(foodName, name)) ?? name;
-}
 
 /** Finds the meals of a trigger that is no single food of the index, such as "fried chicken" or "vegetables". */
 function* findMatchingMeals(index: DiaryIndex, triggerName: string): Task<IndexedMeal[]> {
@@ -48,7 +42,7 @@ function* findMatchingMeals(index: DiaryIndex, triggerName: string): Task<Indexe
 }
 
 function createRow(meals: IndexedMeal[]): TriggerRow {
-  return { ...countMeals(meals), foods: [], meals, probability: 0, evidenceGrade: 'weak', gap: null };
+  return { ...createMealSet(meals), foods: [], probability: 0, evidenceGrade: 'weak', gap: null };
 }
 
 /** Merges the ranking with the user's declared triggers and dismissals, best evidence first. */
@@ -57,30 +51,29 @@ export function* createTriggerRows(index: DiaryIndex, evidence: Evidence, choice
   const dismissedNames: string[] = [];
   for (const { name, weight, isLearned } of rankTriggers(index, evidence, findLearnedTriggers(index))) {
     if (isTriggerDismissed(index, name, choices.dismissals)) dismissedNames.push(name);
-    else foods.set(name, { name, declaredWeight: null, learnedWeight: isLearned ? weight : null });
+    else foods.set(getFoodId(name), { name, declaredWeight: null, learnedWeight: isLearned ? weight : null });
   }
   for (const { name, weight } of choices.triggers) {
-    const food = foods.get(getFoodName(name)) ?? { name, declaredWeight: null, learnedWeight: null };
-    foods.set(getFoodName(name), { ...food, declaredWeight: Math.max(weight, food.declaredWeight ?? 0) });
+    const food = foods.get(getFoodId(name)) ?? { name, declaredWeight: null, learnedWeight: null };
+    foods.set(getFoodId(name), { ...food, declaredWeight: Math.max(weight, food.declaredWeight ?? 0) });
   }
 
-  const rowsByGroupName = new Map<string, TriggerRow>();
-  for (const [foodName, food] of foods) {
+  const rowsByGroupId = new Map<string, TriggerRow>();
+  for (const [foodId, food] of foods) {
     yield;
-    const foodEvidence = evidence.foods.get(foodName);
-    const groupName = foodEvidence?.group[0]!.name ?? foodName;
+    const foodEvidence = evidence.foods.get(foodId);
+    const groupId = foodEvidence?.groupId ?? foodId;
     const row =
-      rowsByGroupName.get(groupName) ??
-      createRow(index.foods.get(foodName)?.meals ?? (yield* findMatchingMeals(index, food.name)));
-    rowsByGroupName.set(groupName, row);
+      rowsByGroupId.get(groupId) ??
+      createRow(index.foods.get(foodId)?.meals ?? (yield* findMatchingMeals(index, food.name)));
+    rowsByGroupId.set(groupId, row);
     row.foods.push(food);
     if (!foodEvidence) continue;
-    const { ownProbability, inheritedProbability, group } = foodEvidence;
-    row.probability = Math.min(1, row.probability + ownProbability / group.length + inheritedProbability);
+    row.probability = Math.min(1, row.probability + foodEvidence.ownProbability + foodEvidence.inheritedProbability);
     row.evidenceGrade = getEvidenceGrade(row.probability, countSeparateAttacks(row.meals));
   }
 
-  const rows = [...rowsByGroupName.values()].sort(
+  const rows = [...rowsByGroupId.values()].sort(
     (left, right) =>
       Number(left.evidenceGrade === 'weak') - Number(right.evidenceGrade === 'weak') ||
       right.probability - left.probability ||

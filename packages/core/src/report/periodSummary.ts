@@ -1,9 +1,10 @@
 import { getNearestMealDelays } from '../diary/delays';
-import { countMeals, type StoredDiaryIndex } from '../diary/diaryIndex';
+import { countMeals } from '../diary/foodIndex';
 import { getDelayMinutes } from '../diary/links';
 import { countRangeDays, selectAttacksInRange, selectMealsInRange, type DayRange } from '../diary/period';
 import { summarizeDistribution, type Distribution } from '../diary/statistics';
 import type { Task } from '../diary/task';
+import type { StoredDiaryIndex } from '../diary/types';
 import {
   attackImpactSchema,
   painLocationSchema,
