@@ -14,7 +14,8 @@ export function useLeaveGuard(hasUnsavedInput: boolean, question?: { title: stri
   const isLeaveAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
-    if (isLeaveAllowedRef.current) return navigation.dispatch(action);
+    // A screen that is not focused is being closed by a later step of its own flow.
+    if (isLeaveAllowedRef.current || !navigation.isFocused()) return navigation.dispatch(action);
     void requestConfirmation({
       title: t('common.leave.title'),
       message: t('common.leave.message'),

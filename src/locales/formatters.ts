@@ -57,6 +57,13 @@ export function formatGrams(grams: number): string {
   return i18n.t('common.units.grams', { value: formatDecimal(grams < 20 ? grams : Math.round(grams)) });
 }
 
+const weightFormatter = new Intl.NumberFormat(undefined, { minimumFractionDigits: 1, maximumFractionDigits: 2 });
+
+/** Returns a trigger weight such as "1.0" or "0.67". */
+export function formatWeight(weight: number): string {
+  return weightFormatter.format(weight);
+}
+
 export function formatApiError(error: unknown): string {
   return i18n.t(`common.apiErrors.${getApiFailureCode(error)}`);
 }

@@ -6,6 +6,7 @@ export * from './diary';
 export * from './dishes';
 export * from './ingredients';
 export * from './mealText';
+export * from './meals';
 export * from './numbers';
 export * from './patterns';
 export * from './quota';

@@ -1,3 +1,4 @@
 import type { ScreenMap } from '@/navigation/routes';
+import { MealResultScreen } from './screens/MealResultScreen';
 
-export const resultScreens = {} satisfies ScreenMap;
+export const resultScreens = { MealResult: MealResultScreen } satisfies ScreenMap;

@@ -1,1 +1,12 @@
-export const result = {} as const;
+export const result = {
+  title: 'Your result',
+  photoHint: 'A photo can hide oil and butter. Check the ingredients.',
+  ate: 'I ate this',
+  makeSafer: 'Make it safer',
+  saveForLater: 'Save for later',
+  logged: 'Meal logged',
+  savedForLater: 'Saved for later',
+  leave: { title: 'Discard this result?', message: "It isn't in your diary yet." },
+  scanLabel: "Doesn't match? Scan the label",
+  catalogCredit: 'Catalog data: Open Food Facts contributors (ODbL). Recipes change, so check the package.',
+} as const;

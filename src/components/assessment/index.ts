@@ -1,0 +1,3 @@
+export { AssessmentView } from './AssessmentView';
+export { EatenAtSheet } from './EatenAtSheet';
+export * from './gramsField';
