@@ -21,7 +21,10 @@ export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
   [{ kind: 'count', value: 12 }, 'dozen'],
   [{ kind: 'count', value: 20 }, 'twenty'],
   [{ kind: 'size', factor: 0.2 }, 'bite of, mouthful, taste of, forkful, sip of'],
-  [{ kind: 'size', factor: 0.5 }, 'tiny, mini, sliver, bit of, little bit of, a little, touch of, fun size'],
+  [
+    { kind: 'size', factor: 0.5 },
+    'tiny, mini, sliver, bit of, little bit of, a little, touch of, fun size, not much, not too much, not a lot of',
+  ],
   [{ kind: 'size', factor: 0.75 }, 'small, smallish, little, kids, junior, starter size'],
   [{ kind: 'size', factor: 1 }, 'medium, regular, normal, standard, average, tall'],
   [{ kind: 'size', factor: 1.3 }, 'grande, generous, heaped'],
@@ -53,8 +56,8 @@ export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
     ordered, just, only, some, the, of, it, is, was, can i, about, around, approx, approximately, roughly, maybe,
     please, today, tonight, yesterday, last night, this morning, for breakfast, for brunch, for lunch, for dinner,
     for tea, for supper, for dessert, for pudding, for a snack, as a snack, to start, to drink, for dipping, afterwards,
-    after, on the side, on top, homemade, home made, home cooked, leftover, left over, store bought, shop bought,
-    ready meal, microwave, mums, moms, grandmas, size, sized, x, from, at, very, really, nice, usual`,
+    after, on the side, on top, homemade, home made, home cooked,  store bought, shop bought,
+    microwave, mums, moms, grandmas, size, sized, x, from, at, very, really, nice`,
   ],
   [
     { kind: 'venue', isFried: true },
@@ -67,6 +70,6 @@ export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
     `subway, greggs, pret, starbucks, costa, dunkin, tim hortons, krispy kreme, panera, taco bell, dominos, pizza hut,
     papa johns, pizza express, little caesars, olive garden, nandos, wagamama, itsu, wetherspoons, ihop, dennys,
     applebees, dairy queen, jersey mikes, jimmy johns, costco, tesco, sainsburys, asda, aldi, lidl, waitrose, walmart,
-    trader joes, restaurant, pub, cafe, canteen, cafeteria, diner, from chipotle`,
+    trader joes, restaurant, pub, cafe, canteen, cafeteria, diner, from chipotle, ready meal`,
   ],
 ];

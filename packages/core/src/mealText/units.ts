@@ -61,7 +61,8 @@ export const UNITS: Record<string, UnitOfMeasure> = {
   scoop: defineUnit('scoop'),
   sheet: defineUnit('sheet'),
   slice: defineUnit('slice strip'),
-  tub: defineUnit('tub pot punnet'),
+  pot: defineUnit('pot'),
+  tub: defineUnit('tub punnet'),
 };
 
 type GramsByGroup = Partial<Record<FoodGroup, number>> & { default: number };
@@ -104,6 +105,7 @@ const UNIT_GRAMS: Partial<Record<string, GramsByGroup>> = {
   package: PACKAGE_GRAMS,
   packet: { ...PACKAGE_GRAMS, sauce: 30, sweet: 80 },
   pinch: { default: 0.4 },
+  pot: TUB_GRAMS,
   sachet: { default: 25, additive: 7 },
   sprig: { default: 1 },
   tub: TUB_GRAMS,

@@ -209,4 +209,21 @@ export const AMERICAN_DISHES: readonly DishDefinition[] = [
     synonyms: ['roast vegetables', 'roasted veg', 'roast veg', 'roasted veggies', 'grilled vegetables'],
     grams: { 'mixed vegetables': 170, 'olive oil': 8 },
   },
+  {
+    name: 'half chicken',
+    synonyms: [
+      'half a chicken',
+      'half roast chicken',
+      'half a roast chicken',
+      'half rotisserie chicken',
+      'half a rotisserie chicken',
+    ],
+    grams: { 'roast chicken': 320 },
+  },
+  { name: 'quarter chicken', synonyms: ['quarter of a chicken'], grams: { 'roast chicken': 160 } },
+  {
+    name: 'whole chicken',
+    synonyms: ['whole roast chicken', 'whole rotisserie chicken'],
+    grams: { 'roast chicken': 640 },
+  },
 ];

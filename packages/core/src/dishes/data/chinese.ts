@@ -227,4 +227,5 @@ export const CHINESE_DISHES: readonly DishDefinition[] = [
     synonyms: ['stirfry', 'vegetable stir-fry'],
     grams: { 'mixed vegetables': 220, 'vegetable oil': 10, 'soy sauce': 18 },
   },
+  { name: 'sweet chilli chicken', grams: { 'chicken breast': 130, 'sweet chili sauce': 35, 'vegetable oil': 6 } },
 ];

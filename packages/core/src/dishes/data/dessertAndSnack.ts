@@ -199,5 +199,15 @@ export const DESSERT_AND_SNACK_DISHES: readonly DishDefinition[] = [
     synonyms: ['movie popcorn', 'cinema popcorn', 'movie theater popcorn'],
     grams: { popcorn: 65, butter: 12 },
   },
-  { name: 'bag of crisps', synonyms: ['bag of potato chips'], grams: { 'potato chips': 32 } },
+  {
+    name: 'bag of crisps',
+    synonyms: [
+      'bag of potato chips',
+      'cheese and onion crisps',
+      'salt and vinegar crisps',
+      'prawn cocktail crisps',
+      'sour cream and onion chips',
+    ],
+    grams: { 'potato chips': 32 },
+  },
 ];

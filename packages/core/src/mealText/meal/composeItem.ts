@@ -1,10 +1,10 @@
 import { listDishIngredients } from '../../dishes/dish';
 import { type FoodGroup, resolveIngredient } from '../../ingredients';
 import { type Component, guessIngredient, isInClass, isInGroup, scaleComponents, sumGrams } from '../component';
-import { addModifier, addQualifier, PROTEIN_GROUPS } from './editDish';
+import { addModifier, addQualifier, makePlantBased, PROTEIN_GROUPS } from './editDish';
 import { type Amount, isFoodPhrase, isUnknownPhrase, type MealItem } from './groupItems';
 import { getDishPortionCount, getFoodGrams } from './portionSize';
-import type { Phrase } from './scanPhrases';
+import { joinPhrases, type Phrase } from './scanPhrases';
 
 export type ComposedItem = { components: Component[]; isDish: boolean };
 
@@ -21,8 +21,6 @@ const PLATE_CATEGORIES: Partial<Record<FoodGroup, string>> = {
   poultry: 'protein',
   vegetable: 'vegetable',
 };
-
-const joinPhrases = (phrases: readonly Phrase[]): string => phrases.map(({ text }) => text).join(' ');
 
 function areSeparateFoods(first: Phrase, second: Phrase): boolean {
   if (first.dish || second.dish || first.term?.kind !== 'food' || second.term?.kind !== 'food') return true;
@@ -81,24 +79,24 @@ function composeFoods(phrases: readonly Phrase[], { amount, venue }: MealItem): 
   });
 }
 
+const isSingleIngredient = ({ term }: Phrase): boolean => term?.kind === 'food' && term.entry.group !== 'dish';
+
 /** Lists one usual portion of each food or dish in `phrases`. */
-function listQualifiers(phrases: readonly Phrase[]): (ComposedItem & { name: string })[] {
+function listQualifiers(phrases: readonly Phrase[]): ComposedItem[] {
   const isSeparate = (first: Phrase, { dish, term }: Phrase): boolean =>
     Boolean(first.dish ?? dish) || term?.kind !== 'food' || term.entry.role === undefined;
-  return splitFoodRuns(phrases, isSeparate).flatMap((run) => {
-    const foodPhrase = run.find(isFoodPhrase);
-    if (!foodPhrase) return [];
-    const name = joinPhrases(run);
+  return splitFoodRuns(phrases, isSeparate).flatMap((run): ComposedItem[] => {
+    const phrase = run.find(isFoodPhrase);
+    if (!phrase) return [];
     // A word such as "chili" qualifies a dish as the ingredient, not as the dish of that name.
-    const ingredients =
-      foodPhrase.term?.kind === 'food' && foodPhrase.term.entry.group !== 'dish'
-        ? undefined
-        : (foodPhrase.dish?.ingredients ?? (foodPhrase.form && listDishIngredients(foodPhrase.form.base)));
-    return {
-      name,
-      isDish: Boolean(ingredients),
-      components: [...(ingredients ?? [createFoodComponent(name, USUAL_AMOUNT)])],
-    };
+    const { dish, form }: Partial<Phrase> = isSingleIngredient(phrase) ? {} : phrase;
+    const ingredients = dish?.ingredients ?? (form && listDishIngredients(form.base));
+    return [
+      {
+        components: [...(ingredients ?? [createFoodComponent(joinPhrases(run), USUAL_AMOUNT)])],
+        isDish: ingredients !== undefined,
+      },
+    ];
   });
 }
 
@@ -123,8 +121,16 @@ function composeDish(head: Phrase, phrases: readonly Phrase[], amount: Amount, i
       else components = addQualifier(components, qualifier.components[0]!, head, qualifier === qualifiers[0]);
     }
   }
-  for (const { term } of otherPhrases) {
+  for (const { term, text } of otherPhrases) {
     if (term?.kind === 'modifier') components = addModifier(components, term.modifier);
+    if (term?.kind === 'plantBased') components = makePlantBased(components, text);
+  }
+
+  // The number in "3 egg omelette" counts eggs.
+  const eggs =
+    phrases[0]?.text === 'egg' && !head.text.endsWith('s') ? components.find(({ name }) => name === 'egg') : undefined;
+  if (eggs && eggs === components[0] && !form && amount.count !== undefined) {
+    return scaleComponents(components, createFoodComponent('egg', amount).portionGrams! / eggs.portionGrams!);
   }
   const portionCount = getDishPortionCount(amount, form ?? head.dish!, sumGrams(components));
   return scaleComponents(components, portionCount * amount.sizeFactor);
@@ -132,17 +138,15 @@ function composeDish(head: Phrase, phrases: readonly Phrase[], amount: Amount, i
 
 /** Returns the dish or form that the other phrases qualify. */
 function findHead(phrases: readonly Phrase[]): Phrase | undefined {
-  const foodPhrases = phrases.filter(isFoodPhrase).reverse();
-  return foodPhrases.find(({ dish, form, term, text }, index) => {
-    const isIngredientToo = term?.kind === 'food' && term.entry.group !== 'dish';
-    if (index === 0)
-      return (
-        dish !== undefined ||
-        (form !== undefined && (foodPhrases.length > 1 || !isIngredientToo || form.isFilledByWith))
-      );
-    // Before another food, "chili" and "cookie" are ingredients: "chili prawns".
-    return dish !== undefined && !(isIngredientToo && isInGroup(text, ['seasoning', 'vegetable']));
-  });
+  const [last, ...earlierPhrases] = phrases.filter(isFoodPhrase).reverse();
+  if (!last) return undefined;
+  // "Mushroom pasta" is a dish; "penne pasta" and "pasta" are the ingredient.
+  const hasFilling = earlierPhrases.some(({ text }) => !isInGroup(text, ['grain', 'bakery']));
+  if (last.dish ?? (last.form && (hasFilling || !isSingleIngredient(last) || last.form.isFilledByWith))) return last;
+  // Before another food, "chili" is the ingredient: "chili prawns".
+  return earlierPhrases.find(
+    (phrase) => phrase.dish && !(isSingleIngredient(phrase) && isInGroup(phrase.text, ['seasoning', 'vegetable'])),
+  );
 }
 
 /** Turns one item into ingredients with weights. Unknown words stay among them as an unrecognized ingredient. */

@@ -4,11 +4,14 @@ import { type Component, guessIngredient, isInClass, isInGroup, sumGrams } from 
 import type { Phrase } from './scanPhrases';
 
 export const PROTEIN_GROUPS: readonly FoodGroup[] = ['fish', 'meat', 'poultry'];
+const DAIRY_GROUPS: readonly FoodGroup[] = ['cheese', 'dairy'];
 const MEAT_SUBSTITUTES = ['tofu', 'tempeh', 'seitan', 'quorn', 'paneer', 'lentil', 'chickpea', 'jackfruit'];
 export const MILKS = ['milk', 'oat milk', 'soy milk', 'almond milk', 'rice milk'];
 const DRESSINGS = ['salad dressing', 'vinaigrette'];
-/** A flavor or topping adds at most this share of a dish's weight, and a protein twice as much. */
-const MAX_QUALIFIER_SHARE = 0.2;
+/** Upper limits on what a qualifier adds, as shares of the dish's weight. */
+const MAX_PROTEIN_SHARE = 0.4;
+const MAX_TOPPING_SHARE = 0.2;
+const MAX_FLAVOR_SHARE = 0.07;
 
 /** What a modifier adds to a dish, by the class that it puts a food in. */
 const MODIFIER_ADDITIONS = new Map<string, Component>([
@@ -28,6 +31,8 @@ const ROLE_TESTS = new Map<string, (name: string) => boolean>([
   ['whip', (name) => isInClass(name, ['whipped cream'])],
 ]);
 
+export const isDishRole = (name: string): boolean => ROLE_TESTS.has(name);
+
 const renameComponent = (components: readonly Component[], target: Component, name: string): Component[] =>
   components.map((component) => (component === target ? { ...component, name } : component));
 
@@ -46,6 +51,18 @@ export function addModifier(components: Component[], { id, parentId }: Modifier)
   const addition = MODIFIER_ADDITIONS.get(parentId);
   const isPresent = components.some(({ name }) => isInClass(name, [parentId]));
   return addition && !isPresent ? [...components, addition] : components;
+}
+
+/** Marks as imitations the animal foods that `claim` ("vegan", "vegetarian", "dairy free") rules out. Their fat stays. */
+export function makePlantBased(components: Component[], claim: string): Component[] {
+  const groups = claim.includes('dairy')
+    ? DAIRY_GROUPS
+    : /vegan|plant/.test(claim)
+      ? [...PROTEIN_GROUPS, ...DAIRY_GROUPS, 'egg' as const]
+      : PROTEIN_GROUPS;
+  return components.map((part) =>
+    isInGroup(part.name, groups) ? { ...part, name: `plant-based ${part.name}` } : part,
+  );
 }
 
 /** Applies a food that is named next to the dish `head`: "lamb korma", "mushroom pizza", "oat latte". */
@@ -73,26 +90,30 @@ export function addQualifier(
     const isGround = protein.name.startsWith('ground ') && guessIngredient(groundName)?.id === groundName;
     return renameComponent(components, protein, isGround ? groundName : name);
   }
-  const maxGrams = sumGrams(components) * MAX_QUALIFIER_SHARE * (isProtein ? 2 : 1);
+  const share = isInGroup(name, ['bakery', 'grain'])
+    ? 1
+    : isProtein
+      ? MAX_PROTEIN_SHARE
+      : isInGroup(name, ['sweet', 'snack'])
+        ? MAX_FLAVOR_SHARE
+        : MAX_TOPPING_SHARE;
+  const maxGrams = sumGrams(components) * share;
   return [...components, { name, portionGrams: Math.min(portionGrams, maxGrams) }];
 }
 
 /**
- * Applies "with `name`" to a dish that has such an ingredient already: its milk, its dressing, or the same lean food.
- * Returns null if `name` comes on top, as butter does on pancakes that were made with butter.
+ * Applies "with `accompaniment`" to a dish that has such an ingredient already: its milk, its dressing, or the same lean food.
+ * Returns null if it comes on top, as butter does on pancakes that were made with butter.
  */
-export function mergeAccompaniment(components: Component[], name: string): Component[] | null {
-  const milk =
-    isInClass(name, MILKS) ||
-    (isInClass(name, ['water']) && components.some((part) => isInClass(part.name, ['oats', 'protein powder'])))
-      ? findMilk(components)
-      : undefined;
-  const dressing = isInClass(name, DRESSINGS)
-    ? components.find((component) => isInClass(component.name, DRESSINGS))
-    : undefined;
+export function mergeAccompaniment(components: Component[], accompaniment: Component): Component[] | null {
+  const { name } = accompaniment;
+  const isMixedWithWater =
+    isInClass(name, ['water']) && components.some((part) => isInClass(part.name, ['oats', 'protein powder']));
+  const milk = isMixedWithWater || isInClass(name, MILKS) ? findMilk(components) : undefined;
   // The milk in a batter is not the glass of milk beside it.
-  const target = milk && (milk.portionGrams ?? 0) > sumGrams(components) / 2 ? milk : dressing;
-  if (target) return renameComponent(components, target, name);
+  if (milk && sumGrams([milk]) > sumGrams(components) / 2) return renameComponent(components, milk, name);
+  if (isInClass(name, DRESSINGS))
+    return [...components.filter((part) => !isInClass(part.name, DRESSINGS)), accompaniment];
 
   const isRestated =
     guessIngredient(name)?.modifierIds.length === 0 &&

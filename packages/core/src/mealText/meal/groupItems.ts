@@ -11,14 +11,19 @@ export type Amount = {
 
 /** The words between two conjunctions: one dish or food, with its qualifiers and amount. */
 export type MealItem = {
-  relation: 'and' | 'with' | 'negation';
+  relation: 'and' | 'negation' | 'separator' | 'with';
   amount: Amount;
   /** The phrases that name the food. Keywords are not among them. */
   phrases: Phrase[];
   venue?: Phrase;
+  /** A restaurant or unit, which stands for an unknown food if the item names none: "a slice and a coke". */
+  placeholder?: Phrase;
   isExtra?: boolean;
   isCombo?: boolean;
 };
+
+/** Longest run of phrases that is read as one food. It keeps the work per item bounded. */
+const MAX_ITEM_PHRASE_COUNT = 10;
 
 export const isFoodPhrase = ({ dish, form, term }: Phrase): boolean => Boolean(dish ?? form) || term?.kind === 'food';
 export const isUnknownPhrase = ({ dish, form, term }: Phrase): boolean => !dish && !form && !term;
@@ -28,9 +33,10 @@ const createItem = (relation: MealItem['relation']): MealItem => ({ relation, am
 function getRelation({ keyword, term }: Phrase, item: MealItem): MealItem['relation'] | null {
   switch (keyword?.kind ?? term?.kind) {
     case 'and':
+      return 'and';
     case 'separator':
     case 'origin':
-      return 'and';
+      return 'separator';
     case 'with':
     case 'conjunction':
       return 'with';
@@ -58,6 +64,7 @@ function addPhrase(item: MealItem, phrase: Phrase, previous: Phrase | undefined)
       // After a food, a unit without a number is part of the name: "chicken pieces", "cereal bar".
       const isInName =
         previous?.keyword?.kind !== 'count' && previous !== undefined && !previous.keyword && isFoodPhrase(previous);
+      item.placeholder ??= phrase;
       if (!isInName) amount.unitId ??= keyword.unitId;
       else if (keyword.unitId !== 'portion') item.phrases.push(phrase);
       break;
@@ -76,10 +83,10 @@ function addPhrase(item: MealItem, phrase: Phrase, previous: Phrase | undefined)
       break;
     case 'combo':
       item.isCombo = true;
-      item.venue ??= phrase;
+      item.placeholder ??= phrase;
       break;
     case 'venue':
-      item.venue = phrase;
+      item.venue = item.placeholder = phrase;
       break;
     case 'filler':
       break;
@@ -97,23 +104,21 @@ function mergeFoodlessItems(items: MealItem[]): MealItem[] {
   const mergedItems: MealItem[] = [];
   for (const item of items) {
     const previous = mergedItems[mergedItems.length - 1];
-    if (!item.phrases.every(isPreparationPhrase) || (!previous && item.phrases.length > 0)) {
+    const { phrases, placeholder, relation } = item;
+    const canMerge = previous !== undefined && previous.phrases.length < MAX_ITEM_PHRASE_COUNT;
+    if (!phrases.every(isPreparationPhrase) || (!canMerge && phrases.length > 0)) {
       mergedItems.push(item);
-    } else if (item.venue) {
-      // A restaurant alone names either its signature dish or an unknown meal.
-      const { text, tokens, dish } = item.venue;
-      mergedItems.push({ ...item, phrases: [...item.phrases, { text, tokens, dish }] });
-    } else if (previous && item.relation !== 'negation') {
-      previous.phrases.push(...item.phrases);
+    } else if (placeholder && (item.venue ?? (!previous || relation !== 'separator'))) {
+      const { text, tokens, dish } = placeholder;
+      mergedItems.push({ ...item, phrases: [...phrases, { text, tokens, dish }] });
+    } else if (previous && relation !== 'negation') {
+      previous.phrases.unshift(...phrases);
       const sizeFactor = previous.amount.sizeFactor * item.amount.sizeFactor;
       previous.amount = { ...previous.amount, ...item.amount, sizeFactor };
     }
   }
   return mergedItems;
 }
-
-/** Longest run of names that is read as one food; the rest starts a new item. */
-const MAX_ITEM_PHRASE_COUNT = 10;
 
 /** Groups the phrases of one line into items. */
 export function groupItems(phrases: readonly Phrase[]): MealItem[] {

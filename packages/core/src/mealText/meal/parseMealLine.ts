@@ -1,10 +1,9 @@
-import { resolveIngredient } from '../../ingredients';
 import { type Component, isInClass } from '../component';
 import type { SpellingCorrection } from '../spelling';
 import { type ComposedItem, composeItem } from './composeItem';
-import { mergeAccompaniment, MILKS, removeNegated } from './editDish';
-import { groupItems, isUnknownPhrase, type MealItem } from './groupItems';
-import { listCorrections, scanPhrases } from './scanPhrases';
+import { isDishRole, mergeAccompaniment, MILKS, removeNegated } from './editDish';
+import { groupItems, isFoodPhrase, isUnknownPhrase, type MealItem } from './groupItems';
+import { joinPhrases, listCorrections, scanPhrases } from './scanPhrases';
 
 export type ParsedLine = { components: Component[]; corrections: SpellingCorrection[] };
 
@@ -14,27 +13,35 @@ const MILK_GRAMS_BY_CLASS = [
   { classNames: ['breakfast cereal', 'granola', 'muesli'], portionGrams: 150 },
 ];
 
-function applyNegation(composedItems: ComposedItem[], { phrases }: MealItem): void {
-  const name = phrases.map(({ text }) => text).join(' ');
-  if (phrases.some(isUnknownPhrase) && !resolveIngredient(name) && name !== 'whip') {
-    composedItems.push({ components: [{ name: `no ${name}`, portionGrams: 0 }], isDish: false });
-    return;
-  }
-  // The negation belongs to the nearest dish that has the food: "burger and fries, no mayo".
-  for (const composed of composedItems.slice(-MAX_NEGATION_DISTANCE).reverse()) {
-    const components = composed.isDish ? removeNegated(composed.components, name) : composed.components;
+/** Items that a negation searches in each direction. */
+const MAX_NEGATION_DISTANCE = 8;
+
+/** Removes the negated food from the nearest dish that has it: "burger and fries, no mayo". */
+function applyNegation(composedItems: readonly ComposedItem[], itemIndex: number, name: string): void {
+  const earlierItems = composedItems.slice(Math.max(0, itemIndex - MAX_NEGATION_DISTANCE), itemIndex).reverse();
+  const candidates = earlierItems.some(({ isDish }) => isDish)
+    ? earlierItems
+    : composedItems.slice(itemIndex, itemIndex + MAX_NEGATION_DISTANCE);
+  for (const composed of candidates.filter(({ isDish }) => isDish)) {
+    const components = removeNegated(composed.components, name);
     if (components.length === composed.components.length || components.length === 0) continue;
     composed.components = components;
     return;
   }
 }
 
-/** Items that a negation searches backwards. */
-const MAX_NEGATION_DISTANCE = 8;
+/** With unknown words, a negation may mean anything ("no end of butter"), so its words stay in the meal. */
+function composeNegation(item: MealItem): ComposedItem {
+  const name = joinPhrases(item.phrases);
+  if (!item.phrases.some(isUnknownPhrase) || isDishRole(name)) return { components: [], isDish: false };
+  return item.phrases.some(isFoodPhrase)
+    ? composeItem(item, false)
+    : { components: [{ name: `no ${name}`, portionGrams: 0 }], isDish: false };
+}
 
 /** Returns what is left to add of a food that was named after "with" and has no amount of its own. */
 function applyAccompaniment(main: ComposedItem, component: Component): Component[] {
-  const mergedComponents = main.isDish ? mergeAccompaniment(main.components, component.name) : null;
+  const mergedComponents = main.isDish ? mergeAccompaniment(main.components, component) : null;
   if (mergedComponents) {
     main.components = mergedComponents;
     return [];
@@ -54,7 +61,10 @@ export function parseMealLine(line: string): ParsedLine {
   let isAfterWith = false;
 
   items.forEach((item, index) => {
-    if (item.relation === 'negation') return applyNegation(composedItems, item);
+    if (item.relation === 'negation') {
+      composedItems.push(composeNegation(item));
+      return;
+    }
     const composed = composeItem(item, items[index + 1]?.relation === 'with');
     const { count, unitId, hasArticle, sizeFactor } = item.amount;
     const hasOwnAmount = count !== undefined || unitId !== undefined || hasArticle || sizeFactor !== 1 || item.isExtra;
@@ -66,6 +76,10 @@ export function parseMealLine(line: string): ParsedLine {
     }
     if (!isAfterWith || composed.isDish) main = composed;
     composedItems.push(composed);
+  });
+  items.forEach(({ relation, phrases }, index) => {
+    if (relation === 'negation' && composedItems[index]!.components.length === 0)
+      applyNegation(composedItems, index, joinPhrases(phrases));
   });
   return { components: composedItems.flatMap(({ components }) => components), corrections: listCorrections(phrases) };
 }

@@ -4,17 +4,7 @@ import { getUnitGrams, isMeasuredUnit } from '../units';
 import type { Amount } from './groupItems';
 
 /** In a meal these hold one usual portion, unlike the family-size packages of a recipe. */
-const SINGLE_PORTION_UNITS = new Set([
-  'portion',
-  'bag',
-  'box',
-  'carton',
-  'container',
-  'pack',
-  'package',
-  'packet',
-  'tub',
-]);
+const SINGLE_PORTION_UNITS = new Set(['portion', 'bag', 'carton', 'container', 'pack', 'package', 'packet', 'pot']);
 const SNACK_BAR_GRAMS = 45;
 /** Below this, "a cheese" or "a popcorn" means a portion and not one piece. */
 const MIN_SINGLE_PIECE_GRAMS = 8;

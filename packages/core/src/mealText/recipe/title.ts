@@ -1,6 +1,6 @@
 import { findDish } from '../../dishes';
 import { type FoodGroup, HIGH_FAT_PER_100G, matchIngredient, resolveIngredient } from '../../ingredients';
-import { guessIngredient, isInClass } from '../component';
+import { guessIngredient, isInClass, sumGrams } from '../component';
 import { hasAmount } from './lineAmount';
 import { type FoodLine, isMeasuredLine } from './outlineText';
 
@@ -9,6 +9,7 @@ const NUMBERED_TITLE_PATTERN =
   /^\w{1,6}[ -](?:ingredients?|min(?:ute)?s?|hour|layer|pot|pan|bowl|tray|skillet|step|bean|cheese|spice)\b/i;
 const INGREDIENT_CUE_PATTERN =
   /\b(?:to (?:taste|serve|dust|decorate|(?:deep |shallow )?fry)|as needed|optional|recipe follows|see|for (?:[a-z -]+ing|garnish|the pan))\b|^garnish/i;
+const MIN_MAIN_INGREDIENT_SHARE = 0.2;
 /** Groups of foods that a recipe produces. */
 const PRODUCT_GROUPS: readonly FoodGroup[] = ['bakery', 'dish', 'drink', 'sauce', 'snack', 'sweet'];
 
@@ -43,6 +44,7 @@ export function isTitleLine(firstLine: FoodLine, otherLines: readonly FoodLine[]
   }
   if (isEvidentRecipe)
     return !foods.every(({ group }) => group === 'seasoning' || group === 'fat') || foods.length === 0 || dish !== null;
-  const names = [...foods.map(({ id }) => id), ...(dish?.ingredients.map(({ name }) => name) ?? [])];
-  return names.filter(isListed).length >= (dish ? 2 : 1);
+  if (!dish) return foods.some(({ id }) => isListed(id));
+  const minMainGrams = sumGrams(dish.ingredients) * MIN_MAIN_INGREDIENT_SHARE;
+  return dish.ingredients.some(({ name, portionGrams }) => portionGrams >= minMainGrams && isListed(name));
 }
