@@ -1,7 +1,7 @@
 import { getSortTimestamp, type DiaryRecord } from '@gallwise/core';
 
-/** Up to this many changes are spliced in by binary search; more are merged in one pass. */
-const MAX_SPLICE_COUNT = 8;
+/** `concat` copies in bulk and is much faster than `flat`, but its arguments must fit on the stack. */
+const MAX_CONCAT_ARGUMENT_COUNT = 1000;
 
 type SortItem = { time: number; record: DiaryRecord };
 
@@ -18,9 +18,37 @@ function compareItems(left: SortItem, right: SortItem): number {
   );
 }
 
+/** Returns the index, from `startIndex` on, of the first record that does not precede `item`. */
+function findInsertionIndex(records: readonly DiaryRecord[], item: SortItem, startIndex: number): number {
+  let low = startIndex;
+  let high = records.length;
+  // The first probe is at `startIndex`, because added records are usually consecutive.
+  for (let probe = low; low < high; probe = (low + high) >>> 1) {
+    if (compareItems(createSortItem(records[probe]!), item) < 0) low = probe + 1;
+    else high = probe;
+  }
+  return low;
+}
+
+function insertSorted(records: readonly DiaryRecord[], addedRecords: Iterable<DiaryRecord>): DiaryRecord[] {
+  let addedSegment: DiaryRecord[] = [];
+  const segments: (readonly DiaryRecord[])[] = [addedSegment];
+  let copiedCount = 0;
+  for (const item of Array.from(addedRecords, createSortItem).sort(compareItems)) {
+    const index = findInsertionIndex(records, item, copiedCount);
+    if (index > copiedCount) {
+      addedSegment = [];
+      segments.push(records.slice(copiedCount, index), addedSegment);
+      copiedCount = index;
+    }
+    addedSegment.push(item.record);
+  }
+  segments.push(copiedCount === 0 ? records : records.slice(copiedCount));
+  return segments.length <= MAX_CONCAT_ARGUMENT_COUNT ? ([] as DiaryRecord[]).concat(...segments) : segments.flat();
+}
+
 /** The records of one collection, newest first. Changes are buffered until `getRecords`. */
 export class DiaryRecordList {
-  private items: SortItem[] = [];
   private records: readonly DiaryRecord[] = [];
   private readonly addedRecords = new Set<DiaryRecord>();
   private readonly removedRecords = new Set<DiaryRecord>();
@@ -33,56 +61,10 @@ export class DiaryRecordList {
 
   /** Returns the same array until the content changes. */
   getRecords(): readonly DiaryRecord[] {
-    const changeCount = this.addedRecords.size + this.removedRecords.size;
-    if (changeCount === 0) return this.records;
-    this.records = changeCount <= MAX_SPLICE_COUNT ? this.spliceChanges() : this.mergeChanges();
+    if (this.removedRecords.size > 0) this.records = this.records.filter((record) => !this.removedRecords.has(record));
+    if (this.addedRecords.size > 0) this.records = insertSorted(this.records, this.addedRecords);
     this.addedRecords.clear();
     this.removedRecords.clear();
     return this.records;
-  }
-
-  private spliceChanges(): DiaryRecord[] {
-    const records = this.records.slice();
-    for (const record of this.removedRecords) {
-      const index = this.findIndex(createSortItem(record));
-      this.items.splice(index, 1);
-      records.splice(index, 1);
-    }
-    for (const record of this.addedRecords) {
-      const item = createSortItem(record);
-      const index = this.findIndex(item);
-      this.items.splice(index, 0, item);
-      records.splice(index, 0, record);
-    }
-    return records;
-  }
-
-  private mergeChanges(): DiaryRecord[] {
-    const addedItems = Array.from(this.addedRecords, createSortItem).sort(compareItems);
-    const items: SortItem[] = [];
-    let addedIndex = 0;
-    for (const item of this.items) {
-      if (this.removedRecords.has(item.record)) continue;
-      for (let added = addedItems[addedIndex]; added && compareItems(added, item) < 0; added = addedItems[addedIndex]) {
-        items.push(added);
-        addedIndex += 1;
-      }
-      items.push(item);
-    }
-    this.items = items.concat(addedItems.slice(addedIndex));
-    return this.items.map(({ record }) => record);
-  }
-
-  /** Returns the index of the first item that does not precede `item`. */
-  private findIndex(item: SortItem): number {
-    let low = 0;
-    let high = this.items.length;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      const candidate = this.items[middle];
-      if (candidate && compareItems(candidate, item) < 0) low = middle + 1;
-      else high = middle;
-    }
-    return low;
   }
 }

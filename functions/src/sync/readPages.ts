@@ -56,7 +56,7 @@ export async function readChangePage(
 export async function readRecordPage(
   store: RecordStore,
   positions: PagePositions | undefined,
-  pageSizes: PageSizes,
+  pageSizes = DEFAULT_PAGE_SIZES,
 ): Promise<{ records: Snapshot[]; nextPositions?: PagePositions }> {
   const nextPositions: PagePositions = {};
   const pages = await Promise.all(

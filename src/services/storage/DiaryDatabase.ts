@@ -8,9 +8,7 @@ import { ShardLoadQueue } from './ShardLoadQueue';
 import { ShardTable, type EntryListener } from './ShardTable';
 import { createTimeSlicer } from './timeSlicer';
 
-/** Entries per `updateEntries` call of a bulk write. A save and a frame can run between two calls. */
-export const WRITE_BATCH_SIZE = 50;
-
+const WRITE_BATCH_SIZE = 50;
 /** Meals that fill Home and the first screens of History. */
 const RECENT_MEAL_COUNT = 20;
 const BACKGROUND_LOAD_ORDER: readonly CollectionName[] = ['products', 'recipes', 'attacks', 'meals'];
@@ -68,13 +66,21 @@ export class DiaryDatabase {
     this.scheduleCompaction();
   }
 
-  /** Stores the entries that `createEntries` returns. No other operation runs between that call and the write. */
-  async updateEntries(createEntries: () => readonly DiaryEntry[]): Promise<void> {
-    await this.runExclusive(async () => {
-      await this.loadRecentShards();
-      await this.table.writeEntries(createEntries(), (entry) => this.selectMonth(entry));
-    });
-    this.scheduleCompaction();
+  /**
+   * Stores the entries that `createEntries` returns for each batch of `inputs`. No other operation runs between that
+   * call and its write; other operations and frames run between batches.
+   */
+  async updateEntries<Input>(inputs: readonly Input[], createEntries: (batch: Input[]) => DiaryEntry[]): Promise<void> {
+    const yieldIfDue = createTimeSlicer();
+    for (let index = 0; index < inputs.length; index += WRITE_BATCH_SIZE) {
+      if (index > 0) await yieldIfDue();
+      await this.runExclusive(async () => {
+        await this.loadRecentShards();
+        const entries = createEntries(inputs.slice(index, index + WRITE_BATCH_SIZE));
+        await this.table.writeEntries(entries, (entry) => this.selectMonth(entry));
+      });
+      this.scheduleCompaction();
+    }
   }
 
   async updateCheckpoint(update: Partial<Checkpoint>): Promise<void> {

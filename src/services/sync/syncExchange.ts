@@ -3,7 +3,7 @@ import {
   getRecordKey,
   isJsonEqual,
   MAX_SYNC_CHANGE_COUNT,
-  parseRecord,
+  readSnapshotRecord,
   type EndpointResponse,
   type RecordChange,
   type RecordSnapshot,
@@ -11,9 +11,8 @@ import {
 import { v4 as createUuid } from 'uuid';
 import type { ApiClient } from '../api/ApiClient';
 import type { Checkpoint } from '../storage/checkpoint';
-import { WRITE_BATCH_SIZE, type DiaryDatabase } from '../storage/DiaryDatabase';
+import type { DiaryDatabase } from '../storage/DiaryDatabase';
 import type { DiaryEntry } from '../storage/shardFormat';
-import { createTimeSlicer } from '../storage/timeSlicer';
 
 /** A request takes no further change past this JSON length in UTF-16 code units. */
 const TARGET_REQUEST_LENGTH = 300_000;
@@ -43,9 +42,7 @@ function createChange({ collection, id, record, pendingEdits }: DiaryEntry): Rec
  */
 function reconcileEntry(snapshot: RecordSnapshot, local?: DiaryEntry, sent?: DiaryEntry): DiaryEntry | null {
   const { collection, id } = snapshot;
-  const remoteRecord = snapshot.record === null ? null : parseRecord(collection, id, snapshot.record);
-  // Skipping the record would move the cursor past it for good.
-  if (remoteRecord === null && snapshot.record !== null) throw new Error(`Received an invalid record of ${collection}`);
+  const remoteRecord = readSnapshotRecord(snapshot);
   if (!local) return { collection, id, record: remoteRecord, pendingEdits: [] };
   // The reply that confirms the pending edits will carry the merged record.
   if (!sent && local.pendingEdits.length > 0) return null;
@@ -59,9 +56,9 @@ function reconcileEntry(snapshot: RecordSnapshot, local?: DiaryEntry, sent?: Dia
 /** Queues every confirmed entry again, for a server that has lost revisions. */
 function requeueEntries(database: DiaryDatabase): Promise<void> {
   const id = createUuid();
-  return database.updateEntries(() =>
-    database
-      .listEntries()
+  return database.updateEntries(database.listEntries(), (batch) =>
+    batch
+      .flatMap((reference) => database.getEntry(reference) ?? [])
       .filter(({ pendingEdits }) => pendingEdits.length === 0)
       .map((entry) => ({ ...entry, pendingEdits: [{ id, kind: entry.record ? 'put' : 'delete' }] })),
   );
@@ -90,18 +87,14 @@ export async function exchangeRecords(
   if (cursor !== null && response.restorePage?.totalCount !== undefined) await requeueEntries(database);
 
   const sentEntries = new Map(entries.map((entry) => [getRecordKey(entry), entry]));
-  const yieldIfDue = createTimeSlicer();
   // The server read the lists in this order, so a later snapshot of a record is never the older one.
   for (const snapshots of [response.accepted, response.changed, response.restorePage?.records ?? []]) {
-    for (let index = 0; index < snapshots.length; index += WRITE_BATCH_SIZE) {
-      await database.updateEntries(() =>
-        snapshots.slice(index, index + WRITE_BATCH_SIZE).flatMap((snapshot) => {
-          const sent = snapshots === response.accepted ? sentEntries.get(getRecordKey(snapshot)) : undefined;
-          return reconcileEntry(snapshot, database.getEntry(snapshot), sent) ?? [];
-        }),
-      );
-      await yieldIfDue();
-    }
+    await database.updateEntries(snapshots, (batch) =>
+      batch.flatMap((snapshot) => {
+        const sent = snapshots === response.accepted ? sentEntries.get(getRecordKey(snapshot)) : undefined;
+        return reconcileEntry(snapshot, database.getEntry(snapshot), sent) ?? [];
+      }),
+    );
   }
 
   if (response.cursor !== cursor || response.restorePage) {

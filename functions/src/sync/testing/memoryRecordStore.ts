@@ -1,7 +1,9 @@
 import { getRecordKey } from '@gallwise/core';
 import type { RecordDocument, RecordStore } from '../RecordStore';
 
-const compareNewestFirst = (left, right) =>
+type Position = Pick<RecordDocument, 'sortTime' | 'id'>;
+
+const compareNewestFirst = (left: Position, right: Position) =>
   right.sortTime - left.sortTime || Number(left.id < right.id) - Number(left.id > right.id);
 
 /** A `RecordStore` in memory. `beforeOperation` runs before each operation, so a test can interleave requests. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { collectionNameSchema } from '../schemas';
+import { collectionNameSchema, entitlementSchema } from '../schemas';
 import { getRecordKey, MAX_PENDING_EDIT_COUNT, recordEditSchema, recordIdSchema } from '../sync';
 
 export const MAX_SYNC_CHANGE_COUNT = 200;
@@ -23,6 +23,15 @@ export const pagePositionsSchema = z.partialRecord(
   z.object({ sortTime: z.number(), id: recordIdSchema }),
 );
 export type PagePositions = z.infer<typeof pagePositionsSchema>;
+
+const accountExportSchema = z.object({
+  /** One counter per day or month key. */
+  usageCounters: z.array(
+    z.object({ period: z.string(), photoScans: z.int(), barcodeScans: z.int(), modifications: z.int() }),
+  ),
+  entitlement: entitlementSchema,
+});
+export type AccountExport = z.infer<typeof accountExportSchema>;
 
 export const syncEndpoints = {
   syncRecords: {
@@ -55,6 +64,17 @@ export const syncEndpoints = {
           totalCount: z.int().min(0).optional(),
         })
         .optional(),
+    }),
+  },
+  exportData: {
+    request: z.object({
+      /** Absent for the first page. `{}` requests no records, for a device whose copy is complete. */
+      positions: pagePositionsSchema.optional(),
+    }),
+    response: accountExportSchema.extend({
+      records: z.array(recordSnapshotSchema),
+      /** Absent on the last page. */
+      nextPositions: pagePositionsSchema.optional(),
     }),
   },
 };

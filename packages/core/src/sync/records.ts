@@ -23,6 +23,18 @@ export function parseRecord(collection: CollectionName, id: string, value: unkno
   return data?.id === id ? data : null;
 }
 
+/** Returns the record of a server snapshot, or null for a tombstone. Throws rather than skip an invalid record. */
+export function readSnapshotRecord(snapshot: {
+  collection: CollectionName;
+  id: string;
+  record: unknown;
+}): DiaryRecord | null {
+  if (snapshot.record === null) return null;
+  const record = parseRecord(snapshot.collection, snapshot.id, snapshot.record);
+  if (!record) throw new Error(`Received an invalid record of ${snapshot.collection}`);
+  return record;
+}
+
 export function isRecordOversized(record: DiaryRecord): boolean {
   return JSON.stringify(record).length > MAX_RECORD_LENGTH;
 }

@@ -1,7 +1,7 @@
 import { ApiError, type ApiClient } from '@/services/api/ApiClient';
 import { createMemoryStorage } from '@/services/storage/testing/memoryStorage';
 import { createDiaryStore } from '@/stores/diaryStore';
-import { createMemoryRecordStore, serveSyncRequest } from './testDevice';
+import { createMemoryRecordStore, serveRequest } from './testDevice';
 
 const USER_ID = 'user-1';
 /** Small pages make restores and pulls span several requests. */
@@ -55,7 +55,7 @@ export function createSimulation(onStateChange) {
       requestLog.push(request);
       await waitForRelease();
       if (consumeFault(device, 'loseRequest')) throw new ApiError('offline', 'Request lost');
-      const response = await serveSyncRequest(server, USER_ID, request, PAGE_SIZES);
+      const response = await serveRequest(server, USER_ID, 'syncRecords', request, PAGE_SIZES);
       await waitForRelease();
       if (consumeFault(device, 'loseReply')) throw new ApiError('timeout', 'Reply lost');
       return signal.aborted ? waitForever() : response;
@@ -83,7 +83,7 @@ export function createSimulation(onStateChange) {
     replayRequest(index: number) {
       if (requestLog.length === 0) return;
       faultCounts.replay += 1;
-      void serveSyncRequest(server, USER_ID, requestLog[index % requestLog.length], PAGE_SIZES);
+      void serveRequest(server, USER_ID, 'syncRecords', requestLog[index % requestLog.length], PAGE_SIZES);
     },
     /** Releases up to `count` queued tasks, in an order that `seed` selects. */
     async releaseTasks(count: number, seed = 0) {
