@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { getShelfKind } from '@gallwise/core';
 import { createShardedCatalog, type ProductCatalog } from '../../functions/src/catalog';
 import { DEMO_PRODUCTS } from '../demoProducts';
 
@@ -6,11 +7,12 @@ import { DEMO_PRODUCTS } from '../demoProducts';
 export function createDevelopmentCatalog(directory: string): ProductCatalog {
   const builtCatalog = createShardedCatalog(directory);
   return {
-    async findProduct(barcode) {
-      const demoProduct = DEMO_PRODUCTS.find((product) => product.barcode === barcode);
-      if (!demoProduct) return existsSync(directory) ? builtCatalog.findProduct(barcode) : null;
-      const { categories, ...product } = demoProduct;
-      return { ...product, source: 'catalog' };
-    },
+    findProduct: async (barcode) =>
+      DEMO_PRODUCTS.find((product) => product.barcode === barcode) ??
+      (existsSync(directory) ? builtCatalog.findProduct(barcode) : null),
+    listProductsOfKind: async (kind) => [
+      ...DEMO_PRODUCTS.filter((product) => getShelfKind(product) === kind),
+      ...(await builtCatalog.listProductsOfKind(kind)),
+    ],
   };
 }

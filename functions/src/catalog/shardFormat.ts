@@ -16,7 +16,13 @@ const FIXED_FIELD_COUNT = 2;
 const BARCODE_LENGTH = 13;
 const COMPRESSION_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 6, [constants.BROTLI_PARAM_LGWIN]: 17 } };
 
-type ProductFields = [name: string, ingredientsText: string, fatPer100g: number | null, servingGrams: number | null];
+type ProductFields = [
+  name: string,
+  ingredientsText: string,
+  fatPer100g: number | null,
+  servingGrams: number | null,
+  category?: string,
+];
 
 const compressBlock = promisify(brotliCompress);
 
@@ -40,8 +46,9 @@ export function getShardFileName(shardIndex: number): string {
   return `products-${String(shardIndex).padStart(2, '0')}.bin`;
 }
 
-function formatLine({ barcode, name, ingredientsText, fatPer100g, servingGrams }: Product): string {
+function formatLine({ barcode, name, ingredientsText, fatPer100g, servingGrams, category }: Product): string {
   const fields: ProductFields = [name, ingredientsText, fatPer100g ?? null, servingGrams ?? null];
+  if (category) fields.push(category);
   return `\n${barcode}${JSON.stringify(fields)}`;
 }
 
@@ -49,13 +56,14 @@ function findInBlock(block: Buffer, barcode: string): Product | null {
   const lineStart = block.indexOf(`\n${barcode}`) + 1;
   if (lineStart === 0) return null;
   const json = block.toString('utf8', lineStart + BARCODE_LENGTH, block.indexOf('\n', lineStart));
-  const [name, ingredientsText, fatPer100g, servingGrams] = JSON.parse(json) as ProductFields;
+  const [name, ingredientsText, fatPer100g, servingGrams, category] = JSON.parse(json) as ProductFields;
   return {
     barcode,
     name,
     ingredientsText,
     ...(fatPer100g !== null && { fatPer100g }),
     ...(servingGrams !== null && { servingGrams }),
+    ...(category && { category }),
     source: 'catalog',
   };
 }

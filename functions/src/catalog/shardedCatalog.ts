@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { compressToUpcE, isInStoreBarcode, normalizeBarcode, type Product } from '@gallwise/core';
+import { readProductsOfKind } from '../swaps/alternativeIndex';
 import type { ProductCatalog } from './ProductCatalog';
 import { findInShard, getShardFileName, getShardIndex } from './shardFormat';
 
@@ -21,5 +22,6 @@ export function createShardedCatalog(directory: string): ProductCatalog {
       if (isInStoreBarcode(barcode)) return null;
       return (await readProduct(barcode)) ?? readByUpcEDigits(barcode);
     },
+    listProductsOfKind: (kind) => readProductsOfKind(directory, kind),
   };
 }
