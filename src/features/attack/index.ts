@@ -1,3 +1,5 @@
 import type { ScreenMap } from '@/navigation/routes';
+import { GetHelpScreen } from './screens/GetHelpScreen';
+import { LogAttackScreen } from './screens/LogAttackScreen';
 
-export const attackScreens = {} satisfies ScreenMap;
+export const attackScreens = { GetHelp: GetHelpScreen, LogAttack: LogAttackScreen } satisfies ScreenMap;

@@ -1,1 +1,3 @@
-export {};
+export * from './attackTimes';
+export * from './emergencyNumbers';
+export * from './warningSigns';

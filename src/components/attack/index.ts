@@ -1,0 +1,3 @@
+export * from './attackText';
+export * from './CareBanner';
+export * from './useEmergencyCall';
