@@ -1,7 +1,9 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { context as createBuildContext } from 'esbuild';
 import functionsManifest from '../../functions/package.json';
+import { describeStack } from '../stack';
 import { startProcess, waitUntilReady, type ChildProcessHandle } from './childProcesses';
 import { DEV_DIRECTORY, GENERATED_DIRECTORY, localStack, ROOT_DIRECTORY } from './localStack';
 
@@ -46,6 +48,13 @@ async function writeFirebaseConfiguration(host: string): Promise<void> {
   await writeFile(path.join(GENERATED_DIRECTORY, 'firebase.json'), JSON.stringify(configuration));
 }
 
+/** Returns the address at which clients, phones included, reach a server that listens on `host`. */
+function getReachableHostname(host: string): string {
+  if (host !== '0.0.0.0') return host;
+  const addresses = Object.values(networkInterfaces()).flat();
+  return addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ?? '127.0.0.1';
+}
+
 /** Starts the Auth, Firestore and Functions emulators and resolves when they accept requests. */
 export async function startEmulators({ host, dataDirectory }: EmulatorOptions): Promise<ChildProcessHandle> {
   await mkdir(GENERATED_DIRECTORY, { recursive: true });
@@ -61,7 +70,10 @@ export async function startEmulators({ host, dataDirectory }: EmulatorOptions): 
     cwd: GENERATED_DIRECTORY,
     logFile: EMULATOR_LOG_FILE,
     env: {
+      DEV_FUNCTIONS_URL: describeStack(getReachableHostname(host), localStack.ports.app).functionsUrl,
       DEV_ROOT_DIRECTORY: ROOT_DIRECTORY,
+      // The default of 10 s is too short on a busy computer.
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       DEV_DATA_DIRECTORY: dataDirectory ?? path.join(GENERATED_DIRECTORY, 'data'),
     },
   });

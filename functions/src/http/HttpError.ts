@@ -19,10 +19,10 @@ export class HttpError extends Error {
   readonly code: ApiErrorCode;
   readonly status: number;
 
-  constructor(code: ApiErrorCode, message: string) {
-    super(message);
+  constructor(code: ApiErrorCode, message: string, options: ErrorOptions & { status?: number } = {}) {
+    super(message, options);
     this.name = 'HttpError';
     this.code = code;
-    this.status = STATUS_BY_CODE[code];
+    this.status = options.status ?? STATUS_BY_CODE[code];
   }
 }

@@ -1,21 +1,26 @@
 import { endpoints, type EndpointName, type EndpointRequest } from '@gallwise/core';
 import type { Auth } from 'firebase-admin/auth';
-import { onRequest, type HttpsFunction, type Request } from 'firebase-functions/https';
-import * as logger from 'firebase-functions/logger';
-import type { Caller, Handlers } from './handler';
+import { onRequest, type HttpsFunction, type HttpsOptions, type Request } from 'firebase-functions/https';
+import { authenticateRequest } from './authenticate';
+import type { Handlers } from './handler';
 import { HttpError } from './HttpError';
+import { logFailure } from './logFailure';
+import { rejectOnAbort } from './rejectOnAbort';
+
+/** Share of the time limit after which the handler's signal aborts. In the rest it releases its reservation. */
+const WORK_TIME_SHARE = 0.9;
 
 export type Runtime = { auth: Auth; handlers: Handlers };
 
-async function authenticateRequest(request: Request, auth: Auth): Promise<Caller> {
-  const idToken = /^Bearer (.+)$/.exec(request.headers.authorization ?? '')?.[1];
-  if (!idToken) throw new HttpError('unauthenticated', 'The Authorization header must hold a Bearer ID token.');
-  try {
-    const claims = await auth.verifyIdToken(idToken, true);
-    return { userId: claims.uid, signedInAtMs: claims.auth_time * 1000 };
-  } catch {
-    throw new HttpError('unauthenticated', 'The ID token is invalid, expired or revoked.');
+export type EndpointOptions = { maxBodyByteCount: number; timeoutMs: number; deployment: HttpsOptions };
+
+function validateEnvelope(request: Request, maxBodyByteCount: number): void {
+  if (request.method !== 'POST') throw new HttpError('invalidRequest', 'The method must be POST.', { status: 405 });
+  // `rawBody` is undefined for a request without a body.
+  if (request.rawBody?.length > maxBodyByteCount) {
+    throw new HttpError('payloadTooLarge', `The body must be at most ${maxBodyByteCount} bytes.`);
   }
+  if (!request.is('application/json')) throw new HttpError('invalidRequest', 'The body must be application/json.');
 }
 
 function parseBody<Name extends EndpointName>(name: Name, body: unknown): EndpointRequest<Name> {
@@ -25,18 +30,42 @@ function parseBody<Name extends EndpointName>(name: Name, body: unknown): Endpoi
   throw new HttpError('invalidRequest', `${issue?.path.join('.') || 'body'}: ${issue?.message}`);
 }
 
-/** Wraps the handler of `name` with authentication, body validation and error mapping. */
-export function createEndpoint<Name extends EndpointName>(name: Name, getRuntime: () => Runtime): HttpsFunction {
-  return onRequest(async (request, response) => {
+/** Wraps the handler of `name` with authentication, validation, a time limit and error mapping. */
+export function createEndpoint<Name extends EndpointName>(
+  name: Name,
+  { maxBodyByteCount, timeoutMs, deployment }: EndpointOptions,
+  getRuntime: () => Runtime,
+): HttpsFunction {
+  async function handleRequest(request: Request, signal: AbortSignal): Promise<unknown> {
+    validateEnvelope(request, maxBodyByteCount);
+    const { auth, handlers } = getRuntime();
+    const identity = await authenticateRequest(request.headers.authorization, auth);
+    signal.throwIfAborted();
+    return handlers[name](parseBody(name, request.body), { ...identity, signal });
+  }
+
+  return onRequest(deployment, async (request, response) => {
+    const workController = new AbortController();
+    const replyController = new AbortController();
+    const abortWithTimeout = (controller: AbortController): void =>
+      controller.abort(new HttpError('timeout', `${name} did not finish within ${timeoutMs} ms.`));
+    const timers = [
+      setTimeout(abortWithTimeout, timeoutMs * WORK_TIME_SHARE, workController),
+      setTimeout(abortWithTimeout, timeoutMs, replyController),
+    ];
+    response.once('close', () => abortWithTimeout(workController));
+    response.set('Cache-Control', 'no-store');
+
     try {
-      const { auth, handlers } = getRuntime();
-      const caller = await authenticateRequest(request, auth);
-      response.json(await handlers[name](parseBody(name, request.body), caller));
+      response.json(await rejectOnAbort(handleRequest(request, workController.signal), replyController.signal));
     } catch (error) {
       const { status, code, message } =
         error instanceof HttpError ? error : new HttpError('internal', 'Internal error.');
-      if (code === 'internal') logger.error(`${name} failed`, error);
+      if (status >= 500) logFailure(name, error);
+      if (status === 405) response.set('Allow', 'POST');
       response.status(status).json({ error: { code, message } });
+    } finally {
+      timers.forEach(clearTimeout);
     }
   });
 }

@@ -1,0 +1,3 @@
+export { enforceRequestLimit } from './enforceRequestLimit';
+export { runMetered } from './runMetered';
+export { readUsage } from './usage';
