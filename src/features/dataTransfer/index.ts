@@ -1,3 +1,5 @@
 import type { ScreenMap } from '@/navigation/routes';
+import { ExportDataScreen } from './screens/ExportDataScreen';
+import { ImportDataScreen } from './screens/ImportDataScreen';
 
-export const dataTransferScreens = {} satisfies ScreenMap;
+export const dataTransferScreens = { ExportData: ExportDataScreen, ImportData: ImportDataScreen } satisfies ScreenMap;
