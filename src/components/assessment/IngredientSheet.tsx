@@ -1,5 +1,6 @@
 import {
   createIngredientInput,
+  editIngredient,
   MAX_INGREDIENT_NAME_LENGTH,
   MAX_SERVING_GRAMS,
   resolveIngredient,
@@ -48,7 +49,7 @@ export function IngredientSheet({ ingredient, onSubmit, onClose }: IngredientShe
   const suggestions = suggestFoods(typedName, { kind: 'ingredient', limit: SUGGESTION_COUNT });
   const isUnknown = typedName !== '' && suggestions.length === 0 && !resolveIngredient(typedName);
   const submitForm = handleSubmit(({ name, grams }) =>
-    onSubmit({ ...ingredient, ...createIngredientInput(name, grams), portionGrams: grams }),
+    onSubmit(ingredient ? editIngredient(ingredient, name, grams) : createIngredientInput(name, grams)),
   );
 
   return (

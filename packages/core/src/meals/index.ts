@@ -1,1 +1,2 @@
 export * from './createMeal';
+export * from './editIngredient';
