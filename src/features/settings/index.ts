@@ -1,5 +1,14 @@
 import type { ScreenMap } from '@/navigation/routes';
+import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+import { EditProfileScreen } from './screens/EditProfileScreen';
+import { LegalDocumentScreen } from './screens/LegalDocumentScreen';
+import { TriggerEditorScreen } from './screens/TriggerEditorScreen';
 
-export const settingsScreens = {} satisfies ScreenMap;
+export { SettingsScreen } from './screens/SettingsScreen';
 
-export const SettingsScreen = (): null => null;
+export const settingsScreens = {
+  DeleteAccount: DeleteAccountScreen,
+  EditProfile: EditProfileScreen,
+  LegalDocument: LegalDocumentScreen,
+  TriggerEditor: TriggerEditorScreen,
+} satisfies ScreenMap;

@@ -20,6 +20,7 @@ export const onboarding = {
   loadFailed: {
     title: "Can't open your diary yet",
     server: 'This phone needs a connection once to fetch your profile. You can still log an attack.',
+    outdatedApp: 'A newer version of Gallwise saved this diary. Update the app to open it.',
     device: "This phone's storage couldn't be read. Nothing has been erased.",
   },
 } as const;

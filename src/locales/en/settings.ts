@@ -1,1 +1,66 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  plans: { free: 'Free plan', premium: 'Premium' },
+  sections: {
+    health: 'About you',
+    plan: 'Plan',
+    appearance: 'Appearance',
+    data: 'Your data',
+    about: 'About Gallwise',
+    account: 'Account',
+  },
+  profile: 'Profile',
+  subscription: { title: 'Subscription', free: 'See what Premium adds', premium: 'Premium is active' },
+  restore: 'Restore purchases',
+  appearance: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  aiConsent: {
+    title: 'AI meal reading',
+    hint: 'Lets an AI model see the photos you scan, and the names of foods you want explained or swapped.',
+  },
+  export: { title: 'Export data', hint: 'Your whole diary as a JSON file' },
+  import: { title: 'Import data', hint: 'From a Gallwise export' },
+  version: 'Gallwise {{version}}',
+  saveFailed: "Couldn't save that change. Free up some space and try again.",
+  signOut: {
+    title: 'Sign out?',
+    message: 'Your diary will be here when you sign back in.',
+    unsent_one:
+      "{{count}} change isn't backed up yet. It stays on this phone and will be sent when you sign in here again.",
+    unsent_other:
+      "{{count}} changes aren't backed up yet. They stay on this phone and will be sent when you sign in here again.",
+  },
+  triggers: {
+    title: 'Known triggers',
+    none: 'None yet',
+    count_one: '{{count}} food',
+    count_other: '{{count}} foods',
+    intro:
+      'Foods you know hurt you. A higher weight takes more off the score. From 0.5, a meal with that food is never shown as lower risk.',
+    declared: 'Your triggers',
+    common: 'Common triggers',
+    learned: 'Learned from your diary',
+    learnedHint: 'Weight {{weight}} · pain after {{painfulMealCount}} of {{mealCount}} meals',
+    learnedNote:
+      'Patterns shows how strong the evidence is. A dismissed food comes back if it is followed by pain again.',
+    weight: 'Weight',
+    weightOf: 'weight of {{name}}',
+    remove: 'Remove {{name}}',
+    removed: '{{name}} removed',
+    dismiss: 'Dismiss',
+    dismissNamed: 'Dismiss {{name}}',
+    alreadyListed: 'Already in your list',
+  },
+  deletion: {
+    title: 'Delete account',
+    heading: "This can't be undone",
+    message:
+      'Your meals, attacks, triggers, recipes, photos and sign-in will be removed from this phone and from our servers.',
+    billingTitle: "Deleting doesn't cancel a subscription",
+    billingMessage: 'The App Store or Google Play keeps billing you until you cancel there.',
+    exportFirst: 'Export my data first',
+    passwordHint: 'Enter the password for {{email}}.',
+    confirm: 'Delete my account',
+    wrongPassword: "That password isn't right.",
+    unfinished: "The deletion didn't finish. Check your connection and try again: it continues where it stopped.",
+  },
+} as const;

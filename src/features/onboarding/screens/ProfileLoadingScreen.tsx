@@ -10,8 +10,8 @@ export function ProfileLoadingScreen(): ReactNode {
   const { t } = useTranslation();
   const signOut = useSessionState((state) => state.signOut);
   const syncNow = useDiary((state) => state.syncNow);
-  const failureSource = useDiary(({ loadState, syncStatus: { phase } }) => {
-    if (loadState === 'failed') return 'device';
+  const failureSource = useDiary(({ loadState, isAppOutdated, syncStatus: { phase } }) => {
+    if (loadState === 'failed') return isAppOutdated ? 'outdatedApp' : 'device';
     return phase === 'offline' || phase === 'failed' ? 'server' : null;
   });
   return (
