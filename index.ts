@@ -1,0 +1,18 @@
+import 'react-native-get-random-values';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { initializeApp } from 'firebase/app';
+import { initializeAuth } from 'firebase/auth';
+import { createApp } from '@/App';
+import { readConfiguration } from '@/configuration';
+import { authPersistence, deviceServices } from '@/nativeServices';
+import { createFirebaseAuthService } from '@/services/auth/firebaseAuth';
+import { startSentryReporter } from '@/services/crash/sentryReporter';
+
+const { firebase, functionsUrl, sentryDsn, supportEmail } = readConfiguration();
+const crashReporter = startSentryReporter({ dsn: sentryDsn });
+const auth = createFirebaseAuthService(initializeAuth(initializeApp(firebase), { persistence: authPersistence }));
+
+registerRootComponent(
+  createApp({ ...deviceServices, auth, crashReporter, functionsUrl, storage: AsyncStorage, supportEmail }),
+);
