@@ -9,7 +9,8 @@ const LOW_FAT_GRAMS = 10;
 /** Every third row is held out: tune the parser on the others only. */
 const isHeldOut = (_row: unknown, index: number): boolean => index % 3 === 0;
 
-const formatShare = (count: number, total: number): string => `${((100 * count) / total).toFixed(1)}% (${count}/${total})`;
+const formatShare = (count: number, total: number): string =>
+  `${((100 * count) / total).toFixed(1)}% (${count}/${total})`;
 
 function measureRecipes(recipes: RecipeSample[], assess: typeof assessRecipe): Record<string, string> {
   const rows = recipes.map(({ ingredientLines, servingCount, fatGramsPerServing }) => {
@@ -35,7 +36,10 @@ export async function evaluate(dataDirectory: string): Promise<void> {
   const baselineUrl = pathToFileURL(path.join(dataDirectory, '../tools/keyword-baseline.mjs'));
   const baseline = (await import(baselineUrl.href)) as { assessRecipe: typeof assessRecipe };
   const recipes = readRecipes(dataDirectory);
-  const titledRecipes = recipes.map((recipe) => ({ ...recipe, ingredientLines: [recipe.title, ...recipe.ingredientLines] }));
+  const titledRecipes = recipes.map((recipe) => ({
+    ...recipe,
+    ingredientLines: [recipe.title, ...recipe.ingredientLines],
+  }));
   console.table({
     'keyword baseline': measureRecipes(recipes, baseline.assessRecipe),
     Gallwise: measureRecipes(recipes, assessRecipe),

@@ -1,3 +1,4 @@
 import type { ScreenMap } from '@/navigation/routes';
+import { TypeMealScreen } from './screens/TypeMealScreen';
 
-export const typeMealScreens = {} satisfies ScreenMap;
+export const typeMealScreens = { TypeMeal: TypeMealScreen } satisfies ScreenMap;

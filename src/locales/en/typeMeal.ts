@@ -1,1 +1,37 @@
-export const typeMeal = {} as const;
+export const typeMeal = {
+  title: 'Type or paste',
+  fieldLabel: 'What do you want to eat?',
+  placeholder: 'A dish, a list of foods or a whole recipe',
+  hint: 'Free, unlimited and works offline.',
+  suggestions: 'Suggestions',
+  check: 'Check this meal',
+  examples: {
+    title: 'Try an example',
+    dish: { title: 'A dish', text: 'Chicken korma with naan' },
+    order: { title: 'An order, your way', text: 'Big cheeseburger, no mayo' },
+    recipe: { title: 'A recipe', text: 'Serves 2\n200 g pasta\n1 tin tomatoes\n2 tsp olive oil' },
+  },
+  servings: {
+    label: 'Servings',
+    name: 'servings',
+    text: 'From the recipe',
+    assumed: 'Our guess. Is it right?',
+    option: 'Set by you',
+  },
+  preview: {
+    title: 'What Gallwise understood',
+    mealHint: 'Usual amounts where you gave none. You can change them next.',
+    recipeHint: 'Amounts for one serving. You can change them next.',
+    unrecognized: 'Not recognised',
+    unrecognizedNotice: 'Check the spelling, say what is in it, or match it on the next screen.',
+    correction: 'Read “{{typed}}” as “{{corrected}}”.',
+    more: 'and {{count}} more',
+  },
+  refusals: {
+    empty: 'Type a dish or paste a recipe first.',
+    tooLong: 'That is more than {{maxLength}} characters. Paste only the ingredients and how many it serves.',
+    tooManyIngredients: 'That is more than {{maxIngredientCount}} ingredients. Check one meal or recipe at a time.',
+    link: "Gallwise can't open links. Copy the ingredients from the page and paste them here.",
+    noFood: 'That names no food. Try a dish, such as “chicken soup”.',
+  },
+} as const;
