@@ -1,5 +1,7 @@
 import type { ScreenMap } from '@/navigation/routes';
+import { ReportScreen } from './screens/ReportScreen';
+import { TriggerMealsScreen } from './screens/TriggerMealsScreen';
 
-export const patternsScreens = {} satisfies ScreenMap;
+export const patternsScreens = { Report: ReportScreen, TriggerMeals: TriggerMealsScreen } satisfies ScreenMap;
 
-export const PatternsScreen = (): null => null;
+export { PatternsScreen } from './screens/PatternsScreen';

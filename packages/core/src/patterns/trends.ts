@@ -61,9 +61,19 @@ export function* summarizeTrends(index: StoredDiaryIndex, range: DayRange): Task
   return { unit, intervals: intervals.reverse() };
 }
 
-/** Counts the outcomes of `meals`, which are sorted newest first, in each of `intervals`. */
-export function countMealsByInterval(meals: readonly IndexedMeal[], intervals: DayRange[]): MealCounts[] {
-  return intervals.map((interval) => countMeals(selectMealsInRange(meals, interval)));
+/** The outcomes of one food's meals, in each interval of a `Trends` and in the two halves of its range. */
+export type TriggerTrend = { intervals: MealCounts[]; firstHalf: MealCounts; secondHalf: MealCounts };
+
+/** `meals` is sorted newest first. */
+export function getTriggerTrend(meals: readonly IndexedMeal[], { intervals }: Trends): TriggerTrend {
+  const countInRange = (range: DayRange): MealCounts => countMeals(selectMealsInRange(meals, range));
+  const range = { firstDay: intervals[0]!.firstDay, lastDay: intervals.at(-1)!.lastDay };
+  const middleDay = shiftDayKey(range.firstDay, Math.floor(countRangeDays(range) / 2));
+  return {
+    intervals: intervals.map(countInRange),
+    firstHalf: countInRange({ ...range, lastDay: shiftDayKey(middleDay, -1) }),
+    secondHalf: countInRange({ ...range, firstDay: middleDay }),
+  };
 }
 
 function countByBin(values: number[], binWidth: number, binCount: number): number[] {

@@ -1,6 +1,6 @@
+import { findWarningSigns, getAttackDurationMinutes, WARNING_SIGNS, type WarningSign } from '../attacks';
 import { getNearestMealDelays } from '../diary/delays';
 import { countMeals } from '../diary/foodIndex';
-import { getDelayMinutes } from '../diary/links';
 import { countRangeDays, selectAttacksInRange, selectMealsInRange, type DayRange } from '../diary/period';
 import { summarizeDistribution, type Distribution } from '../diary/statistics';
 import type { Task } from '../diary/task';
@@ -9,6 +9,7 @@ import {
   attackImpactSchema,
   painLocationSchema,
   symptomSchema,
+  type Attack,
   type AttackImpact,
   type PainLocation,
   type Symptom,
@@ -31,6 +32,7 @@ export type PeriodSummary = {
   /** From each attack's nearest earlier meal. */
   delayMinutes: Distribution | null;
   /** Attacks per value. */
+  warningSignCounts: Record<WarningSign, number>;
   symptomCounts: Record<Symptom, number>;
   impactCounts: Record<AttackImpact, number>;
   locationCounts: Record<PainLocation, number>;
@@ -41,6 +43,11 @@ function countOptions<Option extends string>(options: readonly Option[], lists: 
   return Object.fromEntries(entries) as Record<Option, number>;
 }
 
+/** An attack without a recorded end has no known duration, so it does not count as prolonged. */
+export function findRecordedWarningSigns(attack: Attack): WarningSign[] {
+  return findWarningSigns(attack, Date.parse(attack.startedAt));
+}
+
 export function* summarizePeriod(index: StoredDiaryIndex, range: DayRange): Task<PeriodSummary> {
   const meals = selectMealsInRange(index.meals, range);
   yield;
@@ -48,8 +55,8 @@ export function* summarizePeriod(index: StoredDiaryIndex, range: DayRange): Task
   yield;
   const attacks = selectAttacksInRange(index.attacks, range);
   const records = attacks.map(({ record }) => record);
-  const durations = attacks.flatMap(({ record: { endedAt }, startedAtMs }) =>
-    endedAt === undefined ? [] : [getDelayMinutes(startedAtMs, Date.parse(endedAt))],
+  const durations = records.flatMap((attack) =>
+    attack.endedAt ? [getAttackDurationMinutes(attack, index.currentTimeMs)!] : [],
   );
   return {
     range,
@@ -61,6 +68,7 @@ export function* summarizePeriod(index: StoredDiaryIndex, range: DayRange): Task
     pain: summarizeDistribution(records.map(({ pain }) => pain)),
     durationMinutes: summarizeDistribution(durations),
     delayMinutes: summarizeDistribution(getNearestMealDelays(attacks)),
+    warningSignCounts: countOptions(WARNING_SIGNS, records.map(findRecordedWarningSigns)),
     symptomCounts: countOptions(
       symptomSchema.options,
       records.map(({ symptoms }) => symptoms),

@@ -1,0 +1,24 @@
+import { PROLONGED_PAIN_HOURS, SEVERE_PAIN_LEVEL, WARNING_SIGNS, type Symptom, type WarningSign } from '@gallwise/core';
+import { i18n } from '@/locales/i18n';
+
+const { t } = i18n;
+
+export function formatWarningSign(sign: WarningSign): string {
+  return sign === 'severePain' || sign === 'prolongedPain'
+    ? t(`attack.painSigns.${sign}`, { level: SEVERE_PAIN_LEVEL, hours: PROLONGED_PAIN_HOURS })
+    : t(`attack.symptoms.${sign}`);
+}
+
+export function isOrdinarySymptom(symptom: Symptom): boolean {
+  return !WARNING_SIGNS.some((sign) => sign === symptom);
+}
+
+export function formatNameList(items: readonly { name: string }[], maxCount: number): string {
+  const names = items
+    .slice(0, maxCount)
+    .map(({ name }) => name)
+    .join(', ');
+  return items.length > maxCount
+    ? t('patterns.report.pdf.moreFoods', { names, count: items.length - maxCount })
+    : names;
+}
