@@ -1,5 +1,5 @@
 export { assessRecipe } from './assessRecipe';
 export * from './parseMealText';
 export { MAX_SERVING_COUNT } from './recipe/servings';
-export type { SpellingCorrection } from './spelling';
+export { replaceMisspelling, type SpellingCorrection } from './spelling';
 export * from './suggestFoods';

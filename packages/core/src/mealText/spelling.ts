@@ -1,20 +1,26 @@
 import { createLazyGetter, memoizeByText } from '../ingredients/memoize';
-import { normalizeWord } from '../ingredients/tokenize';
+import { normalizeWord, splitWords } from '../ingredients/tokenize';
 import { isWithinEditDistance } from './editDistance';
-import { getWordCounts } from './vocabulary';
+import { getSurfaceForm, getWordCounts } from './vocabulary';
 
-export type SpellingCorrection = { typed: string; corrected: string };
+export type SpellingCorrection = {
+  typed: string;
+  corrected: string;
+  /** False if the word stayed as typed and unrecognized, so that `corrected` is only a suggestion. */
+  isApplied: boolean;
+};
 
 export type SpellingCandidate = {
   word: string;
   /**
-   * True for a slip that rarely yields another word: a doubled, swapped or dropped letter, or one edit in a long word.
-   * Any other near miss may be a food that the lexicon lacks, as "pasty" is to "pasta".
+   * True for a slip that does not yield another word: a doubled letter, swapped letters, or a wrong vowel inside a long
+   * word. Any other near miss may be a food that the lexicon lacks, as "cinnabon" is to "cinnamon".
    */
   isConfident: boolean;
 };
 
 const MIN_WORD_LENGTH = 4;
+const MIN_DISTINCTIVE_WORD_LENGTH = 6;
 const MIN_LONG_WORD_LENGTH = 7;
 
 /** Reduces a word to a key that doubled letters and same-sounding spellings share. */
@@ -44,12 +50,11 @@ function isConfidentMatch(typed: string, word: string): boolean {
   const typedKey = getPhoneticKey(typed);
   const wordKey = getPhoneticKey(word);
   if (typedKey === wordKey) return true;
-  if (Math.min(typed.length, word.length) >= MIN_LONG_WORD_LENGTH) {
-    if (isWithinEditDistance(typedKey, wordKey, 1)) return true;
-  }
-  if (!isWithinEditDistance(typed, word, 1)) return false;
-  const isVowelDropped = typed.length < word.length && removeInnerVowels(typed) === removeInnerVowels(word);
-  return word.length >= MIN_LONG_WORD_LENGTH || isVowelDropped || sortLetters(typed) === sortLetters(word);
+  if (word.length < MIN_DISTINCTIVE_WORD_LENGTH) return false;
+  if (sortLetters(typed) === sortLetters(word)) return isWithinEditDistance(typed, word, 1);
+  const hasVowelSlip =
+    removeInnerVowels(typedKey) === removeInnerVowels(wordKey) && isWithinEditDistance(typedKey, wordKey, 1);
+  return hasVowelSlip && (typed.length < word.length || word.length >= MIN_LONG_WORD_LENGTH);
 }
 
 /** Returns the known word that `typedWord` most likely misspells; null if it is known itself or near none. */
@@ -62,5 +67,10 @@ export const findSpellingCandidate = memoizeByText((typedWord): SpellingCandidat
   );
   const confidentWord = nearWords.find((word) => isConfidentMatch(typed, word));
   const word = confidentWord ?? nearWords.find((word) => isWithinEditDistance(typed, word, 1)) ?? nearWords[0];
-  return word === undefined ? null : { word, isConfident: word === confidentWord };
+  return word === undefined ? null : { word: getSurfaceForm(word), isConfident: word === confidentWord };
 });
+
+/** Replaces each word of `text` that is `typed`, in any letter case and with any accents. */
+export function replaceMisspelling(text: string, { typed, corrected }: SpellingCorrection): string {
+  return text.replace(/[a-z\u00c0-\u024f'’]+/gi, (word) => (splitWords(word)[0] === typed ? corrected : word));
+}

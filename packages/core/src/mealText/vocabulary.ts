@@ -1,8 +1,8 @@
 import { type Dish, listDishes } from '../dishes';
 import { DISH_FORMS, type DishForm } from '../dishes/dishForms';
-import { getPhraseTrie } from '../ingredients/lexiconIndex';
+import { getLexicon, getPhraseTrie } from '../ingredients/lexiconIndex';
 import { createLazyGetter } from '../ingredients/memoize';
-import { splitList, tokenizeName } from '../ingredients/tokenize';
+import { normalizeWord, splitList, splitWords, tokenizeName } from '../ingredients/tokenize';
 import { type Keyword, KEYWORDS } from './keywords';
 import { NEUTRAL_WORDS } from './neutralWords';
 import { UNITS } from './units';
@@ -53,4 +53,15 @@ export const getWordCounts = createLazyGetter((): ReadonlyMap<string, number> =>
 
 export function hasUnknownWord(text: string): boolean {
   return tokenizeName(text).some((token) => token.length > 1 && !/^\d/.test(token) && !getWordCounts().has(token));
+}
+
+/** Returns a spelling of the normalized word `key` as the data files have it: "cookie" for "cooky". */
+export function getSurfaceForm(key: string): string {
+  const stem = key.slice(0, -1);
+  const names = [
+    ...getLexicon().phrases.map(([phrase]) => phrase),
+    ...listDishes().flatMap(({ name, synonyms }) => [name, ...synonyms]),
+  ];
+  const words = names.filter((name) => name.includes(stem)).flatMap(splitWords);
+  return words.includes(key) ? key : (words.find((word) => normalizeWord(word) === key) ?? key);
 }

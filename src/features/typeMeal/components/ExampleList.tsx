@@ -23,7 +23,7 @@ export function ExampleList({ onSelect }: { onSelect: (text: string) => void }):
               key={name}
               icon={icon}
               title={t(`typeMeal.examples.${name}.title`)}
-              hint={text.replaceAll('\n', ', ')}
+              hint={text.replaceAll('\n', ' · ')}
               onPress={() => onSelect(text)}
               testID={`example-${name}`}
             />

@@ -1,20 +1,24 @@
-import { assessFood, type ParsedMealText } from '@gallwise/core';
+import { assessFood, type ParsedMealText, type SpellingCorrection } from '@gallwise/core';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Notice, Pill, Row, Section, Text } from '@/components/kit';
+import { Card, Chip, Notice, Pill, Row, Section, Text } from '@/components/kit';
 import { capitalizeFirstLetter, formatGrams } from '@/locales/formatters';
 
 const MAX_ROW_COUNT = 30;
 const MAX_CORRECTION_COUNT = 5;
 
+type MealPreviewProps = { parsed: ParsedMealText; onCorrect: (correction: SpellingCorrection) => void };
+
 /** Lists the ingredients that the text was read as, unrecognized ones first. */
-export const MealPreview = memo(function MealPreview({ parsed }: { parsed: ParsedMealText }): ReactNode {
+export const MealPreview = memo(function MealPreview({ parsed, onCorrect }: MealPreviewProps): ReactNode {
   const { t } = useTranslation();
   const { ingredients } = assessFood(parsed.food, []);
   const unrecognized = ingredients.filter(({ recognized }) => !recognized);
   const rows = [...unrecognized, ...ingredients.filter(({ recognized }) => recognized)].slice(0, MAX_ROW_COUNT);
+  const suggestedCorrections = parsed.corrections.filter(({ isApplied }) => !isApplied).slice(0, MAX_CORRECTION_COUNT);
   const correctionText = parsed.corrections
+    .filter(({ isApplied }) => isApplied)
     .slice(0, MAX_CORRECTION_COUNT)
     .map((correction) => t('typeMeal.preview.correction', correction))
     .join(' ');
@@ -25,6 +29,22 @@ export const MealPreview = memo(function MealPreview({ parsed }: { parsed: Parse
       testID="meal-preview"
     >
       {correctionText ? <Notice kind="info" message={correctionText} /> : null}
+      {unrecognized.length > 0 && (
+        <Notice kind="warning" message={t('typeMeal.preview.unrecognizedNotice')}>
+          {suggestedCorrections.length > 0 && (
+            <Row gap="sm" wrap>
+              {suggestedCorrections.map((correction) => (
+                <Chip
+                  key={correction.typed}
+                  role="button"
+                  label={t('typeMeal.preview.suggestion', correction)}
+                  onPress={() => onCorrect(correction)}
+                />
+              ))}
+            </Row>
+          )}
+        </Notice>
+      )}
       <Card gap="sm">
         {rows.map(({ name, recognized, eatenGrams }, index) => (
           <Row key={index} gap="xs" justify="space-between" wrap>
@@ -44,13 +64,6 @@ export const MealPreview = memo(function MealPreview({ parsed }: { parsed: Parse
           </Text>
         )}
       </Card>
-      {unrecognized.length > 0 && (
-        <Notice
-          kind="warning"
-          title={t('typeMeal.preview.unrecognized')}
-          message={t('typeMeal.preview.unrecognizedNotice')}
-        />
-      )}
     </Section>
   );
 });

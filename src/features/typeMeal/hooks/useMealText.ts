@@ -1,5 +1,12 @@
-import { type MealTextCompletion, type MealTextResult, parseMealText, suggestCompletions } from '@gallwise/core';
-import { useEffect, useMemo, useState } from 'react';
+import {
+  type MealTextCompletion,
+  type MealTextResult,
+  parseMealText,
+  replaceMisspelling,
+  type SpellingCorrection,
+  suggestCompletions,
+} from '@gallwise/core';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 /** Long enough that a half-typed word is not reported as unrecognized. */
 const PREVIEW_DELAY_MS = 400;
@@ -14,6 +21,7 @@ type MealTextState = {
   preview: MealTextResult;
   changeText: (text: string) => void;
   changeServingCount: (servingCount: number) => void;
+  applyCorrection: (correction: SpellingCorrection) => void;
   /** Parses the text as it is now, and brings `preview` up to date. */
   parseCurrentText: () => MealTextResult;
 };
@@ -50,6 +58,10 @@ export function useMealText(): MealTextState {
       setServingCount(undefined);
     },
     changeServingCount: setServingCount,
+    applyCorrection: useCallback((correction) => {
+      setText((currentText) => replaceMisspelling(currentText, correction));
+      setCompletions([]);
+    }, []),
     parseCurrentText() {
       setPreviewText(text);
       return parseText(text, servingCount);

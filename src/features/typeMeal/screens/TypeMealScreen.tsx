@@ -20,7 +20,8 @@ export function TypeMealScreen(): ReactNode {
   const styles = useStyles();
   const openMealResult = useOpenMealResult();
   const inputRef = useRef<TextInput>(null);
-  const { text, completions, preview, changeText, changeServingCount, parseCurrentText } = useMealText();
+  const { text, completions, preview, changeText, changeServingCount, applyCorrection, parseCurrentText } =
+    useMealText();
   const [submittedText, setSubmittedText] = useState<string>();
   useLeaveGuard(text.trim() !== '');
 
@@ -72,7 +73,7 @@ export function TypeMealScreen(): ReactNode {
         {!isErrorShown && <CompletionStrip completions={completions} onSelect={acceptCompletion} />}
       </Column>
       {text === '' && <ExampleList onSelect={changeText} />}
-      {preview.status === 'parsed' && <MealPreview parsed={preview} />}
+      {preview.status === 'parsed' && <MealPreview parsed={preview} onCorrect={applyCorrection} />}
     </Screen>
   );
 }

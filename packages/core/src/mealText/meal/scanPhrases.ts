@@ -5,7 +5,7 @@ import { parseQuantity, QUANTITY_SOURCE } from '../quantity';
 import { findSpellingCandidate, type SpellingCorrection } from '../spelling';
 import { getMealTrie, type Readings, type TrieNode } from '../vocabulary';
 
-type Token = { text: string; key: string; /** The word as typed, if `text` corrects it. */ typed?: string };
+type Token = { text: string; key: string; correction?: SpellingCorrection };
 
 /** A run of words with all its meanings; it has none if it is an unknown word. */
 export type Phrase = Readings & { text: string; term?: Term; tokens: readonly Token[] };
@@ -74,31 +74,37 @@ function segmentTokens(tokens: Token[]): Phrase[] {
   return phrases.reverse();
 }
 
-function isRichPhrase({ dish, term }: Phrase): boolean {
+/** Tests whether a doubtful correction may stand in `phrase`: its other words confirm it, or it is a fatty food. */
+function supportsCorrection({ dish, form, term, tokens }: Phrase): boolean {
+  if (form ?? tokens.some(({ correction }) => !correction)) return true;
   if (dish) return sumComponentFat(dish.ingredients) >= MIN_RICH_FAT_GRAMS;
   return term?.kind === 'food' && (term.entry.fatPer100g * term.entry.portionGrams) / 100 >= MIN_RICH_FAT_GRAMS;
 }
 
-/** Splits a line into phrases. A doubtful spelling correction stands only if it yields a fatty food. */
+function createCorrectedToken(correction: SpellingCorrection): Token {
+  const text = correction.isApplied ? correction.corrected : correction.typed;
+  return { text, key: normalizeWord(text), correction };
+}
+
+/** Splits a line into phrases, and corrects its spelling where that cannot hide a fatty food. */
 export function scanPhrases(line: string): Phrase[] {
-  const correctedTokens = tokenize(line).map((token): Token => {
-    const word = findSpellingCandidate(token.text)?.word;
-    return word === undefined ? token : { text: word, key: word, typed: token.text };
+  const correctedTokens = tokenize(line).map((token) => {
+    const corrected = findSpellingCandidate(token.text)?.word;
+    return corrected === undefined ? token : createCorrectedToken({ typed: token.text, corrected, isApplied: true });
   });
   const phrases = segmentTokens(correctedTokens);
   const acceptedTokens = phrases.flatMap((phrase) =>
-    phrase.tokens.map((token) =>
-      token.typed === undefined || findSpellingCandidate(token.typed)?.isConfident || isRichPhrase(phrase)
-        ? token
-        : { text: token.typed, key: normalizeWord(token.typed) },
-    ),
+    phrase.tokens.map((token) => {
+      const { correction } = token;
+      const isAccepted =
+        !correction || findSpellingCandidate(correction.typed)!.isConfident || supportsCorrection(phrase);
+      return isAccepted ? token : createCorrectedToken({ ...correction, isApplied: false });
+    }),
   );
   const isUnchanged = acceptedTokens.every((token, index) => token === correctedTokens[index]);
   return isUnchanged ? phrases : segmentTokens(acceptedTokens);
 }
 
 export function listCorrections(phrases: readonly Phrase[]): SpellingCorrection[] {
-  return phrases.flatMap(({ tokens }) =>
-    tokens.flatMap(({ typed, text }) => (typed ? { typed, corrected: text } : [])),
-  );
+  return phrases.flatMap(({ tokens }) => tokens.flatMap(({ correction }) => correction ?? []));
 }

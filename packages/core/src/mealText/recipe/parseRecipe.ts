@@ -27,16 +27,11 @@ const METHOD_AMOUNT_PATTERN = new RegExp(
 
 function correctSpelling(name: string, corrections: SpellingCorrection[]): string {
   if (resolveIngredient(name)) return name;
-  const lineCorrections: SpellingCorrection[] = [];
-  const correctedName = name.replace(/[a-z\u00df-\u024f']+/g, (typed) => {
+  return name.replace(/[a-z\u00df-\u024f']+/g, (typed) => {
     const candidate = /^[a-z]+$/.test(typed) ? findSpellingCandidate(typed) : null;
-    if (!candidate?.isConfident) return typed;
-    lineCorrections.push({ typed, corrected: candidate.word });
-    return candidate.word;
+    if (candidate) corrections.push({ typed, corrected: candidate.word, isApplied: candidate.isConfident });
+    return candidate?.isConfident ? candidate.word : typed;
   });
-  if (!resolveIngredient(correctedName)) return name;
-  corrections.push(...lineCorrections);
-  return correctedName;
 }
 
 /** A food of the recipe with its total weight, if its lower-case `line` states one. */
