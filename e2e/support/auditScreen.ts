@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { findOverflowingTexts, scaleText } from './largeText';
 
 const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 const DEV_MENU_SELECTOR = '[data-testid="dev-menu-handle"]';
@@ -22,14 +23,20 @@ function findSmallControls(page: Page) {
     );
 }
 
+async function saveScreenshot(page: Page, name: string, viewport) {
+  const originalViewport = page.viewportSize();
+  await page.setViewportSize(viewport);
+  // Lists fill a larger viewport over several frames.
+  await page.waitForTimeout(150);
+  await page.screenshot({
+    path: path.join(SCREENSHOT_DIRECTORY, `${name}.png`),
+    style: `${DEV_MENU_SELECTOR} { display: none }`,
+  });
+  await page.setViewportSize(originalViewport);
+}
+
 /** Saves the screen at the current size, then stretched to the height of its scrolling content. */
 async function saveScreenshots(page: Page, name: string) {
-  const saveScreenshot = (suffix) =>
-    page.screenshot({
-      path: path.join(SCREENSHOT_DIRECTORY, `${name}${suffix}.png`),
-      style: `${DEV_MENU_SELECTOR} { display: none }`,
-    });
-  await saveScreenshot('');
   const viewport = page.viewportSize();
   const hiddenHeight = await page.evaluate(() =>
     Math.max(
@@ -39,13 +46,11 @@ async function saveScreenshots(page: Page, name: string) {
         .map((element) => element.scrollHeight - element.clientHeight),
     ),
   );
-  await page.setViewportSize({ width: viewport.width, height: viewport.height + Math.min(hiddenHeight, 2000) });
-  await page.waitForTimeout(200);
-  await saveScreenshot('-full');
-  await page.setViewportSize(viewport);
+  await saveScreenshot(page, name, viewport);
+  await saveScreenshot(page, `${name}-full`, { ...viewport, height: viewport.height + Math.min(hiddenHeight, 2000) });
 }
 
-/** Checks the visible screen in both themes with axe and for 44-point targets. `SCREENSHOT_DIRECTORY` also saves it. */
+/** Checks the visible screen in both themes with axe, for 44-point targets and at 200% text. See `SCREENSHOT_DIRECTORY`. */
 export async function auditScreen(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
@@ -62,4 +67,10 @@ export async function auditScreen(page: Page, name: string) {
     expect.soft(faults, `axe faults on ${name} (${colorScheme})`).toEqual([]);
   }
   expect.soft(await findSmallControls(page), `small controls on ${name}`).toEqual([]);
+
+  const restoreText = await scaleText(page, 2);
+  expect.soft(await findOverflowingTexts(page), `text past the screen edge at 200% on ${name}`).toEqual([]);
+  if (SCREENSHOT_DIRECTORY) await saveScreenshots(page, `${name}-large-text`);
+  await restoreText();
+  if (SCREENSHOT_DIRECTORY) await saveScreenshot(page, `${name}-large-screen`, { width: 430, height: 932 });
 }
