@@ -36,7 +36,7 @@ runCommand('expo', [
   APP_OUTPUT_DIRECTORY,
   ...bytecodeArguments,
 ]);
-runCommand('npm', ['run', 'functions:build']);
+runCommand('npm', ['run', 'functions:build', '--', '--without-catalog']);
 
 for (const { name, directory, requiredModule } of BUNDLES) {
   const modules = listProjectModules(path.join(ROOT_DIRECTORY, directory));

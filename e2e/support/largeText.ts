@@ -15,6 +15,8 @@ export async function scaleText(page: Page, fontScale: number) {
       element.dataset.textIndex = index;
       return `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${factor}) !important; line-height: calc(${lineHeight} * ${factor}) !important }`;
     });
+    // A browser always reports a font scale of 1, so this applies what `ListRow` does on a phone.
+    rules.push('[data-testid="row-decoration"] { display: none !important }');
     return document.head.appendChild(Object.assign(document.createElement('style'), { textContent: rules.join('\n') }));
   }, fontScale);
   return () => styleElement.evaluate((element) => element.remove());

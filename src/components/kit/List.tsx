@@ -1,13 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles, type Tone } from '@/theme';
 import { Card } from './Card';
 import { Icon, IconTile } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** From this font scale on, a row gives the width of its icon or thumbnail to its text. */
+const LARGE_FONT_SCALE = 1.5;
 
 /** A card of rows with dividers. */
 export function ListGroup({ children, testID }: { children: ReactNode; testID?: string }): ReactNode {
@@ -28,7 +31,7 @@ type ListRowProps = {
   hint?: string;
   icon?: LucideIcon;
   tone?: Tone;
-  /** Replaces the icon tile. */
+  /** Replaces the icon tile; hidden with large text. */
   leading?: ReactNode;
   /** Replaces the chevron. It must not be a control if the row has `onPress`. */
   trailing?: ReactNode;
@@ -50,9 +53,11 @@ export function ListRow({
   testID,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const decoration = leading ?? (icon && <IconTile icon={icon} tone={tone} />);
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {decoration && !isTextLarge ? <View testID="row-decoration">{decoration}</View> : null}
       <Column gap="xxs" fill>
         <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'default'}>
           {title}
