@@ -122,8 +122,9 @@ service cloud.firestore {
     }
 
     function isSwap(data) {
-      return hasFields(data, ['from', 'to', 'reason'], [])
-        && data.from is string && data.to is string && data.reason is string;
+      return hasFields(data, ['from', 'to', 'reason'], ['hint', 'orderingHint'])
+        && data.from is string && data.to is string && data.reason is string
+        && data.get('hint', '') is string && data.get('orderingHint', '') is string;
     }
 
     // Rules have no loops and evaluate at most 1,000 expressions, so a direct write holds at most 3 items per list.

@@ -1,3 +1,5 @@
+import deviceFixture from '@gallwise/core/src/sync/testing/formatVersion1/device.json';
+import fixtureRecords from '@gallwise/core/src/sync/testing/formatVersion1/records.json';
 import {
   createAttack,
   createId,
@@ -195,4 +197,19 @@ test.each([NOVEMBER_KEY, `${PREFIX}checkpoint`])('a newer format version in %s s
   await expect(device.getState().saveRecord('meals', UNSENT_MEAL)).rejects.toThrow('formatVersion 2');
   expect(device.getState()).toMatchObject({ loadState: 'failed', isAppOutdated: true });
   expect([...storage.values]).toEqual(storedValues);
+});
+
+test('storage of format version 1 opens without repair, and its unsent changes are sent', async () => {
+  const fixtureStorage = createMemoryStorage(new Map(Object.entries(deviceFixture)));
+  const call = jest.fn().mockRejectedValue(new Error('No server'));
+  const device = await startSyncedDevice(server, { storage: fixtureStorage, call });
+  expect(device.getState()).toMatchObject({ ...fixtureRecords, profile: fixtureRecords.profile[0] });
+  expect(Object.fromEntries(fixtureStorage.values)).toEqual(deviceFixture);
+  expect(call.mock.calls[0][1]).toMatchObject({
+    cursor: 8,
+    changes: [
+      { collection: 'attacks', record: fixtureRecords.attacks[0], edits: [{ kind: 'put', fields: ['pain'] }] },
+      { collection: 'meals', record: null, edits: [{ kind: 'delete' }] },
+    ],
+  });
 });

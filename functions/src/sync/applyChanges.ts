@@ -9,6 +9,7 @@ import {
   type EndpointResponse,
   type RecordChange,
 } from '@gallwise/core';
+import { getPhotoOwnerId } from '../photos/photoKeys';
 import { createSnapshot } from './readPages';
 import type { RecordDocument, RecordStore } from './RecordStore';
 
@@ -28,7 +29,7 @@ function validateChange(change: RecordChange, userId: string): ValidChange | { r
   const record = parseRecord(change.collection, change.id, change.record);
   if (!record) return { reason: `record does not match the schema of ${change.collection} or the change's id` };
   if (isRecordOversized(record)) return { reason: `record exceeds ${MAX_RECORD_LENGTH} characters` };
-  if ('photoKey' in record && record.photoKey?.startsWith(`${userId}/`) === false) {
+  if ('photoKey' in record && record.photoKey && getPhotoOwnerId(record.photoKey) !== userId) {
     return { reason: "photoKey must start with the caller's user id" };
   }
   return { ...change, record };

@@ -1,6 +1,7 @@
 import { COLLECTION_NAMES, type CollectionName } from '@gallwise/core';
-import { FieldPath, type DocumentSnapshot, type Firestore, type Query } from 'firebase-admin/firestore';
-import { HttpError } from '../http/HttpError';
+import { FieldPath, type DocumentSnapshot, type Query } from 'firebase-admin/firestore';
+import { getUserReference, runUserTransaction } from '../account/userDocument';
+import type { Dependencies } from '../dependencies';
 import type { RecordDocument, RecordStore } from './RecordStore';
 
 function readDocument(collection: CollectionName, snapshot: DocumentSnapshot): RecordDocument {
@@ -16,32 +17,35 @@ async function runQuery(collection: CollectionName, query: Query): Promise<Recor
   return docs.map((snapshot) => readDocument(collection, snapshot));
 }
 
-export function createFirestoreRecordStore(firestore: Firestore, userId: string): RecordStore {
-  const user = firestore.collection('users').doc(userId);
+export function createFirestoreRecordStore(
+  dependencies: Pick<Dependencies, 'auth' | 'firestore'>,
+  userId: string,
+): RecordStore {
+  const user = getUserReference(dependencies.firestore, userId);
   const head = user.collection('sync').doc('head');
 
   return {
-    updateDocuments: (references, update) =>
-      firestore.runTransaction(async (transaction) => {
-        const [userSnapshot, headSnapshot, ...snapshots] = await transaction.getAll(
-          user,
-          head,
-          ...references.map(({ collection, id }) => user.collection(collection).doc(id)),
-        );
-        if (userSnapshot?.get('deletionStartedAt') !== undefined) {
-          throw new HttpError('notFound', 'The account is being deleted.');
-        }
-        const { documents, headRevision, result } = update(
-          readHeadRevision(headSnapshot),
-          references.map(({ collection }, index) => {
-            const snapshot = snapshots[index];
-            return snapshot?.exists ? readDocument(collection, snapshot) : undefined;
-          }),
-        );
-        for (const { collection, id, ...data } of documents) transaction.set(user.collection(collection).doc(id), data);
-        if (documents.length > 0) transaction.set(head, { revision: headRevision });
-        return result;
-      }),
+    updateDocuments: (references, update) => {
+      const documentReferences = references.map(({ collection, id }) => user.collection(collection).doc(id));
+      return runUserTransaction(
+        dependencies,
+        userId,
+        [head, ...documentReferences],
+        (transaction, [headSnapshot, ...snapshots]) => {
+          const { documents, headRevision, result } = update(
+            readHeadRevision(headSnapshot),
+            references.map(({ collection }, index) => {
+              const snapshot = snapshots[index];
+              return snapshot?.exists ? readDocument(collection, snapshot) : undefined;
+            }),
+          );
+          for (const { collection, id, ...data } of documents)
+            transaction.set(user.collection(collection).doc(id), data);
+          if (documents.length > 0) transaction.set(head, { revision: headRevision });
+          return result;
+        },
+      );
+    },
 
     getHeadRevision: async () => readHeadRevision(await head.get()),
 

@@ -1,19 +1,21 @@
 import type { syncEndpoints } from '@gallwise/core';
 import type { Dependencies } from '../dependencies';
 import type { Handlers } from '../http/handler';
+import { enforceRequestLimit } from '../quota';
 import { createFirestoreRecordStore } from './firestoreRecordStore';
 import { readAccountExport } from './readAccountExport';
 import { readRecordPage } from './readPages';
 import { syncRecords } from './syncRecords';
 
 export function createSyncHandlers(dependencies: Dependencies): Handlers<keyof typeof syncEndpoints> {
-  const { firestore } = dependencies;
   return {
-    syncRecords: (request, { userId }) => syncRecords(createFirestoreRecordStore(firestore, userId), userId, request),
+    syncRecords: (request, { userId }) =>
+      syncRecords(createFirestoreRecordStore(dependencies, userId), userId, request),
 
     exportData: async ({ positions }, { userId }) => {
+      await enforceRequestLimit(dependencies, userId, 'exportData');
       const [page, account] = await Promise.all([
-        readRecordPage(createFirestoreRecordStore(firestore, userId), positions),
+        readRecordPage(createFirestoreRecordStore(dependencies, userId), positions),
         readAccountExport(dependencies, userId),
       ]);
       return { ...page, ...account };

@@ -1,28 +1,26 @@
-import { entitlementSchema, type AccountExport } from '@gallwise/core';
-import { z } from 'zod';
+import { quotaKindSchema, type AccountExport } from '@gallwise/core';
+import { readEntitlement } from '../billing/entitlement';
 import type { Dependencies } from '../dependencies';
+import type { Counter } from '../quota/counter';
+import { listCounterReferences } from '../quota/usage';
 
-const countSchema = z.int().default(0);
-const usageCounterSchema = z.object({
-  period: z.string(),
-  photoScans: countSchema,
-  barcodeScans: countSchema,
-  modifications: countSchema,
-});
-
-export async function readAccountExport(
-  { firestore, getCurrentTimeMs }: Dependencies,
-  userId: string,
-): Promise<AccountExport> {
-  const user = firestore.collection('users').doc(userId);
-  const [usage, entitlement] = await Promise.all([
-    user.collection('usage').get(),
-    user.collection('entitlements').doc('current').get(),
+/** Returns the entitlement and the stored counts. The server keeps only the last used period of each quota. */
+export async function readAccountExport(dependencies: Dependencies, userId: string): Promise<AccountExport> {
+  const { firestore } = dependencies;
+  const [snapshots, entitlement] = await Promise.all([
+    firestore.getAll(...listCounterReferences(firestore, userId)),
+    readEntitlement(dependencies, userId),
   ]);
-  return {
-    usageCounters: usage.docs.flatMap((snapshot) => usageCounterSchema.safeParse(snapshot.data()).data ?? []),
-    entitlement: entitlementSchema.parse(
-      entitlement.data() ?? { premium: false, checkedAt: new Date(getCurrentTimeMs()).toISOString() },
-    ),
-  };
+  const countersByPeriod = new Map<string, AccountExport['usageCounters'][number]>();
+  for (const snapshot of snapshots.filter(({ exists }) => exists)) {
+    const { period, usedCount } = snapshot.data() as Counter;
+    const counter = countersByPeriod.get(period.key) ?? {
+      period: period.key,
+      photoScans: 0,
+      barcodeScans: 0,
+      modifications: 0,
+    };
+    countersByPeriod.set(period.key, { ...counter, [quotaKindSchema.parse(snapshot.id)]: usedCount });
+  }
+  return { usageCounters: [...countersByPeriod.values()], entitlement };
 }

@@ -21,7 +21,7 @@ export const DEFAULT_IMPORT_CHOICES: ImportChoices = {
   replacesProfile: true,
 };
 
-/** Compares the file `text` with the diary, which must be fully loaded. Changes nothing. Null if aborted. */
+/** Compares the file `text` with the diary, and saves nothing from it. Null if aborted. */
 export async function previewImport(
   text: string,
   getDiary: () => DiaryState,
@@ -29,6 +29,8 @@ export async function previewImport(
 ): Promise<ImportPreview | ArchiveFailure | null> {
   const archive = await runTaskInSlices(parseArchive(text), signal);
   if (archive === null || 'cause' in archive) return archive;
+  // The comparison includes what other devices changed, if the server can be reached.
+  await getDiary().syncNow();
   const diary = getDiary();
   const plan = await runTaskInSlices(planImport(archive.records, selectRecordSet(diary), diary.isDeleted), signal);
   return plan && { exportedAt: archive.exportedAt, plan };
