@@ -23,6 +23,12 @@ export const browserPhotoFiles: PhotoFileStore = {
     const photo = await findPhoto(photoKey);
     return photo ? new Uint8Array(await photo.arrayBuffer()) : null;
   },
+  listPhotoKeys: async (userId) => {
+    if (!(await caches.has(getCacheName(userId)))) return [];
+    const requests = await (await caches.open(getCacheName(userId))).keys();
+    return requests.map(({ url }) => new URL(url).pathname.slice(1));
+  },
+  deleteTemporaryImage: (uri) => Promise.resolve(URL.revokeObjectURL(uri)),
   deletePhoto: async (photoKey) => {
     await (await openCache(photoKey)).delete(`/${photoKey}`);
   },

@@ -1,1 +1,4 @@
+export * from './canScoreProduct';
+export * from './labelReading';
 export * from './normalizeBarcode';
+export * from './nutritionPanel';

@@ -1,0 +1,5 @@
+import { assessProduct, type ProductInput } from '../scoring';
+
+export function canScoreProduct(product: ProductInput): boolean {
+  return assessProduct(product, []).status === 'scored';
+}
