@@ -24,7 +24,7 @@ function createTrainingRows(dataDirectory: string): TrainingRow[] {
     .flatMap(({ name, ingredientsText, fatPer100g, barcode }) => {
       const food = createFoodFromProduct({ name, ingredientsText });
       if (assessFood(food, []).status !== 'scored') return [];
-      const parts = listProductParts(food.ingredients);
+      const parts = listProductParts(name, food.ingredients);
       const row = {
         target: Math.sqrt(fatPer100g) - Math.sqrt(getMixtureFat(parts)),
         companyPrefix: getCompanyPrefix(barcode),

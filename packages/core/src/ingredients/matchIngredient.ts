@@ -26,6 +26,7 @@ export type IngredientMatch = {
   modifierParentIds: readonly string[];
   /** True when all that the name says is that a food is absent: "no cheese". */
   isNegated: boolean;
+  unknownWordCount: number;
 };
 
 type ModifiedFood = LexiconEntry & { modifierIds: string[] };
@@ -131,11 +132,13 @@ export function matchTokens(tokens: readonly string[]): IngredientMatch {
   // A phrase without a food describes the head: "chicken, fried".
   const detachedModifiers = phrases.flatMap(({ foods, modifiers }) => (foods.length === 0 ? modifiers : []));
   const hasUnknownHead = phrases.some((phrase) => phrase.hasUnknownHead);
+  const unknownWordCount = phrases.reduce((total, phrase) => total + phrase.unknownWordCount, 0);
   if (!headPhrase) {
     return {
       ingredient: null,
       confidence: 'partial',
       foods: [],
+      unknownWordCount,
       modifierParentIds: detachedModifiers.flatMap(({ parentId }) => parentId ?? []),
       isNegated: !hasUnknownHead && allPhrases.some(({ foods }) => foods.length > 0),
     };
@@ -150,8 +153,10 @@ export function matchTokens(tokens: readonly string[]): IngredientMatch {
   const head = subclass ? applyModifiers(subclass, headPhrase.modifiers, parseStatedFat(tokens, subclass)) : firstFood;
   const components = mentionedFoods.filter(({ id }) => id !== head.id && id !== firstFood.id);
 
-  const hasUnknownWord = hasUnknownHead || phrases.some((phrase) => phrase.hasUnknownQualifier);
-  const canHideFat = hasUnknownHead || (head.fatPer100g <= HIGH_FAT_PER_100G && !VARIETY_GROUPS.includes(head.group));
+  const hasDishSuffix = phrases.some((phrase) => phrase.hasDishSuffix) && head.group !== 'bakery';
+  const hasUnknownWord = hasUnknownHead || hasDishSuffix || phrases.some((phrase) => phrase.hasUnknownQualifier);
+  const canHideFat =
+    hasUnknownHead || (head.fatPer100g <= HIGH_FAT_PER_100G && (hasDishSuffix || !VARIETY_GROUPS.includes(head.group)));
   const uncertainConfidence = headPhrase.hasUnknownHead ? 'partial' : 'probable';
   return {
     ingredient: combineFoods(head, components, !hasUnknownWord),
@@ -159,6 +164,7 @@ export function matchTokens(tokens: readonly string[]): IngredientMatch {
     foods: [head, ...components],
     modifierParentIds: [],
     isNegated: false,
+    unknownWordCount,
   };
 }
 

@@ -1,5 +1,6 @@
+import { DISH_SUFFIX_PATTERN } from './lexicon/grammar';
 import type { Modifier } from './lexicon/modifiers';
-import { getLexicon, getPhraseTrie, type PhraseNode, type Term } from './lexiconIndex';
+import { getLexicon, getPhraseTrie, type Term } from './lexiconIndex';
 import type { LexiconEntry } from './types';
 
 /** A run of words between conjunctions or separators. Its last food is its head. */
@@ -12,6 +13,8 @@ export type NounPhrase = {
   hasUnknownQualifier: boolean;
   /** An unknown word after the last food is the true head: "chicken kiev". */
   hasUnknownHead: boolean;
+  hasDishSuffix: boolean;
+  unknownWordCount: number;
 };
 
 const SHARED_HEADS = ['oil', 'stock', 'broth', 'bouillon', 'extract', 'flavor'];
@@ -51,25 +54,33 @@ function findUnlistedTerm(tokens: readonly string[], index: number): Term {
   return /^(?:\d|[a-z]$)/.test(token) ? DESCRIPTOR_TERM : UNKNOWN_TERM;
 }
 
-/** Covers `tokens` with the longest lexicon phrases, from left to right. */
+/**
+ * Covers `tokens` with the fewest lexicon phrases. Of two equal covers the one with the longer last food wins, because
+ * the head of an English name comes last: "light cream cheese" is not light cream.
+ */
 export function scanTermSpans(tokens: readonly string[]): TermSpan[] {
   const root = getPhraseTrie();
-  const spans: TermSpan[] = [];
-  let startIndex = 0;
-  while (startIndex < tokens.length) {
-    let term: Term | undefined;
-    let endIndex = startIndex + 1;
-    let node: PhraseNode | undefined = root;
-    for (let index = startIndex; node && index < tokens.length; index++) {
+  const bestSpans = new Array<TermSpan>(tokens.length);
+  const suffixCosts = new Array<number>(tokens.length + 1).fill(0);
+  for (let startIndex = tokens.length - 1; startIndex >= 0; startIndex--) {
+    let node = root.children!.get(tokens[startIndex]!);
+    const span = { term: node?.term ?? findUnlistedTerm(tokens, startIndex), startIndex, endIndex: startIndex + 1 };
+    let cost = (span.term === UNKNOWN_TERM ? 2 : 1) + suffixCosts[startIndex + 1]!;
+    for (let index = startIndex + 1; node && index < tokens.length; index++) {
       node = node.children?.get(tokens[index]!);
-      if (node?.term) {
-        term = node.term;
-        endIndex = index + 1;
+      if (!node?.term) continue;
+      const phraseCost = 1 + suffixCosts[index + 1]!;
+      if (phraseCost < cost || (phraseCost === cost && bestSpans[span.endIndex]!.term.kind !== 'food')) {
+        cost = phraseCost;
+        span.term = node.term;
+        span.endIndex = index + 1;
       }
     }
-    spans.push({ term: term ?? findUnlistedTerm(tokens, startIndex), startIndex, endIndex });
-    startIndex = endIndex;
+    bestSpans[startIndex] = span;
+    suffixCosts[startIndex] = cost;
   }
+  const spans: TermSpan[] = [];
+  for (let span = bestSpans[0]; span; span = bestSpans[span.endIndex]) spans.push(span);
   return spans;
 }
 
@@ -103,14 +114,33 @@ export function isOilSource(tokens: readonly string[]): boolean {
 }
 
 function createPhrase(relation: NounPhrase['relation']): NounPhrase {
-  return { relation, foods: [], modifiers: [], isPlantBased: false, hasUnknownQualifier: false, hasUnknownHead: false };
+  return {
+    relation,
+    foods: [],
+    modifiers: [],
+    isPlantBased: false,
+    hasUnknownQualifier: false,
+    hasUnknownHead: false,
+    hasDishSuffix: false,
+    unknownWordCount: 0,
+  };
+}
+
+/** True for "cumin seed" and "crab meat"; false for "honey seeds" and "garlic meat". */
+function isGenericNameOf(entry: LexiconEntry, { group }: LexiconEntry): boolean {
+  if (entry.role !== 'generic') return false;
+  if (entry.group === 'meat') return ['meat', 'poultry', 'fish', 'nut'].includes(group);
+  return (
+    group === entry.group || ['additive', 'drink', 'fruit', 'grain', 'legume', 'seasoning', 'vegetable'].includes(group)
+  );
 }
 
 function addFood(phrase: NounPhrase, entry: LexiconEntry): void {
   const previous = phrase.foods[phrase.foods.length - 1];
   phrase.hasUnknownQualifier ||= phrase.hasUnknownHead;
   phrase.hasUnknownHead = false;
-  if (previous && (entry.role === 'generic' || previous === entry || previous.parentIds.includes(entry.id))) return;
+  if (previous && (isGenericNameOf(entry, previous) || previous === entry || previous.parentIds.includes(entry.id)))
+    return;
   if (entry.role === 'derivative') phrase.foods = [];
   else if (previous && entry.parentIds.includes(previous.id)) phrase.foods.pop();
   phrase.foods.push(entry);
@@ -121,7 +151,8 @@ export function parseNounPhrases(tokens: readonly string[]): NounPhrase[] {
   let phrase = createPhrase('separator');
   const phrases = [phrase];
   let previousKind: Term['kind'] | undefined;
-  for (const term of scanTerms(distributeSharedHead(tokens))) {
+  const expandedTokens = distributeSharedHead(tokens);
+  for (const { term, startIndex } of scanTermSpans(expandedTokens)) {
     switch (term.kind) {
       case 'food':
         addFood(phrase, term.entry);
@@ -130,7 +161,14 @@ export function parseNounPhrases(tokens: readonly string[]): NounPhrase[] {
         phrase.modifiers.push(term.modifier);
         break;
       case 'unknown':
-        phrase.hasUnknownHead = true;
+        phrase.unknownWordCount++;
+        // A participle, an adverb or a place ("vinegar of Crete") is no head.
+        if (
+          /\w{3}(?:ed|ly)$/.test(expandedTokens[startIndex]!) ||
+          (phrase.foods.length > 0 && expandedTokens[startIndex - 1] === 'of')
+        )
+          phrase.hasUnknownQualifier = true;
+        else phrase.hasUnknownHead = true;
         break;
       case 'plantBased':
         phrase.isPlantBased = true;
@@ -141,6 +179,7 @@ export function parseNounPhrases(tokens: readonly string[]): NounPhrase[] {
         if (previousKind === 'unknown' && term.kind === 'negationSuffix') phrase.hasUnknownHead = false;
         break;
       case 'descriptor':
+        phrase.hasDishSuffix ||= startIndex > 0 && DISH_SUFFIX_PATTERN.test(expandedTokens[startIndex]!);
         break;
       default: {
         // "no cheese or mayo" negates both foods.

@@ -1,5 +1,5 @@
 import { MAX_TRIGGER_NAME_LENGTH } from '../schemas';
-import { HIGH_FAT_PER_100G, matchIngredient } from './matchIngredient';
+import { HIGH_FAT_PER_100G, matchIngredient, resolveIngredient } from './matchIngredient';
 import { memoizeByText } from './memoize';
 import { splitWords, tokenizeName } from './tokenize';
 import type { FoodGroup } from './types';
@@ -90,4 +90,14 @@ export function matchesTrigger(ingredientName: string, triggerName: string): boo
   const index = words.indexOf(triggerWords);
   if (index < 0) return false;
   return !/ (?:no|without)$/.test(words.slice(0, index)) && !words.startsWith('free ', index + triggerWords.length);
+}
+
+/**
+ * Matches a meal's title against a trigger that no ingredient list shows: a kind of dish, or a name that the lexicon
+ * lacks. Other triggers follow the ingredients, which the user may have edited.
+ */
+export function matchesDishTrigger(title: string, triggerName: string): boolean {
+  const trigger = resolveIngredient(triggerName);
+  const isDish = !trigger || (trigger.group === 'dish' && !trigger.id.endsWith(' food'));
+  return isDish && matchesTrigger(title, triggerName);
 }

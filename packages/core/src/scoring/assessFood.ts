@@ -1,4 +1,5 @@
 import { HIGH_FAT_PER_100G, matchesTrigger } from '../ingredients';
+import { matchesDishTrigger } from '../ingredients/triggerMatching';
 import type { Food, TriggerWeight } from '../schemas';
 import type { AssessedIngredient, Assessment, ScoreCap, ScoreDeduction } from './assessment';
 import { createFoodFromMeal, createFoodFromProduct, type MealInput, type ProductInput } from './createFood';
@@ -19,9 +20,13 @@ import { GENERAL_REASONS } from './text/generalReasons';
 import { formatPersonalReason } from './text/personalReasons';
 
 function assessIngredient(measured: MeasuredIngredient, triggers: readonly TriggerWeight[]): AssessedIngredient {
-  const { input, matchNames, triggerClass, eatenGrams, fatGrams } = measured;
+  const { input, matchNames, dishTitle, triggerClass, eatenGrams, fatGrams } = measured;
   const matchedTriggers = triggers
-    .filter((trigger) => matchNames.some((name) => matchesTrigger(name, trigger.name)))
+    .filter(
+      (trigger) =>
+        matchNames.some((name) => matchesTrigger(name, trigger.name)) ||
+        (dishTitle !== undefined && matchesDishTrigger(dishTitle, trigger.name)),
+    )
     .sort((first, second) => second.weight - first.weight);
   // The ingredient of a saved meal carries the flag of an earlier assessment.
   const { reason, flagSource, triggerClass: savedClass, ...inputFields } = input as Partial<AssessedIngredient>;
@@ -99,7 +104,7 @@ function listUnrecognizedCaps(food: MeasuredFood, title: string, hasTriggers: bo
 
 /** Scores `food` for a user with the personal `triggers`. docs/scoring.md describes the method. */
 export function assessFood(food: Food, triggers: readonly TriggerWeight[]): Assessment {
-  const measured = food.label ? measureProduct(food, food.label) : measureMeal(food.ingredients, food.portionCount);
+  const measured = food.label ? measureProduct(food, food.label) : measureMeal(food);
   const ingredients = measured.ingredients.map((ingredient) => assessIngredient(ingredient, triggers));
   if (!measured.hasSufficientData) return { status: 'insufficientData', ingredients };
 

@@ -1,3 +1,4 @@
+import { matchIngredient } from '../ingredients';
 import { getFatLevelPer100g } from '../ingredients/fatLevel';
 import { type LabelIngredient, parseLabel, resolveLabelIngredient } from '../ingredients/label/parseLabel';
 import {
@@ -39,6 +40,13 @@ export function createFoodFromMeal(meal: MealInput): Food {
   return { title, ingredients: completeFromTitle(title, ingredients), portionCount: 1 };
 }
 
+/** US labels of cured meat list only the cure: "Cured with water, salt". */
+function addImpliedMeat(productName: string, ingredientsText: string): string {
+  if (!/^(?:ingredients:)? ?(?:dry )?(?:cured|rubbed) with/i.test(ingredientsText)) return ingredientsText;
+  const meat = matchIngredient(productName).foods.find(({ group }) => group === 'meat' || group === 'poultry');
+  return `${meat?.id ?? 'processed meat'}, ${ingredientsText.replace(/^ingredients:/i, '')}`;
+}
+
 function createPartInput({ name, sharePercent, isTrace }: LabelIngredient): IngredientInput {
   return {
     name,
@@ -53,9 +61,12 @@ export function createFoodFromProduct({ name, ingredientsText, fatPer100g, servi
   const label: FoodLabel = { ingredientsText: ingredientsText.slice(0, MAX_INGREDIENTS_TEXT_LENGTH) };
   if (isInRange(fatPer100g, 100)) label.fatPer100g = fatPer100g;
   if (isInRange(servingGrams, MAX_SERVING_GRAMS) && servingGrams > 0) label.servingGrams = servingGrams;
+  const title = truncateText(name, MAX_TITLE_LENGTH) || DEFAULT_PRODUCT_TITLE;
   return {
-    title: truncateText(name, MAX_TITLE_LENGTH) || DEFAULT_PRODUCT_TITLE,
-    ingredients: parseLabel(label.ingredientsText).slice(0, MAX_INGREDIENT_COUNT).map(createPartInput),
+    title,
+    ingredients: parseLabel(addImpliedMeat(title, label.ingredientsText))
+      .slice(0, MAX_INGREDIENT_COUNT)
+      .map(createPartInput),
     portionCount: 1,
     label,
   };

@@ -1,11 +1,16 @@
-import { getTriggerNames, LOW_FAT_PER_100G, matchIngredient, MIN_FAT_GRAMS_BY_LEVEL } from '../ingredients';
+import {
+  getTriggerNames,
+  LOW_FAT_PER_100G,
+  matchesTrigger,
+  matchIngredient,
+  MIN_FAT_GRAMS_BY_LEVEL,
+} from '../ingredients';
 import { getFatLevelForAmount, getFatLevelPer100g, getHigherFatLevel } from '../ingredients/fatLevel';
-import type { FatLevel, IngredientInput } from '../schemas';
+import type { FatLevel, Food, IngredientInput } from '../schemas';
 import { getFoodProfile } from './foodProfile';
 import type { MeasuredFood, MeasuredIngredient } from './measurement';
+import { FAT_SAFETY_FACTOR, RISKY_FAT_GRAMS } from './scoreRules';
 
-/** Factor on a meal's estimated fat before the caps apply. */
-export const MEAL_FAT_SAFETY_FACTOR = 1.15;
 /** Even as pure fat, an amount below this cannot be high in fat. */
 const MIN_MAIN_INGREDIENT_GRAMS = MIN_FAT_GRAMS_BY_LEVEL.high;
 const MIN_RECOGNIZED_RATIO = 0.5;
@@ -37,18 +42,21 @@ export function measureMealIngredient(input: IngredientInput, portionCount: numb
   const lexiconLevel = isAmountKnown ? getFatLevelForAmount(lexiconFatGrams) : densityLevel;
   const fatLevel = profile ? getHigherFatLevel(lexiconLevel, proposedLevel) : proposedLevel;
   const triggerClass = profile?.triggerClass ?? (fatLevel === 'high' ? 'highFat' : null);
-  const isRecognized = profile !== null || isNegated;
+  const isRecognized = profile?.isRecognized ?? isNegated;
   return {
     input,
     identity: profile?.identity ?? getTriggerNames(input.name)[0] ?? input.name,
     isRecognized,
-    isMain: !isAbsent && Math.max(eatenGrams, eatenGrams / portionCount) >= MIN_MAIN_INGREDIENT_GRAMS,
+    isMain:
+      !isAbsent &&
+      ((!isRecognized && input.portionGrams === undefined) ||
+        Math.max(eatenGrams, eatenGrams / portionCount) >= MIN_MAIN_INGREDIENT_GRAMS),
     isTrace: fatLevel === 'low' && fatPer100g > LOW_FAT_PER_100G,
     fatLevel,
     triggerClass: fatLevel === 'low' ? null : triggerClass,
     matchNames: isAbsent ? [] : [input.name, ...(profile?.ingredientNames ?? [])],
     eatenGrams: portionGrams === undefined ? null : eatenGrams,
-    fatGrams: isRecognized || proposedLevel !== 'low' ? fatGrams : null,
+    fatGrams: profile || isNegated || proposedLevel !== 'low' ? fatGrams : null,
   };
 }
 
@@ -56,18 +64,30 @@ export function sumFatGrams(ingredients: readonly MeasuredIngredient[]): number 
   return ingredients.reduce((total, { fatGrams }) => total + (fatGrams ?? 0), 0);
 }
 
-export function measureMeal(inputs: readonly IngredientInput[], portionCount: number): MeasuredFood {
+/** Lets a trigger such as "curry" or "fried food" match through the title, on the ingredient that adds the most fat. */
+function addTitleNames(title: string, ingredients: readonly MeasuredIngredient[]): void {
+  const [mainSource] = [...ingredients].sort((first, second) => (second.fatGrams ?? 0) - (first.fatGrams ?? 0));
+  if (mainSource) mainSource.dishTitle = title;
+  if (!matchesTrigger(title, 'fried food')) return;
+  const oil = ingredients.find(({ triggerClass }) => triggerClass === 'addedFat');
+  if (oil) oil.matchNames = [...oil.matchNames, 'frying oil'];
+}
+
+export function measureMeal({ title, ingredients: inputs, portionCount }: Food): MeasuredFood {
   const ingredients = inputs.map((input) => measureMealIngredient(input, portionCount));
-  const mainIngredients = ingredients.filter(({ isMain }) => isMain);
+  addTitleNames(title, ingredients);
+  const mainIngredients = ingredients.filter(({ isMain, identity }) => isMain && identity !== 'water');
   const countedIngredients =
     mainIngredients.length > 0 ? mainIngredients : ingredients.filter(({ eatenGrams }) => eatenGrams !== 0);
   const recognizedCount = countedIngredients.filter(({ isRecognized }) => isRecognized).length;
+  const isKnownToBeRisky = sumFatGrams(ingredients.filter(({ isRecognized }) => isRecognized)) > RISKY_FAT_GRAMS;
   const fatGrams = sumFatGrams(ingredients);
   return {
     ingredients,
-    hasSufficientData: recognizedCount > 0 && recognizedCount >= countedIngredients.length * MIN_RECOGNIZED_RATIO,
+    hasSufficientData:
+      isKnownToBeRisky || (recognizedCount > 0 && recognizedCount >= countedIngredients.length * MIN_RECOGNIZED_RATIO),
     fatGrams,
-    maxFatGrams: fatGrams * MEAL_FAT_SAFETY_FACTOR,
+    maxFatGrams: fatGrams * FAT_SAFETY_FACTOR,
     isFatEstimated: true,
   };
 }

@@ -16,6 +16,8 @@ export type MeasuredIngredient = {
   triggerClass: TriggerClass | null;
   /** Names that personal triggers are matched against: its own and, for a dish, those of its ingredients. */
   matchNames: readonly string[];
+  /** The meal's title, on the one ingredient that stands for the dish as a whole. */
+  dishTitle?: string;
   eatenGrams: number | null;
   fatGrams: number | null;
 };

@@ -13,6 +13,8 @@ export const GENERAL_TRIGGER_WEIGHT = 0.4;
 /** A personal trigger of at least this weight caps the score at `MAX_CAUTION_SCORE`. */
 export const STRONG_TRIGGER_WEIGHT = 0.5;
 
+/** Factor on estimated fat before the caps apply. */
+export const FAT_SAFETY_FACTOR = 1.15;
 export const CAUTION_FAT_GRAMS = 10;
 export const RISKY_FAT_GRAMS = 21;
 

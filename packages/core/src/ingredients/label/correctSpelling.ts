@@ -2,8 +2,9 @@ import { getPhraseTrie, type PhraseNode } from '../lexiconIndex';
 import { createLazyGetter, memoizeByText } from '../memoize';
 import { normalizeWord } from '../tokenize';
 
-/** Shorter words have too many neighbours; only `OCR_CONFUSIONS` apply to them. */
+/** Shorter words have too many neighbours; only `OCR_CONFUSIONS` and transpositions apply to them. */
 const MIN_EDIT_WORD_LENGTH = 6;
+const MIN_PART_LENGTH = 3;
 const MAX_WORD_LENGTH = 24;
 const OCR_CONFUSIONS = [
   ['i', 'l'],
@@ -52,12 +53,33 @@ const findCorrection = memoizeByText((word): string | null => {
       if (words.has(normalizeWord(candidate))) return candidate;
     }
   }
-  if (word.length < MIN_EDIT_WORD_LENGTH) return null;
+  for (let index = 1; index < word.length - 1; index++) {
+    const transposed = word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2);
+    if (word.length > MIN_PART_LENGTH && words.has(normalizeWord(transposed))) return transposed;
+  }
+  if (word.length < MIN_EDIT_WORD_LENGTH || word.endsWith('ed')) return null;
   const candidates = wordsByInitial.get(word.charAt(0))?.filter((candidate) => isOneEditApart(stem, candidate));
-  return candidates?.length === 1 ? candidates[0]! : null;
+  if (candidates?.length === 1) return candidates[0]!;
+  for (let index = MIN_PART_LENGTH; index <= word.length - MIN_PART_LENGTH; index++) {
+    const parts = [word.slice(0, index), word.slice(index)];
+    if (parts.every((part) => words.has(normalizeWord(part)))) return parts.join(' ');
+  }
+  return null;
 });
+
+/** Repairs an unknown last word from the phrase that it continues: "soybean oi", "wheat four". */
+function completePhrase(text: string): string {
+  const [previousWord = '', lastWord = ''] = text.toLowerCase().split(' ').slice(-2);
+  if (!/^[a-z]{2,}$/.test(lastWord) || getVocabulary().words.has(normalizeWord(lastWord))) return text;
+  const nextWords = getPhraseTrie().children?.get(normalizeWord(previousWord))?.children?.keys() ?? [];
+  const candidates = [...nextWords].filter((word) => word.startsWith(lastWord) || isOneEditApart(word, lastWord));
+  return candidates.length === 1 ? text.slice(0, -lastWord.length) + candidates[0]! : text;
+}
 
 /** Replaces each unknown word that is one typing or OCR error away from exactly one lexicon word. */
 export function correctSpelling(text: string): string {
-  return text.replace(/[a-z01\u00c0-\u024f]{3,}/gi, (word) => findCorrection(word.toLowerCase()) ?? word);
+  return completePhrase(text).replace(
+    /[a-z01\u00c0-\u024f]{3,}/gi,
+    (word) => findCorrection(word.toLowerCase()) ?? word,
+  );
 }

@@ -1,4 +1,5 @@
 import { matchIngredient } from '../matchIngredient';
+import type { ResolvedIngredient } from '../types';
 import type { LabelNode } from './parseLabelTree';
 
 /** The n-th item of a list weighs n to this power, relative to the first. */
@@ -7,16 +8,13 @@ const MAX_TRACE_PERCENT = 1;
 /** Seasonings and additives rarely exceed this part of a list, and the items after them cannot either. */
 const MAX_MINOR_FRACTION = 0.015;
 const MAX_MINOR_PORTION_GRAMS = 3;
+/** Listed beside the food that they fortify or treat, and so no sign that the rest is minor. */
+const UNORDERED_IDS = ['vitamin', 'preservative', 'mineral', 'culture', 'enzyme'];
 const SCALING_PASS_COUNT = 4;
 
-function isMinorIngredient({ text }: LabelNode): boolean {
-  const { ingredient } = matchIngredient(text);
-  const isMinorGroup = ingredient?.group === 'additive' || ingredient?.group === 'seasoning';
-  return (
-    isMinorGroup &&
-    ingredient.portionGrams <= MAX_MINOR_PORTION_GRAMS &&
-    !/^(?:seasoning|sweetener)$/.test(ingredient.id)
-  );
+function isMinorIngredient({ id, group, portionGrams }: ResolvedIngredient): boolean {
+  const isUsedInBulk = portionGrams > MAX_MINOR_PORTION_GRAMS || id === 'seasoning' || id === 'sweetener';
+  return (group === 'additive' || group === 'seasoning') && !isUsedInBulk;
 }
 
 const sumValues = (values: readonly (number | undefined)[]): number =>
@@ -24,9 +22,11 @@ const sumValues = (values: readonly (number | undefined)[]): number =>
 
 /** Converts stated percentages to shares of the product. In brackets they may refer to the compound ingredient. */
 function getStatedShares(nodes: readonly LabelNode[], totalPercent: number): (number | undefined)[] {
-  const statedTotal = sumValues(nodes.map(({ percent }) => percent));
+  // Far down a list, a large percentage is a claim ("cocoa 70%"), since each earlier item weighs more.
+  const percents = nodes.map(({ percent }, index) => (percent && percent * index <= 100 ? percent : undefined));
+  const statedTotal = sumValues(percents);
   const scale = statedTotal > totalPercent ? totalPercent / Math.max(100, statedTotal) : 1;
-  return nodes.map(({ percent }) => percent && percent * scale);
+  return percents.map((percent) => percent && percent * scale);
 }
 
 /** Divides `totalPercent` among the items of one list, which a label gives in descending order of weight. */
@@ -37,10 +37,15 @@ export function estimateShares(nodes: readonly LabelNode[], totalPercent: number
     minShares[index] = minShare = statedShares[index] ?? minShare;
   }
   let maxShare = totalPercent;
+  let isMinor = false;
   const maxShares = nodes.map((node, index) => {
-    if (index > 0 && isMinorIngredient(node)) maxShare = Math.min(maxShare, totalPercent * MAX_MINOR_FRACTION);
+    const { ingredient } = matchIngredient(node.text);
+    // An unknown item is taken to be like the one before it.
+    isMinor = index > 0 && (ingredient ? isMinorIngredient(ingredient) : isMinor);
+    const ownLimit = Math.min(maxShare, isMinor ? totalPercent * MAX_MINOR_FRACTION : maxShare);
+    if (ingredient && !UNORDERED_IDS.includes(ingredient.id)) maxShare = ownLimit;
     maxShare = statedShares[index] ?? maxShare;
-    const limit = node.isTrace ? Math.min(maxShare, MAX_TRACE_PERCENT) : maxShare;
+    const limit = node.isTrace ? Math.min(ownLimit, MAX_TRACE_PERCENT) : ownLimit;
     // Items keep descending below a limit.
     if (maxShare < totalPercent) maxShare *= 0.85;
     return limit;

@@ -1,5 +1,6 @@
-import { matchIngredient } from '../matchIngredient';
+import { matchIngredient, resolveIngredient } from '../matchIngredient';
 import { TRACE_MARKER } from './cleanLabelText';
+import { translateLabelItem } from './translateLabelItem';
 
 export type LabelNode = { text: string; percent?: number; isTrace: boolean; children: LabelNode[] };
 
@@ -32,8 +33,12 @@ function attachBracket(owner: LabelNode, nodes: LabelNode[]): void {
 
 /** A heading that names an additive class governs one item; any other heading opens a section ("Filling:"). */
 function isSectionHeading(node: LabelNode): boolean {
-  const group = matchIngredient(node.text).ingredient?.group;
+  const group = matchIngredient(translateLabelItem(node.text) ?? node.text).ingredient?.group;
   return group !== 'additive' && group !== 'fat' && group !== 'seasoning';
+}
+
+function isAdjectiveWithRemark({ text, children }: LabelNode): boolean {
+  return children.length === 1 && !matchIngredient(text).ingredient && !resolveIngredient(children[0]!.text);
 }
 
 function parseList(cursor: Cursor, depth: number, isInheritedTrace: boolean): LabelNode[] {
@@ -73,6 +78,8 @@ function parseList(cursor: Cursor, depth: number, isInheritedTrace: boolean): La
         lastNode.text = `${lastNode.text} ${node.text}`.trim();
         lastNode.percent ??= node.percent;
       } else {
+        // In "filtered (Texas) water" the bracket qualifies an adjective.
+        if (lastNode && previousPart === ')' && isAdjectiveWithRemark(lastNode)) lastNode.children = [];
         (classHeading?.children ?? siblings).push((lastNode = node));
       }
       classHeading = undefined;

@@ -1,20 +1,23 @@
 import { MAX_INGREDIENT_NAME_LENGTH } from '../../schemas';
 import { matchIngredient } from '../matchIngredient';
 import { memoizeByText } from '../memoize';
-import { isOilSource, scanTermSpans, type TermSpan } from '../parseName';
+import { isOilSource, parseNounPhrases, scanTermSpans, type TermSpan } from '../parseName';
 import { normalizeWord, splitWords, tokenizeName } from '../tokenize';
 import type { LexiconEntry } from '../types';
 import { correctSpelling } from './correctSpelling';
 import type { LabelNode } from './parseLabelTree';
+import { translateLabelItem } from './translateLabelItem';
 
 /** No single name holds this many foods in a row, so its commas are missing. */
 const MIN_RUN_ON_FOOD_COUNT = 4;
 const FINAL_WORDS = ['oil', 'salt', 'water', 'flour', 'starch', 'sugar'];
+const FAT_CONTENT_PATTERN = /^[\d.]+ ?% ?(?:milk ?)?fat$/i;
 const PURPOSE_PATTERN = /^(?:(?:added|used) )?(?:to|for|as|from|an?|derived from|(?:processed|treated) with) /i;
 
 function isItemBoundary(previous: LexiconEntry, previousWord: string, next: LexiconEntry): boolean {
   if (previous.group === next.group || next.id === 'flavoring' || next.id === 'extract') return false;
   const isFatty = previous.triggerClass !== null || previous.group === 'nut' || previous.group === 'meat';
+  if (previous.id === 'cocoa butter' || (next.parentIds.includes('oil') && previous.group !== 'seasoning')) return true;
   return FINAL_WORDS.includes(previousWord) || (isFatty && ['salt', 'water', 'sugar'].includes(next.id));
 }
 
@@ -53,14 +56,34 @@ function splitAtBoundaries(text: string): string[] {
     hasContent ||= term.kind === 'food' || term.kind === 'unknown';
   }
   if (ranges.length === 0) return [text];
-  return [...ranges, [startIndex, words.length]].map((range) => words.slice(...range).join(' '));
+  return [...ranges, [startIndex, words.length]].map((range) =>
+    words
+      .slice(...range)
+      .join(' ')
+      .replace(/\b([a-z]) (\d+)(?: ([a-z])\b)?/g, '$1$2$3'),
+  );
 }
 
 /** True for text that names nothing to eat: "organic", "to preserve freshness", "gluten free", "12". */
 function isRemark(text: string): boolean {
   const { ingredient, isNegated } = matchIngredient(text);
-  if (isNegated || (PURPOSE_PATTERN.test(text) && !ingredient?.triggerClass)) return true;
-  return !ingredient && !scanTermSpans(tokenizeName(text)).some(({ term }) => term.kind === 'unknown');
+  if (isNegated || FAT_CONTENT_PATTERN.test(text) || (PURPOSE_PATTERN.test(text) && !ingredient?.triggerClass))
+    return true;
+  return (
+    !ingredient &&
+    !parseNounPhrases(tokenizeName(text)).some(
+      ({ hasUnknownHead, relation }) => hasUnknownHead && relation !== 'origin' && relation !== 'negation',
+    )
+  );
+}
+
+/** Applies a spelling correction only if it changes what the name is understood as. */
+function correctName(text: string): string {
+  const correctedText = correctSpelling(text);
+  const [original, corrected] = [matchIngredient(text), matchIngredient(correctedText)];
+  const isSameFood =
+    original.ingredient?.name === corrected.ingredient?.name && original.foods.length === corrected.foods.length;
+  return isSameFood && original.confidence !== 'partial' ? text : correctedText;
 }
 
 const listItemNames = memoizeByText((rawText): readonly string[] => {
@@ -68,12 +91,15 @@ const listItemNames = memoizeByText((rawText): readonly string[] => {
     /^(?:[^a-z0-9\u00c0-\uffff]|(?:and|or|with|made (?:with|from|of)|including|containing|consists? of|of|in) )+/i,
     '',
   );
-  if (matchIngredient(text).ingredient?.isExactMatch && !/ (?:and|&|with|sugar|salt)\b|oil /i.test(text)) {
+  if (
+    matchIngredient(text).ingredient?.isExactMatch &&
+    !/ (?:and|&|with|sugar|salt|water)\b|(?:oil|butter) |\w \w+ oil/i.test(text)
+  ) {
     return isRemark(text) ? [] : [text];
   }
-  return splitAtBoundaries(correctSpelling(text))
+  return splitAtBoundaries(translateLabelItem(text) ?? correctName(text))
     .map((name) => name.slice(0, MAX_INGREDIENT_NAME_LENGTH).trim())
-    .filter((name) => name.length > 1 && !isRemark(name));
+    .filter((name) => !/^[a-z]{0,2}$/i.test(name) && !isRemark(name));
 });
 
 function isBareOilSource(name: string): boolean {

@@ -14,7 +14,7 @@ export const BAKERY: LexiconSection[] = [
       'bread roll': {
         fat: 3.9,
         aliases:
-          'roll, bun, bap, burger bun, hamburger bun, hot dog bun, hot dog roll, hamburger roll, kaiser roll, hoagie roll, sub roll, sandwich roll, sandwich bun, slider bun',
+          'roll, bun, bap, burger bun, hamburger bun, hot dog bun, hot dog roll, hamburger roll, kaiser roll, hoagie roll, sub roll, sandwich roll, sandwich bun, slider bun, submarine roll, dinner roll',
       },
       bagel: { fat: 1.6, portion: 100, piece: 100 },
       'english muffin': { fat: 1.8, aliases: 'crumpet' },
@@ -26,7 +26,7 @@ export const BAKERY: LexiconSection[] = [
       chapati: { fat: 7.5, aliases: 'roti, chapatti' },
       paratha: { fat: 13.2, portion: 80, piece: 80, triggerClass: 'pastry' },
       focaccia: { fat: 7.9 },
-      brioche: { fat: 13, piece: 50, triggerClass: 'pastry', aliases: 'brioche bun, brioche roll, panettone' },
+      brioche: { fat: 18, piece: 50, triggerClass: 'pastry', aliases: 'brioche bun, brioche roll, panettone' },
       challah: { fat: 6, piece: 40, aliases: 'hot cross bun, teacake' },
       cornbread: { fat: 9.6, aliases: 'corn bread' },
       'garlic bread': {
@@ -58,7 +58,7 @@ export const BAKERY: LexiconSection[] = [
     defaults: { group: 'bakery', parents: 'pastry', triggerClass: 'pastry', fat: 21, portion: 70, cup: 120, piece: 70 },
     entries: {
       pastry: { fat: 26, parents: 'wheat', aliases: 'pastry dough' },
-      'puff pastry': { fat: 33, piece: 245, aliases: 'flaky pastry' },
+      'puff pastry': { fat: 38.1, piece: 245, aliases: 'flaky pastry' },
       'shortcrust pastry': {
         fat: 29,
         portion: 50,
@@ -68,9 +68,17 @@ export const BAKERY: LexiconSection[] = [
       },
       croissant: 'pain au chocolat, crescent roll',
       'danish pastry': 'danish, cinnamon roll, cinnamon bun, sticky bun, honey bun, sweet roll, turnover, strudel',
-      éclair: { fat: 18.5, aliases: 'profiterole, cream puff, choux, cannoli' },
+      éclair: {
+        fat: 23,
+        aliases: 'profiterole, cream puff, choux, cannoli, vanilla slice, custard slice, mille feuille',
+      },
       baklava: { fat: 29, parents: 'pastry, nuts' },
-      pie: { fat: 14, portion: 140, piece: 140, aliases: 'tart, tartlet, cobbler' },
+      pie: {
+        fat: 14,
+        portion: 140,
+        piece: 140,
+        aliases: 'tart, tartlet, cobbler, apple crisp, fruit crisp, apple crumble, fruit crumble',
+      },
       doughnut: {
         fat: 23,
         parents: 'pastry, fried food',
@@ -82,21 +90,21 @@ export const BAKERY: LexiconSection[] = [
   {
     defaults: { group: 'bakery', parents: 'wheat', triggerClass: 'pastry', fat: 17, portion: 80, cup: 100, piece: 80 },
     entries: {
-      cake: 'cupcake, gateau, sponge, torte, pound cake, coffee cake, shortcake, swiss roll, madeleine, stollen, red velvet',
+      cake: 'cupcake, gateau, sponge, torte, pound cake, coffee cake, shortcake, swiss roll, madeleine, stollen, red velvet, lemon drizzle',
       'angel food cake': { fat: 0.8, portion: 50, piece: 50, parents: 'cake' },
       cheesecake: { fat: 22.5, portion: 110, piece: 110, parents: 'cake, cream cheese', aliases: 'cheese cake' },
       tiramisu: { fat: 20, portion: 120, parents: 'cake, mascarpone, coffee' },
       brownie: { fat: 22, portion: 56, piece: 56, parents: 'cake, chocolate', aliases: 'blondie' },
       muffin: { fat: 16, portion: 110, piece: 110, parents: 'cake' },
       'banana bread': { fat: 10.5, parents: 'cake', aliases: 'gingerbread, pumpkin bread, zucchini bread' },
-      scone: '',
+      scone: 'cream tea',
       biscuit: { fat: 19, portion: 45, piece: 25, aliases: 'digestive, hobnob' },
       cookie: {
         fat: 22,
         portion: 35,
         piece: 15,
         aliases:
-          'oreo, macaroon, macaron, biscotti, amaretti, gingersnap, ginger snap, cookie dough, biscoff, snickerdoodle, custard cream',
+          'oreo, macaroon, macaron, biscotti, amaretti, gingersnap, ginger snap, cookie dough, biscoff, snickerdoodle, custard cream, cookie sandwich',
       },
       shortbread: { fat: 27, portion: 35, piece: 15, parents: 'cookie, butter' },
       wafer: { fat: 20, portion: 30, piece: 6 },

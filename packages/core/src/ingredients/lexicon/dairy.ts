@@ -6,7 +6,7 @@ export const DAIRY: LexiconSection[] = [
     entries: {
       dairy: { parents: '', role: 'generic', aliases: 'dairy product, dairy food' },
       milk: { parents: 'dairy', aliases: "cow's milk, lactose free milk, toned milk" },
-      'whole milk': 'full fat milk, full cream milk, vitamin d milk',
+      'whole milk': 'full fat milk, full cream milk, vitamin d milk, milkfat and nonfat milk',
       'skim milk': { fat: 0.1, aliases: 'skimmed milk, nonfat milk, non fat milk, fat free milk' },
       'low-fat milk': { fat: 1, aliases: 'lowfat milk' },
       'semi-skimmed milk': { fat: 1.9, aliases: 'reduced fat milk, part skim milk, partly skimmed milk' },
@@ -14,8 +14,13 @@ export const DAIRY: LexiconSection[] = [
       'sheep milk': { fat: 7, aliases: "ewe's milk, buffalo milk" },
       'chocolate milk': { fat: 3.4 },
       buttermilk: { fat: 1.1, aliases: 'butter milk, sweet cream buttermilk' },
-      'evaporated milk': { fat: 7.6, portion: 40, cup: 252 },
-      'condensed milk': { fat: 8.7, portion: 40, cup: 306, aliases: 'condensed whole milk, dulce de leche' },
+      'evaporated milk': { fat: 7.6, portion: 40, cup: 252, aliases: 'evaporated whole milk' },
+      'condensed milk': {
+        fat: 8.7,
+        portion: 40,
+        cup: 306,
+        aliases: 'condensed whole milk, dulce de leche, sweetened condensed milk',
+      },
       'milk powder': {
         fat: 26.7,
         portion: 15,
@@ -23,7 +28,7 @@ export const DAIRY: LexiconSection[] = [
         aliases:
           'dry milk, dried milk, powdered milk, dry whole milk, dried whole milk, whole milk powder, full cream milk powder, milk solids, whole milk solids, khoya',
       },
-      milkshake: { fat: 5, portion: 350, aliases: 'milk shake, shake' },
+      milkshake: { fat: 5, portion: 350, aliases: 'milk shake, shake, ice cream soda, ice cream float' },
       eggnog: { fat: 4.2, parents: 'milk, egg', aliases: 'egg nog' },
       custard: {
         fat: 4.6,
@@ -73,7 +78,7 @@ export const DAIRY: LexiconSection[] = [
         cup: 132,
         piece: 66,
         aliases:
-          'icecream, gelato, kulfi, sundae, soft serve, frozen custard, frozen dessert, frozen dairy dessert, ice cream bar, ice cream sandwich',
+          'icecream, gelato, kulfi, sundae, soft serve, frozen custard, frozen dessert, frozen dairy dessert, ice cream bar, ice cream sandwich, dairy dessert, banana split',
       },
     },
   },
@@ -86,7 +91,10 @@ export const DAIRY: LexiconSection[] = [
       'double gloucester': { fat: 33 },
       cheshire: { fat: 30.6, aliases: 'wensleydale, lancashire cheese, caerphilly' },
       colby: { fat: 32.1, aliases: 'colby jack' },
-      'monterey jack': { fat: 30.3, aliases: 'jack cheese, pepper jack, monterey, pepperjack' },
+      'monterey jack': {
+        fat: 30.3,
+        aliases: 'jack cheese, pepper jack, monterey, pepperjack, asadero, queso quesadilla',
+      },
       parmesan: {
         fat: 27.8,
         portion: 10,

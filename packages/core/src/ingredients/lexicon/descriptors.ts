@@ -21,13 +21,15 @@ const FORM = `powder, powdered, paste, puree, pulp, granule, granulated, crystal
   tenderloin, breast, thigh, leg, shoulder, shank, neck, tail, claw, cutlet, chop, joint, bone, rib meat, loaf, bunch,
   handful, pinch, dash, splash, knob, drizzle, scoop, cup, glass, bowl, plate, can, tin, jar, bottle, bag, box, pack, packet,
   package, pouch, sachet, pot, portion, serving, side, mix, mixture, blend, medley, selection, base, solids, liquid, solution,
-  preparation, product, substance, ingredient, derivative, food, filling, topping, coating, garnish, cluster, bite, ear`;
+  preparation, product, substance, ingredient, derivative, food, filling, topping, coating, garnish, cluster, bite, ear,
+  section, tidbit, aril, bud, cell, sap, fraction, trimmings, part, morsel, pit, spore, following, granular, cap, strand, branch, twist,
+  sliver, medallion, link, floweret, square`;
 
 const QUALITY = `the, of, an, some, any, other, each, all, more, very, extra, super, large, small, medium, big, little, mini,
   baby, jumbo, giant, king, young, new, old, long, short, thin, thick, fine, coarse, flat, curly, soft, hard, firm, smooth,
   crunchy, chunky, chewy, tender, sticky, glutinous, waxy, flaky, whole, split, single, double, triple, plain, regular,
   original, classic, traditional, old fashioned, natural, naturally, nature identical, artificial, artificially, organic,
-  organically grown, certified, fair trade, fairtrade, sustainable, kosher, halal, pure, real, premium, quality, good, best,
+  organically grown, certified, fair trade, rainforest alliance, origin, fairtrade, sustainable, kosher, halal, pure, real, premium, quality, good, best,
   fancy, select, grade, virgin, refined, unrefined, expeller, filtered, unfiltered, ultrafiltered, purified, distilled,
   carbonated, sparkling, still, spring, tap, pasteurized, unpasteurized, homogenized, uht, ultra, enriched, unenriched,
   fortified, bleached, unbleached, unbromated, degermed, degerminated, stone, stoneground, pearled, self raising,
@@ -39,7 +41,12 @@ const QUALITY = `the, of, an, some, any, other, each, all, more, very, extra, su
   diet, decaffeinated, decaf, edible, live, active, inactive, deactivated, fast action, nutritional, dietary, soluble, vital,
   microbial, bacterial, animal, bovine, plant, hickory, mesquite, applewood, beechwood, hardwood, oak, wood, button,
   no added sugar, no sugar added, no salt added, no added salt, white, black, red, green, yellow, blue, purple, pink, brown,
-  golden, gold, dark, pale, ruby, rainbow, colored, breakfast, lunch, dinner`;
+  golden, gold, dark, pale, ruby, rainbow, colored, breakfast, lunch, dinner, amber, inner, only, attached, angus,
+  gourmet, homestyle, acidity, total, freshness, maldon, one, two, three, five, six, seven, crusty, crustless, stale, day old, rustic, artisan, floury, grainy, runny, clear, wide,
+  petite, miniature, loose, simple, basic, favorite, your, choice, brand, commercial, deli, center cut, lump, elbow, shaped,
+  fleshed, summer, winter, seasonal, micro, hothouse, kirby, fruity, full bodied, blackstrap, converted, tepid, cool,
+  refrigerated, reserved, additional, unflavored, unsulfured, nonstick, non stick, pickling, decorating, sanding, sprouting,
+  roasting, stewing, slightly, readymade, individual, percent`;
 
 const ORIGIN = `american, british, english, scottish, irish, welsh, cornish, french, italian, spanish, greek, swiss, belgian,
   german, turkish, mexican, indian, thai, chinese, japanese, korean, vietnamese, asian, mediterranean, moroccan, cajun,

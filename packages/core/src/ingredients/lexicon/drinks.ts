@@ -6,20 +6,19 @@ export const DRINKS: LexiconSection[] = [
     entries: {
       water: 'ice, aqua, springwater, seltzer, club soda, soda water, brine, mineral water',
       'coconut water': { fat: 0.2 },
-      juice: { fat: 0.1, aliases: 'nectar' },
+      juice: { fat: 0.1, aliases: 'nectar, juice cocktail' },
       'orange juice': { fat: 0.2, parents: 'orange, juice' },
       'apple juice': { fat: 0.1, parents: 'apple, juice', aliases: 'apple cider' },
       smoothie: { fat: 1 },
       'soft drink': {
         portion: 330,
         aliases:
-          'soda, cola, coke, pepsi, sprite, fanta, lemonade, limeade, tonic, tonic water, ginger ale, ginger beer, root beer, cream soda, fizzy drink, energy drink, sports drink, punch',
+          'soda, cola, coke, pepsi, sprite, fanta, lemonade, limeade, tonic, tonic water, ginger ale, ginger beer, root beer, cream soda, fizzy drink, energy drink, sports drink, punch, coca cola, kool aid',
       },
       drink: { fat: 0.5, aliases: 'beverage' },
       tea: {
         piece: 2,
-        role: 'derivative',
-        aliases: 'matcha, rooibos, earl grey, pekoe, oolong, yerba mate, kombucha, chai',
+        aliases: 'matcha, rooibos, earl grey, pekoe, oolong, yerba mate, kombucha, chai, guayusa, yaupon, mate',
       },
       coffee: 'espresso, americano, cold brew, arabica',
       latte: {
@@ -35,8 +34,8 @@ export const DRINKS: LexiconSection[] = [
       },
       'almond milk': { fat: 1.1, parents: 'plant milk, almond', aliases: 'almondmilk, almond drink' },
       'oat milk': { fat: 2, parents: 'plant milk, oats', aliases: 'oatmilk, oat drink' },
-      'soy milk': { fat: 1.7, parents: 'plant milk, soy', aliases: 'soymilk, soy drink' },
-      'rice milk': { fat: 1, parents: 'plant milk', aliases: 'horchata' },
+      'soy milk': { fat: 1.7, parents: 'plant milk, soy', aliases: 'soymilk, soy drink, soy milk powder' },
+      'rice milk': { fat: 1, parents: 'plant milk', aliases: 'horchata, rice milk powder' },
     },
   },
   {
@@ -46,14 +45,15 @@ export const DRINKS: LexiconSection[] = [
       wine: {
         portion: 150,
         aliases:
-          'champagne, prosecco, sherry, port, marsala, madeira, vermouth, sake, mirin, rice wine, shaoxing, chardonnay, merlot, cabernet, sauvignon, sauvignon blanc, pinot noir, pinot grigio, riesling, burgundy, chablis',
+          'champagne, prosecco, sherry, port, marsala, madeira, vermouth, sake, mirin, rice wine, shaoxing, chardonnay, merlot, cabernet, sauvignon, sauvignon blanc, pinot noir, pinot grigio, riesling, burgundy, chablis, muscat, moscato, sauternes, zinfandel, chianti, amontillado, oloroso, fino, lillet, shao xing',
       },
-      beer: { portion: 355, aliases: 'ale, lager, stout, guinness, cider' },
-      spirits: 'vodka, gin, rum, whiskey, bourbon, brandy, cognac, tequila, mezcal, calvados, kirsch, liquor, armagnac',
+      beer: { portion: 355, aliases: 'ale, lager, stout, guinness, cider, porter' },
+      spirits:
+        'vodka, gin, rum, whiskey, bourbon, brandy, cognac, tequila, mezcal, calvados, kirsch, liquor, armagnac, applejack, ouzo, grappa, pisco, aquavit, eau de vie',
       liqueur: {
         role: 'derivative',
         aliases:
-          'amaretto, cointreau, grand marnier, triple sec, kahlua, campari, aperol, pernod, curacao, angostura, limoncello, schnapps, creme de cassis, creme de menthe, creme de cacao',
+          'amaretto, cointreau, grand marnier, triple sec, kahlua, campari, aperol, pernod, curacao, angostura, limoncello, schnapps, creme de cassis, creme de menthe, creme de cacao, cassis, chambord, ricard',
       },
       'cream liqueur': {
         fat: 15.7,

@@ -32,7 +32,7 @@ export const FATS: LexiconSection[] = [
         portion: 0.5,
         piece: 0.3,
         aliases:
-          'oil spray, spray oil, nonstick spray, baking spray, olive oil spray, vegetable oil spray, canola oil spray, spray, cooking oil spray',
+          'oil spray, spray oil, nonstick spray, baking spray, olive oil spray, vegetable oil spray, canola oil spray, cooking oil spray, vegetable spray, pan spray, non stick spray, no stick spray',
         role: 'derivative',
       },
     },
@@ -49,7 +49,7 @@ export const FATS: LexiconSection[] = [
         cup: 229,
         aliases: 'spread, buttery spread, olive spread, sunflower spread',
       },
-      lard: 'pork fat, bacon fat, bacon grease, bacon drippings, fatback, back fat, lardo, manteca',
+      lard: 'pork fat, bacon fat, bacon grease, bacon drippings, fatback, back fat, lardo, manteca, fatty tissue',
       tallow: 'beef fat, beef tallow, dripping, beef dripping',
       suet: { fat: 94, aliases: 'beef suet' },
       'poultry fat': 'chicken fat, duck fat, goose fat, schmaltz, turkey fat',

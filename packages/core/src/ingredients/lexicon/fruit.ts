@@ -5,8 +5,14 @@ export const FRUIT: LexiconSection[] = [
     defaults: { group: 'fruit', fat: 0.3, portion: 100, cup: 155, piece: 150 },
     entries: {
       fruit: { role: 'generic', aliases: 'fruit salad, fruit cocktail, compote, coulis' },
-      apple: { fat: 0.2, cup: 125, piece: 182, aliases: 'bramley, granny smith, applesauce, apple sauce' },
-      pear: { fat: 0.1, piece: 178 },
+      apple: {
+        fat: 0.2,
+        cup: 125,
+        piece: 182,
+        aliases:
+          'bramley, granny smith, applesauce, apple sauce, tart apple, tart green apple, golden delicious, gala, braeburn, fuji, mcintosh, honeycrisp, pink lady',
+      },
+      pear: { fat: 0.1, piece: 178, aliases: 'anjou, bosc, bartlett, comice' },
       quince: { fat: 0.1 },
       banana: { piece: 118 },
       plantain: { fat: 0.4, piece: 179 },
@@ -15,7 +21,7 @@ export const FRUIT: LexiconSection[] = [
       nectarine: '',
       apricot: { fat: 0.4, piece: 35 },
       plum: { piece: 66, aliases: 'damson, greengage, umeboshi' },
-      cherry: { fat: 0.2, piece: 8, aliases: 'maraschino, acerola' },
+      cherry: { fat: 0.2, piece: 8, aliases: 'maraschino, acerola, tart cherry, tart red cherry' },
       mango: { fat: 0.4, piece: 207 },
       pineapple: { fat: 0.1, piece: 84 },
       papaya: 'pawpaw',
@@ -33,7 +39,7 @@ export const FRUIT: LexiconSection[] = [
       ackee: { fat: 15 },
       rhubarb: { fat: 0.2, piece: 51 },
       fig: { portion: 50, piece: 40 },
-      date: { fat: 0.4, portion: 30, piece: 15 },
+      date: { fat: 0.4, portion: 30, piece: 15, aliases: 'date palm' },
       raisin: { fat: 0.5, portion: 30, piece: 1, aliases: 'sultana, currant' },
       prune: { fat: 0.4, portion: 30, piece: 10 },
       tamarind: { fat: 0.6, portion: 10, piece: 2 },
@@ -55,7 +61,11 @@ export const FRUIT: LexiconSection[] = [
   {
     defaults: { group: 'fruit', parents: 'berries', fat: 0.4, portion: 80, cup: 145, piece: 2 },
     entries: {
-      berries: { role: 'generic', aliases: 'mulberry, boysenberry, huckleberry, lingonberry, aronia, barberry, goji' },
+      berries: {
+        role: 'generic',
+        aliases:
+          'mulberry, boysenberry, huckleberry, lingonberry, aronia, barberry, goji, sea buckthorn, hawthorn, marionberry',
+      },
       strawberry: { fat: 0.3, piece: 12 },
       raspberry: { fat: 0.7, cup: 123 },
       blueberry: { fat: 0.3, aliases: 'bilberry' },

@@ -18,7 +18,7 @@ export const GRAINS: LexiconSection[] = [
       'barley flour': { parents: 'barley' },
       'oat flour': { fat: 9.1, cup: 104, parents: 'oats' },
       'chickpea flour': { fat: 6.7, cup: 92, parents: 'chickpeas', aliases: 'gram flour, besan, gram meal' },
-      'soy flour': { fat: 8.9, cup: 88, parents: 'soy', aliases: 'soybean flour' },
+      'soy flour': { fat: 20.7, cup: 88, parents: 'soy', aliases: 'soybean flour' },
       cornmeal: {
         fat: 2.8,
         cup: 140,
@@ -38,7 +38,6 @@ export const GRAINS: LexiconSection[] = [
       cereal: {
         fat: 3,
         cup: 35,
-        role: 'generic',
         aliases:
           'breakfast cereal, cornflakes, corn flakes, bran flakes, rice krispies, weetabix, cheerios, shredded wheat, crisp rice, rice crisps, crispy rice, rice crispies, grape nuts',
       },
@@ -52,7 +51,8 @@ export const GRAINS: LexiconSection[] = [
       grains: { fat: 2, role: 'generic', aliases: 'wholegrain, multigrain, triticale' },
       rice: {
         fat: 0.4,
-        aliases: 'basmati, jasmine rice, arborio, sushi rice, risotto rice, paella rice, pudding rice, congee',
+        aliases:
+          'basmati, jasmine rice, arborio, sushi rice, risotto rice, paella rice, pudding rice, congee, carnaroli, vialone nano, calasparra',
       },
       'brown rice': { parents: 'rice', aliases: 'wholegrain rice' },
       wheat: {
@@ -65,7 +65,7 @@ export const GRAINS: LexiconSection[] = [
       couscous: { fat: 0.4, cup: 173, parents: 'wheat', aliases: 'cous cous' },
       barley: { parents: 'gluten' },
       rye: { fat: 1.6, parents: 'gluten' },
-      quinoa: { fat: 2.5, cup: 170 },
+      quinoa: { fat: 2.5, cup: 170, aliases: 'kaniwa' },
       millet: { fat: 2, aliases: 'sorghum, teff, amaranth' },
       buckwheat: { fat: 1.5, aliases: 'kasha' },
       pasta: {
@@ -74,7 +74,7 @@ export const GRAINS: LexiconSection[] = [
         piece: 18,
         parents: 'wheat',
         aliases:
-          'spaghetti, penne, macaroni, fettuccine, fettuccini, fettucine, linguine, linguini, tagliatelle, pappardelle, rigatoni, fusilli, farfalle, orzo, rotini, ziti, bucatini, orecchiette, conchiglie, ditalini, cavatappi, capellini, angel hair, gemelli, spaghettini, lasagna sheet, lasagna noodle, egg pasta',
+          'spaghetti, penne, macaroni, fettuccine, fettuccini, fettucine, linguine, linguini, tagliatelle, pappardelle, rigatoni, fusilli, farfalle, orzo, rotini, ziti, bucatini, orecchiette, conchiglie, ditalini, cavatappi, capellini, angel hair, gemelli, spaghettini, lasagna sheet, lasagna noodle, egg pasta, cavatelli, tagliolini, campanelle, perciatelli, mostaccioli, fregola, fideo, bow tie, penne rigate',
       },
       noodles: {
         portion: 180,

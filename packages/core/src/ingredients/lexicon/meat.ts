@@ -46,8 +46,7 @@ export const MEAT: LexiconSection[] = [
         aliases: 'beef mince, minced beef, ground chuck, hamburger meat, steak mince, mince beef',
       },
       'beef patty': { fat: 18, piece: 100, aliases: 'burger patty, hamburger patty' },
-      steak: {
-        fat: 13,
+      steak: { role: 'generic', fat: 13,
         portion: 200,
         aliases:
           'beef steak, beefsteak, strip steak, t bone, porterhouse, skirt steak, hanger steak, new york strip, carne asada',
@@ -66,13 +65,13 @@ export const MEAT: LexiconSection[] = [
         aliases: 'fillet steak, filet mignon, beef fillet, fillet of beef',
       },
       'flank steak': { fat: 8, parents: 'steak', aliases: 'bavette, london broil' },
-      'beef round': { fat: 5, aliases: 'round steak, top round, eye of round, bottom round, topside, silverside' },
+      'beef round': { fat: 5, aliases: 'round steak, top round, eye of round, bottom round, topside, silverside, rump roast, eye round' },
       'roast beef': { fat: 7, piece: 25 },
       'beef chuck': { fat: 14, aliases: 'chuck, chuck steak, pot roast, braising steak' },
-      'stewing beef': { fat: 7, aliases: 'stew meat, beef stew meat, stewing steak, beef shin, beef shank' },
+      'stewing beef': { fat: 12, aliases: 'stew meat, beef stew meat, stewing steak, beef shin, beef shank' },
       brisket: { fat: 20 },
       'short ribs': { fat: 30, portion: 150, piece: 110, aliases: 'beef ribs' },
-      oxtail: { fat: 14, aliases: 'beef cheek, beef tongue, ox tongue' },
+      oxtail: { fat: 14, aliases: 'beef cheek, beef tongue, ox tongue, ox cheek' },
       'bone marrow': { fat: 84, portion: 25, piece: 25, aliases: 'marrow bone' },
     },
   },
@@ -84,7 +83,7 @@ export const MEAT: LexiconSection[] = [
       'pork chop': { fat: 11, portion: 150, aliases: 'pork loin chop, pork steak' },
       'pork loin': { fat: 8.8, aliases: 'loin of pork, pork leg' },
       'pork tenderloin': { fat: 3.5, piece: 450, aliases: 'pork fillet, pork medallion' },
-      'pork shoulder': { fat: 18, aliases: 'pork butt, boston butt, pulled pork, carnitas, char siu' },
+      'pork shoulder': { fat: 18, aliases: 'pork butt, boston butt, pulled pork, carnitas, char siu, pork collar, pig's cheek' },
       'pork belly': { fat: 53, aliases: 'belly pork' },
       'pork ribs': {
         fat: 24,
@@ -118,7 +117,7 @@ export const MEAT: LexiconSection[] = [
         portion: 30,
         piece: 14,
         parents: 'ham',
-        aliases: 'parma ham, serrano ham, jamon, speck, coppa, capicola, capocollo, iberico ham',
+        aliases: 'parma ham, serrano ham, jamon, speck, coppa, capicola, capocollo, iberico ham, prosciutto di parma',
       },
       sausage: {
         portion: 90,
@@ -126,7 +125,7 @@ export const MEAT: LexiconSection[] = [
         aliases:
           'banger, chipolata, sausage meat, sausagemeat, sausage link, sausage patty, bratwurst, brat, kielbasa, andouille, merguez, linguica, knockwurst, saveloy, wurst',
       },
-      chorizo: { fat: 38.3, piece: 60, parents: 'sausage', aliases: 'nduja' },
+      chorizo: { fat: 38.3, piece: 60, parents: 'sausage', aliases: 'nduja, chourico' },
       salami: {
         fat: 33,
         portion: 30,
@@ -156,7 +155,7 @@ export const MEAT: LexiconSection[] = [
     entries: {
       poultry: { parents: '' },
       chicken: { parents: 'poultry' },
-      'whole chicken': { fat: 15.1, piece: 1000, aliases: 'roasting chicken' },
+      'whole chicken': { fat: 15.1, piece: 1000, aliases: 'roasting chicken, capon, broiler, fryer' },
       'rotisserie chicken': { fat: 11, aliases: 'roast chicken' },
       'chicken breast': {
         fat: 3,
@@ -185,7 +184,7 @@ export const MEAT: LexiconSection[] = [
         cup: 225,
         aliases: 'turkey mince, minced turkey, turkey patty, turkey meatball',
       },
-      'turkey bacon': { fat: 16, portion: 30, piece: 14, parents: 'turkey, processed meat', aliases: 'turkey rasher' },
+      'turkey bacon': { fat: 20, portion: 30, piece: 14, parents: 'turkey, processed meat', aliases: 'turkey rasher' },
       'turkey sausage': {
         fat: 9,
         portion: 70,

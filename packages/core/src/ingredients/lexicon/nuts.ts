@@ -4,7 +4,7 @@ export const NUTS_AND_SEEDS: LexiconSection[] = [
   {
     defaults: { group: 'nut', parents: 'nuts', fat: 54, portion: 28, cup: 135, piece: 1.5 },
     entries: {
-      nuts: { role: 'generic', aliases: 'tree nuts' },
+      nuts: 'tree nuts',
       almond: { fat: 49.9, cup: 120 },
       'almond flour': { fat: 52.5, cup: 104, parents: 'almond', aliases: 'ground almonds, almond meal' },
       peanut: { fat: 49.2, cup: 146, aliases: 'groundnut' },
@@ -30,7 +30,7 @@ export const NUTS_AND_SEEDS: LexiconSection[] = [
       'cashew butter': { fat: 49.4, portion: 32, cup: 256, parents: 'cashew, nut butter' },
       'hazelnut butter': { fat: 60.8, portion: 32, cup: 256, parents: 'hazelnut, nut butter' },
       'cashew cream': { fat: 22, portion: 45, cup: 240, parents: 'cashew' },
-      marzipan: { fat: 22, cup: 227, parents: 'almond', aliases: 'almond paste, frangipane' },
+      marzipan: { fat: 27.7, cup: 227, parents: 'almond', aliases: 'almond paste, frangipane' },
       'trail mix': { fat: 30, portion: 40, cup: 150 },
     },
   },
@@ -84,6 +84,7 @@ export const NUTS_AND_SEEDS: LexiconSection[] = [
         aliases: 'reduced fat coconut milk, low fat coconut milk',
       },
       'coconut cream': { fat: 30, portion: 50, cup: 240, aliases: 'cream of coconut' },
+      'coconut extract': { fat: 30, portion: 2, cup: 208 },
       'coconut yogurt': { fat: 10, portion: 125, cup: 240 },
     },
   },

@@ -4,8 +4,8 @@ export const SEAFOOD: LexiconSection[] = [
   {
     defaults: { group: 'fish', parents: 'white fish', fat: 1.3, portion: 140, cup: 136, piece: 150 },
     entries: {
-      seafood: { fat: 2, parents: '', role: 'generic' },
-      fish: { fat: 3, parents: '', role: 'generic' },
+      seafood: { fat: 2, parents: '' },
+      fish: { fat: 3, parents: '' },
       'white fish': { parents: 'fish', aliases: 'whitefish' },
       cod: { fat: 0.7, aliases: 'codfish, salt cod, saltfish, bacalao, scrod' },
       haddock: { fat: 0.5 },
@@ -16,7 +16,8 @@ export const SEAFOOD: LexiconSection[] = [
       sole: { fat: 1.9, aliases: 'flounder, plaice, lemon sole, dover sole, fluke' },
       'sea bass': { fat: 2.6, aliases: 'seabass, bass, branzino, barramundi, striped bass' },
       'sea bream': { fat: 2.7, aliases: 'bream, dorade, porgy' },
-      snapper: 'grouper, rockfish, perch, mahi mahi, mahi, john dory, pike, walleye, skate, skate wing',
+      snapper:
+        'grouper, rockfish, perch, mahi mahi, mahi, john dory, pike, walleye, skate, skate wing, tilefish, orange roughy',
       monkfish: { fat: 1.5 },
       basa: { fat: 2.8, aliases: 'pangasius, swai' },
       catfish: { fat: 5.9, aliases: 'carp, mullet' },
@@ -29,7 +30,7 @@ export const SEAFOOD: LexiconSection[] = [
         aliases: 'imitation crab, crab stick, seafood stick',
       },
       roe: {
-        fat: 12,
+        fat: 17.9,
         portion: 16,
         piece: 16,
         parents: 'fish',
@@ -51,10 +52,10 @@ export const SEAFOOD: LexiconSection[] = [
       'smoked salmon': { fat: 7, portion: 56, piece: 20, parents: 'salmon', aliases: 'lox, gravlax' },
       mackerel: { fat: 13.9, piece: 100 },
       sardine: { fat: 11.5, portion: 90, piece: 25, aliases: 'pilchard, sprat, brisling, whitebait' },
-      herring: { fat: 12, aliases: 'kipper, rollmop' },
+      herring: { fat: 12, aliases: 'kipper, rollmop, shad' },
       anchovy: { fat: 9.7, portion: 12, piece: 4 },
       trout: { fat: 6.6, aliases: 'rainbow trout, arctic char, steelhead' },
-      swordfish: { fat: 6.7, aliases: 'yellowtail, hamachi, bluefish' },
+      swordfish: { fat: 6.7, aliases: 'yellowtail, hamachi, bluefish, milkfish, wahoo' },
       sablefish: { fat: 15.3, aliases: 'black cod, chilean sea bass, butterfish' },
       eel: { fat: 15, aliases: 'unagi' },
     },
@@ -62,7 +63,7 @@ export const SEAFOOD: LexiconSection[] = [
   {
     defaults: { group: 'fish', parents: 'shellfish', fat: 1, portion: 100, cup: 145, piece: 12 },
     entries: {
-      shellfish: { role: 'generic', aliases: 'crustacean, crustacea, mollusc, mollusk' },
+      shellfish: { aliases: 'crustacean, crustacea, mollusc, mollusk' },
       shrimp: 'prawn, tiger prawn, tiger shrimp, gambas',
       crab: { piece: 150, aliases: 'crabmeat, snow crab, dungeness' },
       lobster: { piece: 150 },
@@ -71,7 +72,7 @@ export const SEAFOOD: LexiconSection[] = [
       mussel: { fat: 2.2 },
       clam: 'cockle, littleneck, vongole',
       oyster: { fat: 2 },
-      squid: { fat: 1.4, piece: 80, aliases: 'cuttlefish' },
+      squid: { fat: 1.4, piece: 80, aliases: 'cuttlefish, cephalopod' },
       octopus: { piece: 500 },
       snail: { fat: 1.4, aliases: 'whelk, conch, abalone' },
     },

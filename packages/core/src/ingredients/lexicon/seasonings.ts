@@ -7,7 +7,7 @@ export const SEASONINGS: LexiconSection[] = [
       herbs: {
         role: 'generic',
         aliases:
-          'herbes de provence, bouquet garni, fines herbes, chervil, lovage, shiso, epazote, lemon balm, verbena, nettle',
+          'herbes de provence, bouquet garni, fines herbes, chervil, lovage, shiso, epazote, lemon balm, verbena, nettle, herbs de provence, pandan',
       },
       basil: { fat: 0.6 },
       parsley: '',
@@ -25,7 +25,7 @@ export const SEASONINGS: LexiconSection[] = [
       lemongrass: { fat: 0.5, aliases: 'lemon grass' },
       'lime leaf': 'kaffir lime leaf, makrut lime leaf',
       'curry leaf': '',
-      'edible flowers': 'lavender, hibiscus, chamomile, elderflower, jasmine, rose, rosehip, rose hip, marigold',
+      'edible flowers': 'lavender, hibiscus, chamomile, elderflower, jasmine, rose, rosehip, rose hip, marigold, hops',
     },
   },
   {
@@ -34,7 +34,7 @@ export const SEASONINGS: LexiconSection[] = [
       spices: {
         role: 'generic',
         aliases:
-          "condiment, five spice, pumpkin pie spice, pumpkin spice, apple pie spice, ras el hanout, za'atar, baharat, berbere, sumac, asafoetida, hing, amchur, ajwain, juniper",
+          "condiment, five spice, pumpkin pie spice, pumpkin spice, apple pie spice, ras el hanout, za'atar, baharat, berbere, sumac, asafoetida, hing, amchur, ajwain, juniper, togarashi, shichimi, panch phoron, file powder",
       },
       seasoning: { fat: 5, parents: '', role: 'derivative', aliases: 'rub, old bay, sazon' },
       'black pepper': {

@@ -4,7 +4,7 @@ export const SNACKS_AND_SWEETS: LexiconSection[] = [
   {
     defaults: { group: 'snack', fat: 17, portion: 30, cup: 60, piece: 5 },
     entries: {
-      cracker: 'cream cracker, oatcake, ritz, pita chips, bagel chips',
+      cracker: 'cream cracker, oatcake, ritz, pita chips, bagel chips, cracker sandwich',
       'water cracker': { fat: 8.6, parents: 'cracker', aliases: 'saltine, water biscuit, oyster cracker' },
       'graham cracker': { fat: 10.6, cup: 84, piece: 14, parents: 'cracker', aliases: 'graham, graham cracker crumbs' },
       crispbread: { fat: 1.4, piece: 10, aliases: 'matzo, matzoh, melba toast, ryvita' },
@@ -78,7 +78,7 @@ export const SNACKS_AND_SWEETS: LexiconSection[] = [
         parents: '',
         triggerClass: 'addedFat',
         aliases:
-          "compound coating, confectioner's coating, yogurt coating, candy coating, candy melts, butterscotch chips, peanut butter chips, baking chips, white chips, yogurt chips, almond bark",
+          "compound coating, confectioner's coating, yogurt coating, candy coating, candy melts, butterscotch chips, peanut butter chips, baking chips, white chips, yogurt chips, almond bark, yogurt covered, yogurt coated",
       },
     },
   },
@@ -96,7 +96,7 @@ export const SNACKS_AND_SWEETS: LexiconSection[] = [
       candy: { fat: 10, aliases: 'confectionery, confection' },
       'sugar candy':
         'hard candy, boiled sweets, lollipop, gummy, gummi, gummy candy, gummi candy, gummy bears, gummi bears, gummy worms, gummi worms, jelly beans, gumdrop, wine gums, candy cane, candy corn, cotton candy, fruit snack, turkish delight',
-      'chewing gum': { portion: 3, piece: 3, aliases: 'bubble gum, gum base, gumball' },
+      'chewing gum': { portion: 3, piece: 3, aliases: 'bubble gum, gum base, gumball, chicle' },
       licorice: '',
       marshmallow: { cup: 50, aliases: 'marshmallow creme, marshmallow fluff' },
       meringue: { portion: 15 },
@@ -135,16 +135,21 @@ export const SNACKS_AND_SWEETS: LexiconSection[] = [
   {
     defaults: { group: 'sweet', parents: 'sugar', role: 'derivative', fat: 0, portion: 12, cup: 330 },
     entries: {
-      sugar: { cup: 200, piece: 4, aliases: 'sucrose, cane juice, sugarcane, jaggery, piloncillo, fondant' },
+      sugar: {
+        cup: 200,
+        piece: 4,
+        aliases:
+          'sucrose, cane juice, sugarcane, jaggery, piloncillo, fondant, palm sugar, coconut sugar, coconut palm sugar, sucanat, saccharose, panela',
+      },
       'brown sugar': { cup: 220, aliases: 'demerara, muscovado, turbinado' },
       'powdered sugar': { cup: 120, aliases: "icing sugar, confectioner's sugar" },
-      glucose: { cup: 200, aliases: 'dextrose, fructose, maltose, isomaltulose, trehalose' },
+      glucose: { cup: 200, aliases: 'dextrose, fructose, maltose, isomaltulose, trehalose, levulose' },
       syrup: 'sirup, grenadine, cordial',
       'corn syrup': { parents: 'syrup', aliases: 'glucose syrup' },
       'maple syrup': { fat: 0.1, portion: 25, parents: 'syrup', aliases: 'maple' },
       agave: { fat: 0.5, parents: 'syrup', aliases: 'agave nectar' },
       molasses: { fat: 0.1, aliases: 'treacle' },
-      honey: { parents: '', aliases: 'honeycomb' },
+      honey: { parents: '', role: undefined, aliases: 'honeycomb' },
     },
   },
 ];

@@ -1,8 +1,9 @@
-import { getTriggerNames, HIGH_FAT_PER_100G, LOW_FAT_PER_100G, type TriggerClass } from '../../ingredients';
+import { getTriggerNames, HIGH_FAT_PER_100G, LOW_FAT_PER_100G } from '../../ingredients';
 import { getFatLevelForAmount, getHigherFatLevel } from '../../ingredients/fatLevel';
 import type { Food, FoodLabel } from '../../schemas';
-import { MEAL_FAT_SAFETY_FACTOR, measureMealIngredient, sumFatGrams } from '../measureMeal';
+import { measureMealIngredient, sumFatGrams } from '../measureMeal';
 import { type MeasuredFood, type MeasuredIngredient, roundToTenth } from '../measurement';
+import { FAT_SAFETY_FACTOR } from '../scoreRules';
 import {
   estimateFatPer100g,
   getMixtureFat,
@@ -14,13 +15,10 @@ import {
 import { findProductKind } from './productKind';
 import { getUsualServingGrams } from './usualServing';
 
-/** Factor on a product's estimated fat before the caps apply. */
-export const PRODUCT_FAT_SAFETY_FACTOR = 1.4;
-const MAX_SAFETY_MARGIN_PER_100G = 8;
 const MIN_MAIN_SHARE_PERCENT = 10;
 const MIN_RECOGNIZED_SHARE_RATIO = 0.5;
-/** A label figure is ruled out if the ingredients indicate a high-fat food with this many times the fat. */
-const MAX_PLAUSIBLE_FAT_RATIO = 5;
+/** A label figure is ruled out if the ingredients indicate a high-fat food even after this multiple of it is taken off. */
+const IMPLAUSIBLE_FAT_MULTIPLE = 4;
 
 type ProductFat = { fatPer100g: number; maxFatPer100g: number; isEstimated: boolean; isLabelFatRejected: boolean };
 
@@ -29,16 +27,17 @@ function hasRecognizedMajority(parts: readonly ProductPart[]): boolean {
   return recognizedPercent > 0 && recognizedPercent >= sumSharePercent(parts) * MIN_RECOGNIZED_SHARE_RATIO;
 }
 
+function isRuledOut(labelFat: number, title: string, parts: readonly ProductPart[]): boolean {
+  const maxPlausibleFat = HIGH_FAT_PER_100G + labelFat * IMPLAUSIBLE_FAT_MULTIPLE;
+  return getMixtureFat(parts) > maxPlausibleFat && estimateFatPer100g(title, parts) > maxPlausibleFat;
+}
+
 function determineFat(title: string, parts: readonly ProductPart[], labelFat: number | undefined): ProductFat {
-  const isRuledOutBy = (fat: number): boolean => fat > HIGH_FAT_PER_100G && fat > labelFat! * MAX_PLAUSIBLE_FAT_RATIO;
-  if (
-    labelFat !== undefined &&
-    !(isRuledOutBy(getMixtureFat(parts)) && isRuledOutBy(estimateFatPer100g(title, parts)))
-  ) {
+  if (labelFat !== undefined && !isRuledOut(labelFat, title, parts)) {
     return { fatPer100g: labelFat, maxFatPer100g: labelFat, isEstimated: false, isLabelFatRejected: false };
   }
   const fatPer100g = estimateFatPer100g(title, parts);
-  const maxFatPer100g = Math.min(100, fatPer100g * PRODUCT_FAT_SAFETY_FACTOR, fatPer100g + MAX_SAFETY_MARGIN_PER_100G);
+  const maxFatPer100g = Math.min(100, fatPer100g * FAT_SAFETY_FACTOR);
   return { fatPer100g, maxFatPer100g, isEstimated: true, isLabelFatRejected: labelFat !== undefined };
 }
 
@@ -65,16 +64,11 @@ function measureParts(
     const fatLevel = isTrace
       ? 'low'
       : getHigherFatLevel(getFatLevelForAmount(fatGrams), isMainSourceOfHighFat ? 'medium' : 'low');
-    // The label of cheddar lists milk, and that of potato chips lists oil.
-    const kindClass =
-      isMainSource &&
-      (kind?.triggerClass === 'fried'
-        ? ingredient?.group === 'fat'
-        : kind?.group === 'cheese' && ingredient?.group === 'dairy')
-        ? kind?.triggerClass
-        : null;
-    const triggerClass: TriggerClass | null =
-      kindClass ?? ingredient?.triggerClass ?? (fatLevel === 'high' || isMainSourceOfHighFat ? 'highFat' : null);
+    // The label of potato chips lists oil, and only their name says that they are fried.
+    const isFryingFat = isMainSource && kind?.triggerClass === 'fried' && ingredient?.group === 'fat';
+    const isLean = (ingredient?.fatPer100g ?? 0) <= LOW_FAT_PER_100G;
+    const fallbackClass = !isLean && (fatLevel === 'high' || isMainSourceOfHighFat) ? 'highFat' : null;
+    const triggerClass = isFryingFat ? 'fried' : (ingredient?.triggerClass ?? fallbackClass);
     return {
       input,
       identity: ingredient?.id ?? getTriggerNames(input.name)[0] ?? input.name,
@@ -91,7 +85,7 @@ function measureParts(
 }
 
 export function measureProduct({ title, ingredients: inputs, portionCount }: Food, label: FoodLabel): MeasuredFood {
-  const parts = listProductParts(inputs);
+  const parts = listProductParts(title, inputs);
   const fat = determineFat(title, parts, label.fatPer100g);
   const servingGrams = label.servingGrams ?? getUsualServingGrams(title, parts, fat.fatPer100g);
   const eatenGrams = servingGrams * portionCount;
@@ -107,7 +101,7 @@ export function measureProduct({ title, ingredients: inputs, portionCount }: Foo
     ingredients,
     hasSufficientData: !fat.isEstimated || hasRecognizedMajority(parts),
     fatGrams: (fat.fatPer100g * eatenGrams) / 100 + addedFatGrams,
-    maxFatGrams: (fat.maxFatPer100g * eatenGrams) / 100 + addedFatGrams * MEAL_FAT_SAFETY_FACTOR,
+    maxFatGrams: (fat.maxFatPer100g * eatenGrams) / 100 + addedFatGrams * FAT_SAFETY_FACTOR,
     isFatEstimated: fat.isEstimated || additions.length > 0,
     maxFatPer100g: fat.maxFatPer100g,
     label: {

@@ -17,7 +17,8 @@ const KIND_RANK_BY_GROUP: Partial<Record<FoodGroup, number>> = {
   fish: 1,
 };
 /** Kinds that take the name of another made food as their flavor: "Ice Cream, Cookie Dough". */
-const FLAVORED_KIND_PATTERN = /ice cream$|yogurt|cereal|dressing|chips|soup|^tea$|seasoning|creamer|candy/;
+const FLAVORED_KIND_PATTERN =
+  /ice cream$|yogurt|cereal|dressing|chips|soup|^tea$|seasoning|creamer|candy|spray|baked beans|granola/;
 
 export function getKindRank({ id, group }: ResolvedIngredient): number {
   return FLAVORED_KIND_PATTERN.test(id) ? 5 : (KIND_RANK_BY_GROUP[group] ?? 0);
@@ -28,7 +29,9 @@ export const findProductKind = memoizeByText((productName): ResolvedIngredient |
   let kind: ResolvedIngredient | null = null;
   for (const phrase of productName.split(/[,(:]| - /)) {
     const [subject = ''] = phrase.split(/ (?:with|in) /i, 1);
-    const { ingredient } = matchIngredient(subject);
+    const { ingredient } = matchIngredient(
+      /\bspray\b/i.test(subject) && /oil|cooking|stick/i.test(productName) ? 'cooking spray' : subject,
+    );
     // The head of "cheese & onion crisps" follows the conjunction; "mac & cheese" is one phrase.
     const lastPart = ingredient?.componentIds.length ? subject.split(/ and |&/i).pop()! : subject;
     const candidate = matchIngredient(lastPart).ingredient ?? ingredient;

@@ -1,4 +1,4 @@
-import { type FoodGroup, HIGH_FAT_PER_100G, type ResolvedIngredient } from '../../ingredients';
+import { type FoodGroup, HIGH_FAT_PER_100G, LOW_FAT_PER_100G, type ResolvedIngredient } from '../../ingredients';
 import type { ProductPart } from './estimateFat';
 import { findProductKind, getKindRank } from './productKind';
 
@@ -18,6 +18,8 @@ const SERVING_GRAMS_BY_CLASS = new Map([
   ['ice cream', 90],
   ['cream', 30],
   ['coconut milk', 80],
+  ['evaporated milk', 30],
+  ['cocoa', 30],
   ['seeds', 30],
   ['sugar', 30],
   ['pizza', 160],
@@ -27,6 +29,8 @@ const SERVING_GRAMS_BY_CLASS = new Map([
   ['porridge', 50],
 ]);
 const WATERY_GROUPS: readonly FoodGroup[] = ['drink', 'fruit', 'vegetable', 'grain', 'legume', 'dairy'];
+const DRY_GROUPS: readonly FoodGroup[] = ['additive', 'grain', 'seasoning', 'sweet'];
+const DRY_SERVING_GRAMS_BY_GROUP: Partial<Record<FoodGroup, number>> = { dish: 85, drink: 30, grain: 70, sauce: 20 };
 const PROTEIN_GROUPS: readonly FoodGroup[] = ['meat', 'poultry', 'fish'];
 
 function isReadyMeal(parts: readonly ProductPart[]): boolean {
@@ -39,11 +43,29 @@ function isReadyMeal(parts: readonly ProductPart[]): boolean {
   );
 }
 
+function isDryMix(parts: readonly ProductPart[]): boolean {
+  const firstGroup = parts[0]?.ingredient?.group;
+  return (
+    firstGroup !== undefined &&
+    DRY_GROUPS.includes(firstGroup) &&
+    parts.every(
+      ({ ingredient }) => ingredient?.id !== 'water' && !(ingredient && PROTEIN_GROUPS.includes(ingredient.group)),
+    )
+  );
+}
+
+/** Returns the first ingredient. Water stands for a drink, unless the product has more fat than drinks do. */
+function findMainIngredient(parts: readonly ProductPart[], fatPer100g: number): ResolvedIngredient | null | undefined {
+  const [first, second] = parts.map(({ ingredient }) => ingredient);
+  return first?.id === 'water' && fatPer100g > LOW_FAT_PER_100G ? second : first;
+}
+
 function getKindServingGrams({ id, parentIds, group, portionGrams }: ResolvedIngredient, fatPer100g: number): number {
   const classId = [id, ...parentIds].find((candidate) => SERVING_GRAMS_BY_CLASS.has(candidate));
   if (classId) return SERVING_GRAMS_BY_CLASS.get(classId)!;
   const isWatery = WATERY_GROUPS.includes(group);
-  if (fatPer100g > HIGH_FAT_PER_100G && (isWatery || id === 'chips' || group === 'seasoning')) return SNACK_GRAMS;
+  if (id === 'chips' && fatPer100g > MAX_WATERY_FAT_PER_100G) return SNACK_GRAMS;
+  if (fatPer100g > HIGH_FAT_PER_100G && (isWatery || group === 'seasoning')) return SNACK_GRAMS;
   if (fatPer100g > MAX_WATERY_FAT_PER_100G && isWatery) return Math.min(portionGrams, DEFAULT_SERVING_GRAMS);
   return Math.max(MIN_SERVING_GRAMS, portionGrams);
 }
@@ -55,8 +77,11 @@ export function getUsualServingGrams(productName: string, parts: readonly Produc
   const canBeMeal = !namedKind || (getKindRank(namedKind) < 3 && fatPer100g <= HIGH_FAT_PER_100G);
   if (canBeMeal && isReadyMeal(parts)) return READY_MEAL_GRAMS;
 
-  const firstIngredient = parts[0]?.ingredient;
-  const kind = namedKind && getKindRank(namedKind) > 0 ? namedKind : (firstIngredient ?? namedKind);
-  if (kind) return getKindServingGrams(kind, fatPer100g);
+  const kind =
+    namedKind && getKindRank(namedKind) > 0 ? namedKind : (findMainIngredient(parts, fatPer100g) ?? namedKind);
+  if (kind) {
+    const maxGrams = isDryMix(parts) ? DRY_SERVING_GRAMS_BY_GROUP[kind.group] : undefined;
+    return Math.min(getKindServingGrams(kind, fatPer100g), maxGrams ?? Infinity);
+  }
   return fatPer100g > HIGH_FAT_PER_100G ? BAR_GRAMS : DEFAULT_SERVING_GRAMS;
 }
