@@ -1,3 +1,4 @@
 import type { ScreenMap } from '@/navigation/routes';
+import { ScoreMethodScreen } from './screens/ScoreMethodScreen';
 
-export const methodScreens = {} satisfies ScreenMap;
+export const methodScreens = { ScoreMethod: ScoreMethodScreen } satisfies ScreenMap;

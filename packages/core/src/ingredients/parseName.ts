@@ -113,6 +113,15 @@ export function isOilSource(tokens: readonly string[]): boolean {
   return isNamedOil && spans.every((span) => span.term.kind === 'descriptor');
 }
 
+/** True for the "fat" of "5% fat mince", which names no food. */
+function isFatUnit(tokens: readonly string[], index: number): boolean {
+  return (
+    (tokens[index] === 'fat' || tokens[index] === 'milkfat') &&
+    tokens[index - 1]?.endsWith('%') === true &&
+    tokens[index + 1] !== 'free'
+  );
+}
+
 function createPhrase(relation: NounPhrase['relation']): NounPhrase {
   return {
     relation,
@@ -151,7 +160,7 @@ export function parseNounPhrases(tokens: readonly string[]): NounPhrase[] {
   let phrase = createPhrase('separator');
   const phrases = [phrase];
   let previousKind: Term['kind'] | undefined;
-  const expandedTokens = distributeSharedHead(tokens);
+  const expandedTokens = distributeSharedHead(tokens.filter((_, index) => !isFatUnit(tokens, index)));
   for (const { term, startIndex } of scanTermSpans(expandedTokens)) {
     switch (term.kind) {
       case 'food':

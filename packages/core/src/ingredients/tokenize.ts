@@ -1,11 +1,11 @@
-import { SPELLING_VARIANTS } from './lexicon/spellingVariants';
+import { PLURAL_ONLY_WORDS, SPELLING_VARIANTS } from './lexicon/spellingVariants';
 import { createLazyGetter, memoizeByText } from './memoize';
 
 const TOKEN_PATTERN = /[a-z\u00df-\u1fff\u3040-\ud7ff]+|\d+(?:\.\d+)?%?|[,;:()&+/]/g;
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 function stemWord(word: string): string {
-  if (word.length <= 3) return word;
+  if (word.length <= 3 || PLURAL_ONLY_WORDS.includes(word)) return word;
   let stem = word;
   if (stem.endsWith('s') && !/[su]s$/.test(stem)) stem = stem.slice(0, /(?:o|sh|x|ss)es$/.test(stem) ? -2 : -1);
   // "berries" and "cookie" both end in "y" afterwards; "peaches" and "quiche" both in "ch".

@@ -67,6 +67,14 @@ function createLexiconProfile(name: string): FoodProfile | null {
   };
 }
 
+/** "Boiled rice" is rice, but "baked ziti" is far richer than pasta. */
+function isFarRicher(dish: FoodProfile, plainFood: FoodProfile): boolean {
+  const [dishFatGrams, plainFatGrams] = [dish, plainFood].map(
+    ({ fatPer100g, portionGrams }) => (fatPer100g * portionGrams) / 100,
+  );
+  return dishFatGrams! > Math.max(CAUTION_FAT_GRAMS, 2 * plainFatGrams!);
+}
+
 const getProfileByName = memoizeByText((name): FoodProfile | null => {
   const { ingredient, isNegated } = matchIngredient(name);
   const lexiconProfile = createLexiconProfile(name);
@@ -76,11 +84,7 @@ const getProfileByName = memoizeByText((name): FoodProfile | null => {
   const namedDish = findNamedDish(name);
   if (namedDish) {
     const dishProfile = createDishProfile(namedDish, true);
-    // "Boiled rice" is rice, but "baked ziti" is far richer than pasta.
-    const isRicher =
-      dishProfile.fatPer100g > (ingredient?.fatPer100g ?? 0) + LOW_FAT_PER_100G &&
-      (dishProfile.fatPer100g * dishProfile.portionGrams) / 100 > CAUTION_FAT_GRAMS;
-    return !isPlainFood || isRicher ? dishProfile : lexiconProfile;
+    return !isPlainFood || isFarRicher(dishProfile, lexiconProfile!) ? dishProfile : lexiconProfile;
   }
   const containedDish = lexiconProfile?.isRecognized ? null : findDish(name);
   return containedDish ? createDishProfile(containedDish, false) : lexiconProfile;

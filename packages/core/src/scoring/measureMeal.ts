@@ -20,7 +20,7 @@ const ASSUMED_FAT_PER_100G: Record<FatLevel, number> = { low: 0, medium: 10, hig
 
 export function measureMealIngredient(input: IngredientInput, portionCount: number): MeasuredIngredient {
   const { isNegated } = matchIngredient(input.name);
-  const profile = getFoodProfile(input.name);
+  const profile = getFoodProfile(input.name, input.portionGrams);
   const isAbsent = isNegated || input.portionGrams === 0;
   const proposedLevel = input.isFatLevelDerived || isAbsent ? 'low' : input.fatLevel;
   const portionGrams = isAbsent ? 0 : (input.portionGrams ?? profile?.portionGrams);

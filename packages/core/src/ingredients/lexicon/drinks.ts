@@ -53,7 +53,7 @@ export const DRINKS: LexiconSection[] = [
       liqueur: {
         role: 'derivative',
         aliases:
-          'amaretto, cointreau, grand marnier, triple sec, kahlua, campari, aperol, pernod, curacao, angostura, limoncello, schnapps, creme de cassis, creme de menthe, creme de cacao, cassis, chambord, ricard',
+          'amaretto, cointreau, grand marnier, triple sec, kahlua, campari, aperol, pernod, curacao, angostura, limoncello, schnapps, creme de cassis, creme de menthe, creme de cacao, cassis, chambord, ricard, bitters',
       },
       'cream liqueur': {
         fat: 15.7,

@@ -46,7 +46,9 @@ export const MEAT: LexiconSection[] = [
         aliases: 'beef mince, minced beef, ground chuck, hamburger meat, steak mince, mince beef',
       },
       'beef patty': { fat: 18, piece: 100, aliases: 'burger patty, hamburger patty' },
-      steak: { role: 'generic', fat: 13,
+      steak: {
+        role: 'generic',
+        fat: 13,
         portion: 200,
         aliases:
           'beef steak, beefsteak, strip steak, t bone, porterhouse, skirt steak, hanger steak, new york strip, carne asada',
@@ -65,7 +67,10 @@ export const MEAT: LexiconSection[] = [
         aliases: 'fillet steak, filet mignon, beef fillet, fillet of beef',
       },
       'flank steak': { fat: 8, parents: 'steak', aliases: 'bavette, london broil' },
-      'beef round': { fat: 5, aliases: 'round steak, top round, eye of round, bottom round, topside, silverside, rump roast, eye round' },
+      'beef round': {
+        fat: 5,
+        aliases: 'round steak, top round, eye of round, bottom round, topside, silverside, rump roast, eye round',
+      },
       'roast beef': { fat: 7, piece: 25 },
       'beef chuck': { fat: 14, aliases: 'chuck, chuck steak, pot roast, braising steak' },
       'stewing beef': { fat: 12, aliases: 'stew meat, beef stew meat, stewing steak, beef shin, beef shank' },
@@ -83,7 +88,10 @@ export const MEAT: LexiconSection[] = [
       'pork chop': { fat: 11, portion: 150, aliases: 'pork loin chop, pork steak' },
       'pork loin': { fat: 8.8, aliases: 'loin of pork, pork leg' },
       'pork tenderloin': { fat: 3.5, piece: 450, aliases: 'pork fillet, pork medallion' },
-      'pork shoulder': { fat: 18, aliases: 'pork butt, boston butt, pulled pork, carnitas, char siu, pork collar, pig's cheek' },
+      'pork shoulder': {
+        fat: 18,
+        aliases: 'pork butt, boston butt, pulled pork, carnitas, char siu, pork collar, pig cheek',
+      },
       'pork belly': { fat: 53, aliases: 'belly pork' },
       'pork ribs': {
         fat: 24,

@@ -93,7 +93,7 @@ export const SNACKS_AND_SWEETS: LexiconSection[] = [
         aliases: 'cacao, chocolate powder, drinking chocolate',
       },
       carob: { fat: 0.7, portion: 6, cup: 103 },
-      candy: { fat: 10, aliases: 'confectionery, confection' },
+      candy: { fat: 10, aliases: 'confectionery, confection, sweets' },
       'sugar candy':
         'hard candy, boiled sweets, lollipop, gummy, gummi, gummy candy, gummi candy, gummy bears, gummi bears, gummy worms, gummi worms, jelly beans, gumdrop, wine gums, candy cane, candy corn, cotton candy, fruit snack, turkish delight',
       'chewing gum': { portion: 3, piece: 3, aliases: 'bubble gum, gum base, gumball, chicle' },

@@ -35,3 +35,6 @@ export const SPELLING_VARIANTS: Record<string, string> = {
   whiskey: 'whisky',
   yogurt: 'yoghurt yogourt yoghourt',
 };
+
+/** Foods whose singular is an adjective. */
+export const PLURAL_ONLY_WORDS = ['bitters', 'greens', 'sweets'];

@@ -159,7 +159,7 @@ export const VEGETABLES: LexiconSection[] = [
       watercress: { fat: 0.1, aliases: 'cress' },
       endive: 'chicory, radicchio, frisee, escarole, treviso',
       'vine leaves': { fat: 2, parents: '', aliases: 'grape leaves' },
-      kale: { fat: 0.9, parents: '', aliases: 'cavolo nero' },
+      kale: { fat: 0.9, parents: '', aliases: 'cavolo nero, lacinato' },
       chard: { fat: 0.2, parents: '', aliases: 'silverbeet' },
       'collard greens': {
         fat: 0.6,

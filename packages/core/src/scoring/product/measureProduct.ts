@@ -77,7 +77,7 @@ function measureParts(
       isTrace,
       fatLevel,
       triggerClass: isLowFat || fatLevel === 'low' ? null : triggerClass,
-      matchNames: isMainSource && kind ? [input.name, kind.name] : [input.name],
+      matchNames: isMainSource ? [input.name, ingredient?.name ?? input.name, kind?.name ?? input.name] : [input.name],
       eatenGrams: sharePercent > 0 ? Math.max(fatGrams, (eatenGrams * sharePercent) / 100) : null,
       fatGrams: sharePercent > 0 && ingredient ? fatGrams : null,
     };
