@@ -7,7 +7,7 @@ test('explains the score, its limits and its sources while offline', async ({ pa
   await context.setOffline(true);
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: /^Sources/ }).click();
-  await page.getByTestId('legal-document-screen').getByRole('button', { name: /score/i }).click();
+  await page.getByTestId('legal-document-screen').getByRole('button', { name: 'Health sources and method' }).click();
 
   const screen = page.getByTestId('score-method-screen');
   for (const text of [
