@@ -226,4 +226,33 @@ export const AMERICAN_DISHES: readonly DishDefinition[] = [
     synonyms: ['whole roast chicken', 'whole rotisserie chicken'],
     grams: { 'roast chicken': 640 },
   },
+  {
+    name: 'tetrazzini',
+    synonyms: ['chicken à la king', 'chicken divan'],
+    grams: { pasta: 130, chicken: 80, 'whole milk': 60, 'heavy cream': 25, butter: 10, parmesan: 12 },
+  },
+  {
+    name: 'Tuscan chicken',
+    synonyms: ['marry me chicken'],
+    grams: { 'chicken breast': 160, 'heavy cream': 60, parmesan: 15, 'olive oil': 8, spinach: 25 },
+  },
+  {
+    name: 'chicken cordon bleu',
+    synonyms: ['cordon bleu'],
+    grams: { 'chicken breast': 140, ham: 28, 'swiss cheese': 28, breadcrumbs: 22, 'frying oil': 12 },
+  },
+  { name: 'dirty rice', grams: { rice: 180, 'ground pork': 45, liver: 20, 'bell pepper': 20, 'vegetable oil': 5 } },
+  {
+    name: 'seafood boil',
+    synonyms: ['crab boil', 'crawfish boil'],
+    grams: { shrimp: 140, sausage: 65, potato: 120, corn: 80, butter: 25 },
+  },
+  {
+    name: 'oysters Rockefeller',
+    synonyms: ['clams casino'],
+    pieceCount: 6,
+    grams: { oysters: 85, butter: 18, spinach: 30, breadcrumbs: 15, parmesan: 10 },
+  },
+  { name: 'seven layer dip', grams: { 'refried beans': 40, 'sour cream': 25, guacamole: 25, cheddar: 14, salsa: 20 } },
+  { name: 'knish', grams: { potato: 90, flour: 40, 'vegetable oil': 14, onion: 12 } },
 ];

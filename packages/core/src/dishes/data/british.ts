@@ -140,7 +140,11 @@ export const BRITISH_DISHES: readonly DishDefinition[] = [
     synonyms: ['haggis'],
     grams: { lamb: 80, suet: 20, oats: 25, potato: 140, turnip: 100, butter: 9 },
   },
-  { name: 'corned beef hash', grams: { 'corned beef': 100, potato: 150, onion: 30, 'vegetable oil': 10 } },
+  {
+    name: 'corned beef hash',
+    synonyms: ['hash'],
+    grams: { 'corned beef': 100, potato: 150, onion: 30, 'vegetable oil': 10 },
+  },
   { name: 'bubble and squeak', synonyms: ['colcannon', 'champ'], grams: { potato: 150, cabbage: 60, butter: 15 } },
   {
     name: "ploughman's lunch",
@@ -164,4 +168,9 @@ export const BRITISH_DISHES: readonly DishDefinition[] = [
     synonyms: ['munchy box', 'salt and pepper chips'],
     grams: { potato: 200, chicken: 90, flour: 25, 'frying oil': 40, 'bell pepper': 30 },
   },
+  {
+    name: 'afternoon tea',
+    grams: { bread: 60, ham: 25, butter: 14, scone: 70, 'clotted cream': 30, jam: 20, cake: 60 },
+  },
+  { name: 'vegan sausage roll', grams: { 'puff pastry': 55, 'plant-based sausage': 25 } },
 ];

@@ -48,7 +48,7 @@ export const CHINESE_DISHES: readonly DishDefinition[] = [
   },
   {
     name: 'beef in black bean sauce',
-    synonyms: ['black bean beef', 'pepper steak'],
+    synonyms: ['Szechuan beef', 'Hunan beef', 'black bean beef', 'pepper steak'],
     grams: { beef: 125, 'bell pepper': 75, onion: 45, 'vegetable oil': 14, 'soy sauce': 22 },
   },
   {
@@ -219,7 +219,7 @@ export const CHINESE_DISHES: readonly DishDefinition[] = [
   },
   {
     name: 'Chinese takeaway',
-    synonyms: ['Chinese takeout', 'Chinese food', 'Chinese buffet'],
+    synonyms: ['leftover Chinese', 'Chinese takeout', 'Chinese food', 'Chinese buffet'],
     grams: { rice: 210, chicken: 130, flour: 28, egg: 28, 'frying oil': 36, 'sweet and sour sauce': 65 },
   },
   {

@@ -116,7 +116,7 @@ export const DESSERT_AND_SNACK_DISHES: readonly DishDefinition[] = [
   { name: 'mince pie', grams: { 'pie crust': 34, raisins: 20, sugar: 7, suet: 2 } },
   {
     name: 'sticky toffee pudding',
-    synonyms: ['syrup sponge', 'treacle sponge'],
+    synonyms: ['sticky toffee pud', 'syrup sponge', 'treacle sponge'],
     grams: { flour: 28, dates: 26, butter: 21, 'brown sugar': 36, 'heavy cream': 28, egg: 14 },
   },
   {
@@ -210,4 +210,8 @@ export const DESSERT_AND_SNACK_DISHES: readonly DishDefinition[] = [
     ],
     grams: { 'potato chips': 32 },
   },
+  { name: 'doughnut holes', synonyms: ['timbits', 'munchkins'], pieceCount: 5, grams: { doughnut: 70 } },
+  { name: 'cake pop', grams: { cake: 26, 'white chocolate': 14 } },
+  { name: 'chocolate-covered strawberries', pieceCount: 4, grams: { strawberries: 70, chocolate: 32 } },
+  { name: 'ambrosia salad', grams: { pineapple: 70, 'sour cream': 30, marshmallows: 18, coconut: 10 } },
 ];

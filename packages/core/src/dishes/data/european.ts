@@ -192,4 +192,22 @@ export const EUROPEAN_DISHES: readonly DishDefinition[] = [
   { name: 'lángos', synonyms: ['fry bread'], grams: { flour: 85, 'frying oil': 22, 'sour cream': 32, cheddar: 28 } },
   { name: 'plov', grams: { rice: 220, lamb: 95, carrot: 58, 'vegetable oil': 21 } },
   { name: 'żurek', synonyms: ['solyanka'], grams: { 'beef broth': 240, kielbasa: 52, egg: 26, 'sour cream': 20 } },
+  { name: 'toast Skagen', synonyms: ['räkmacka'], grams: { bread: 45, shrimp: 80, mayonnaise: 26, butter: 7 } },
+  {
+    name: 'bacalhau',
+    synonyms: ['bacalhau à brás', 'bacalao'],
+    grams: { cod: 115, potato: 130, egg: 55, 'olive oil': 26 },
+  },
+  { name: 'francesinha', grams: { bread: 70, steak: 70, sausage: 45, ham: 30, gouda: 65, 'fried egg': 50 } },
+  {
+    name: 'bitterballen',
+    pieceCount: 6,
+    grams: { beef: 45, flour: 18, butter: 14, breadcrumbs: 22, 'frying oil': 12 },
+  },
+  { name: 'stamppot', grams: { potato: 230, kale: 90, sausage: 90, butter: 11 } },
+  {
+    name: 'flammkuchen',
+    synonyms: ['tarte flambée'],
+    grams: { 'pizza dough': 110, 'crème fraîche': 55, bacon: 35, onion: 40 },
+  },
 ];

@@ -211,4 +211,14 @@ export const FAST_FOOD_DISHES: readonly DishDefinition[] = [
     synonyms: ['pot noodle', 'cup noodles', 'instant ramen', 'super noodles', 'maggi noodles', 'indomie', 'top ramen'],
     grams: { noodles: 200, 'palm oil': 14, 'chicken broth': 150 },
   },
+  {
+    name: 'halloumi burger',
+    grams: { 'hamburger bun': 65, halloumi: 90, 'frying oil': 6, mayonnaise: 12, lettuce: 10, tomato: 20 },
+  },
+  { name: 'halloumi fries', pieceCount: 6, grams: { halloumi: 110, flour: 12, 'frying oil': 12 } },
+  {
+    name: 'halal snack pack',
+    synonyms: ['kebab meat and chips'],
+    grams: { 'french fries': 200, 'doner meat': 150, cheddar: 30, mayonnaise: 20 },
+  },
 ];

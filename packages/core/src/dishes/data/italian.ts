@@ -286,4 +286,12 @@ export const ITALIAN_DISHES: readonly DishDefinition[] = [
     grams: { ricotta: 45, flour: 20, sugar: 14, 'frying oil': 8, chocolate: 6 },
   },
   { name: 'affogato', grams: { 'ice cream': 75, espresso: 30 } },
+  { name: 'porchetta', grams: { 'pork belly': 80, 'pork loin': 70 } },
+  {
+    name: 'polenta with cheese',
+    synonyms: ['creamy polenta'],
+    grams: { cornmeal: 45, water: 170, butter: 12, parmesan: 16 },
+  },
+  { name: 'panzanella', grams: { tomato: 130, bread: 55, cucumber: 40, 'olive oil': 18 } },
+  { name: 'fritto misto', grams: { squid: 75, shrimp: 75, flour: 30, 'frying oil': 23 } },
 ];

@@ -145,7 +145,11 @@ export const JAPANESE_AND_KOREAN_DISHES: readonly DishDefinition[] = [
     synonyms: ['kimchi stew', 'sundubu', 'soondubu'],
     grams: { kimchi: 115, tofu: 95, 'pork belly': 40, water: 170 },
   },
-  { name: 'tteokbokki', synonyms: ['topokki'], grams: { rice: 210, gochujang: 30, 'imitation crab': 35, sugar: 9 } },
+  {
+    name: 'tteokbokki',
+    synonyms: ['dukboki', 'topokki'],
+    grams: { rice: 210, gochujang: 30, 'imitation crab': 35, sugar: 9 },
+  },
   {
     name: 'kimbap',
     synonyms: ['gimbap'],
@@ -157,4 +161,18 @@ export const JAPANESE_AND_KOREAN_DISHES: readonly DishDefinition[] = [
     synonyms: ['kimchi pancake', 'Korean pancake'],
     grams: { flour: 58, 'green onion': 48, egg: 26, 'frying oil': 19 },
   },
+  {
+    name: 'jajangmyeon',
+    synonyms: ['zhajiangmian'],
+    grams: { noodles: 230, 'pork belly': 45, onion: 60, 'vegetable oil': 12, 'soy sauce': 25 },
+  },
+  {
+    name: 'dakgalbi',
+    synonyms: ['dak galbi'],
+    grams: { 'chicken thigh': 160, cabbage: 80, gochujang: 28, 'vegetable oil': 9 },
+  },
+  { name: 'naengmyeon', synonyms: ['zaru soba'], grams: { noodles: 230, 'beef broth': 200, cucumber: 35 } },
+  { name: 'omurice', grams: { rice: 190, egg: 100, chicken: 45, butter: 16, ketchup: 28 } },
+  { name: 'agedashi tofu', grams: { tofu: 150, cornstarch: 15, 'frying oil': 12 } },
+  { name: 'unadon', synonyms: ['unagi don'], grams: { rice: 230, eel: 115, 'teriyaki sauce': 24 } },
 ];

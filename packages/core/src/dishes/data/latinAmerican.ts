@@ -211,4 +211,25 @@ export const LATIN_AMERICAN_DISHES: readonly DishDefinition[] = [
     portionsPerWhole: 12,
     grams: { flour: 24, egg: 28, 'condensed milk': 35, 'evaporated milk': 30, 'heavy cream': 32 },
   },
+  {
+    name: 'cheese enchiladas',
+    pieceCount: 2,
+    grams: { 'corn tortilla': 56, cheddar: 80, 'enchilada sauce': 95, 'vegetable oil': 9 },
+  },
+  {
+    name: 'chile verde',
+    synonyms: ['carne guisada', 'chile colorado'],
+    grams: { 'pork shoulder': 140, salsa: 110, 'vegetable oil': 7 },
+  },
+  {
+    name: 'chicken tinga',
+    synonyms: ['tinga'],
+    grams: { 'chicken thigh': 125, tomato: 75, onion: 35, 'vegetable oil': 7 },
+  },
+  {
+    name: 'caldo de pollo',
+    synonyms: ['sancocho', 'caldo'],
+    grams: { 'chicken broth': 260, 'chicken leg': 90, potato: 70, corn: 40, carrot: 35 },
+  },
+  { name: 'sopaipillas', pieceCount: 2, grams: { flour: 45, 'frying oil': 14, honey: 15 } },
 ];

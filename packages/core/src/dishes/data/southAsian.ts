@@ -263,4 +263,26 @@ export const SOUTH_ASIAN_DISHES: readonly DishDefinition[] = [
   },
   { name: 'laddu', synonyms: ['ladoo', 'barfi', 'burfi'], grams: { 'chickpea flour': 16, ghee: 10, sugar: 15 } },
   { name: 'kulfi', grams: { 'whole milk': 65, 'heavy cream': 25, sugar: 16, pistachios: 5 } },
+  {
+    name: 'egg curry',
+    synonyms: ['anda curry'],
+    grams: { egg: 100, onion: 60, tomato: 75, 'vegetable oil': 14, spices: 4 },
+  },
+  { name: 'egg bhurji', synonyms: ['anda bhurji'], grams: { egg: 110, onion: 35, tomato: 35, 'vegetable oil': 10 } },
+  {
+    name: 'avial',
+    synonyms: ['aviyal', 'thoran', 'poriyal'],
+    grams: { 'mixed vegetables': 150, coconut: 25, 'coconut oil': 6 },
+  },
+  { name: 'appam', pieceCount: 2, grams: { rice: 110, 'coconut milk': 35 } },
+  { name: 'pongal', synonyms: ['bisi bele bath'], grams: { rice: 160, lentils: 70, ghee: 14, cashews: 7 } },
+  { name: 'dhokla', pieceCount: 4, grams: { 'chickpea flour': 50, yogurt: 25, 'vegetable oil': 6 } },
+  { name: 'kachori', pieceCount: 2, grams: { flour: 50, lentils: 30, 'frying oil': 22 } },
+  { name: 'thepla', pieceCount: 2, grams: { flour: 55, 'vegetable oil': 9, yogurt: 12 } },
+  {
+    name: 'rasmalai',
+    synonyms: ['ras malai'],
+    pieceCount: 2,
+    grams: { paneer: 40, 'whole milk': 90, sugar: 24, pistachios: 4 },
+  },
 ];

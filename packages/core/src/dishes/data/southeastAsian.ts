@@ -46,7 +46,7 @@ export const SOUTHEAST_ASIAN_DISHES: readonly DishDefinition[] = [
   },
   {
     name: 'tom yum',
-    synonyms: ['tom yum soup'],
+    synonyms: ['tom yum goong', 'tom yum soup'],
     grams: { 'chicken broth': 260, shrimp: 65, mushrooms: 42, 'lime juice': 12, 'chili pepper': 3 },
   },
   {
@@ -140,7 +140,11 @@ export const SOUTHEAST_ASIAN_DISHES: readonly DishDefinition[] = [
     synonyms: ['adobo'],
     grams: { 'chicken thigh': 180, 'soy sauce': 26, vinegar: 22, 'vegetable oil': 9 },
   },
-  { name: 'pancit', grams: { 'rice noodles': 185, chicken: 52, 'mixed vegetables': 75, 'vegetable oil': 12 } },
+  {
+    name: 'pancit',
+    synonyms: ['pancit canton', 'pancit bihon'],
+    grams: { 'rice noodles': 185, chicken: 52, 'mixed vegetables': 75, 'vegetable oil': 12 },
+  },
   { name: 'sinigang', grams: { 'pork ribs': 100, 'mixed vegetables': 125, water: 230 } },
   {
     name: 'sisig',

@@ -1,7 +1,7 @@
 import { listDishIngredients } from '../../dishes/dish';
 import { type FoodGroup, resolveIngredient } from '../../ingredients';
 import { type Component, guessIngredient, isInClass, isInGroup, scaleComponents, sumGrams } from '../component';
-import { addModifier, addQualifier, makePlantBased, PROTEIN_GROUPS } from './editDish';
+import { addModifier, addQualifier, combineDishes, makePlantBased, PROTEIN_GROUPS } from './editDish';
 import { type Amount, isFoodPhrase, isUnknownPhrase, type MealItem } from './groupItems';
 import { getDishPortionCount, getFoodGrams } from './portionSize';
 import { joinPhrases, type Phrase } from './scanPhrases';
@@ -117,7 +117,7 @@ function composeDish(head: Phrase, phrases: readonly Phrase[], amount: Amount, i
   } else {
     components = [...head.dish!.ingredients];
     for (const qualifier of qualifiers) {
-      if (qualifier.isDish) components.push(...qualifier.components);
+      if (qualifier.isDish) components = combineDishes(components, qualifier.components);
       else components = addQualifier(components, qualifier.components[0]!, head, qualifier === qualifiers[0]);
     }
   }
@@ -140,13 +140,14 @@ function composeDish(head: Phrase, phrases: readonly Phrase[], amount: Amount, i
 function findHead(phrases: readonly Phrase[]): Phrase | undefined {
   const [last, ...earlierPhrases] = phrases.filter(isFoodPhrase).reverse();
   if (!last) return undefined;
-  // "Mushroom pasta" is a dish; "penne pasta" and "pasta" are the ingredient.
-  const hasFilling = earlierPhrases.some(({ text }) => !isInGroup(text, ['grain', 'bakery']));
-  if (last.dish ?? (last.form && (hasFilling || !isSingleIngredient(last) || last.form.isFilledByWith))) return last;
+  if (last.dish ?? (last.form && (last.form.isFilledByWith ?? !isSingleIngredient(last)))) return last;
   // Before another food, "chili" is the ingredient: "chili prawns".
-  return earlierPhrases.find(
+  const dishPhrase = earlierPhrases.find(
     (phrase) => phrase.dish && !(isSingleIngredient(phrase) && isInGroup(phrase.text, ['seasoning', 'vegetable'])),
   );
+  // "Mushroom pasta" is a dish; "penne pasta" and "pasta" are the ingredient.
+  const hasFilling = earlierPhrases.some(({ text }) => !isInGroup(text, ['grain', 'bakery']));
+  return dishPhrase ?? (last.form && hasFilling ? last : undefined);
 }
 
 /** Turns one item into ingredients with weights. Unknown words stay among them as an unrecognized ingredient. */

@@ -53,6 +53,14 @@ export function addModifier(components: Component[], { id, parentId }: Modifier)
   return addition && !isPresent ? [...components, addition] : components;
 }
 
+/** Combines two dishes that are named as one, as in "quattro formaggi pizza". A shared ingredient counts once. */
+export function combineDishes(first: readonly Component[], second: readonly Component[]): Component[] {
+  const gramsByName = new Map<string, number>();
+  for (const { name, portionGrams = 0 } of [...first, ...second])
+    gramsByName.set(name, Math.max(portionGrams, gramsByName.get(name) ?? 0));
+  return [...gramsByName].map(([name, portionGrams]) => ({ name, portionGrams }));
+}
+
 /** Marks as imitations the animal foods that `claim` ("vegan", "vegetarian", "dairy free") rules out. Their fat stays. */
 export function makePlantBased(components: Component[], claim: string): Component[] {
   const groups = claim.includes('dairy')

@@ -16,7 +16,7 @@ export type MealItem = {
   /** The phrases that name the food. Keywords are not among them. */
   phrases: Phrase[];
   venue?: Phrase;
-  /** A restaurant or unit, which stands for an unknown food if the item names none: "a slice and a coke". */
+  /** A restaurant, brand or unit, which stands for an unknown food if the item names none: "a slice and a coke". */
   placeholder?: Phrase;
   isExtra?: boolean;
   isCombo?: boolean;
@@ -91,7 +91,8 @@ function addPhrase(item: MealItem, phrase: Phrase, previous: Phrase | undefined)
     case 'filler':
       break;
     default:
-      item.phrases.push(phrase);
+      if (phrase.isNeutral && isUnknownPhrase(phrase)) item.placeholder ??= phrase;
+      else item.phrases.push(phrase);
   }
 }
 

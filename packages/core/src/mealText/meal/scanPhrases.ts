@@ -68,15 +68,15 @@ function segmentTokens(tokens: Token[]): Phrase[] {
     const phrase: Phrase = { ...readings, term, text, tokens: phraseTokens };
     const value = QUANTITY_PATTERN.test(text) ? parseQuantity(text) : null;
     if (value) phrase.keyword = { kind: 'count', value };
-    else if (phrase.isNeutral || text.endsWith('%')) phrase.term ??= { kind: 'descriptor' };
+    else if (text.endsWith('%')) phrase.term ??= { kind: 'descriptor' };
     phrases.push(phrase);
   }
   return phrases.reverse();
 }
 
 /** Tests whether a doubtful correction may stand in `phrase`: its other words confirm it, or it is a fatty food. */
-function supportsCorrection({ dish, form, term, tokens }: Phrase): boolean {
-  if (form ?? tokens.some(({ correction }) => !correction)) return true;
+function supportsCorrection({ dish, term, tokens }: Phrase): boolean {
+  if (tokens.some(({ correction }) => !correction)) return true;
   if (dish) return sumComponentFat(dish.ingredients) >= MIN_RICH_FAT_GRAMS;
   return term?.kind === 'food' && (term.entry.fatPer100g * term.entry.portionGrams) / 100 >= MIN_RICH_FAT_GRAMS;
 }
