@@ -13,18 +13,18 @@ import { useEmergencyCall } from './useEmergencyCall';
 /** The banner is pinned, so at 200% it would leave no room for the form. */
 const MAX_BANNER_FONT_SCALE = 1.3;
 
-type CareBannerProps = { warningSigns: readonly WarningSign[]; hasEnded?: boolean };
+type CareBannerProps = { warningSigns: readonly WarningSign[]; mayHaveEnded?: boolean };
 
 /**
  * Tells the user to seek medical care, and to get urgent care once there is a warning sign. Both states have one
  * height, so that selecting a warning sign moves no control under the user's thumb.
  */
-export function CareBanner({ warningSigns: [sign], hasEnded }: CareBannerProps): ReactNode {
+export function CareBanner({ warningSigns: [sign], mayHaveEnded }: CareBannerProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const emergencyCall = useEmergencyCall();
-  const urgency = hasEnded ? 'ended' : 'urgent';
+  const urgency = mayHaveEnded ? 'ended' : 'urgent';
   const title = sign ? t(`attack.banner.${urgency}Title`) : t('attack.banner.title');
   const message = sign
     ? t(`attack.banner.${urgency}Message`, { sign: formatWarningSign(sign) })

@@ -1,5 +1,7 @@
 import {
   getAttackDurationMinutes,
+  isEndBeforeStart,
+  isTimestampInFuture,
   PROLONGED_PAIN_HOURS,
   SEVERE_PAIN_LEVEL,
   type AttackTimes,
@@ -19,4 +21,10 @@ export function formatAttackDuration(attack: AttackTimes, currentTimeMs: number)
   const minutes = getAttackDurationMinutes(attack, currentTimeMs);
   if (minutes === null) return i18n.t('attack.duration.unknown');
   return i18n.t(`attack.duration.${attack.isOngoing ? 'ongoing' : 'ended'}`, { duration: formatDuration(minutes) });
+}
+
+/** Returns the message that refuses `endedAt`, if any. */
+export function findEndTimeError(startedAt: string, endedAt: string, currentTimeMs: number): string | undefined {
+  if (isEndBeforeStart(startedAt, endedAt)) return i18n.t('attack.errors.endBeforeStart');
+  return isTimestampInFuture(endedAt, currentTimeMs) ? i18n.t('attack.errors.endInFuture') : undefined;
 }

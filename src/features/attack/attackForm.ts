@@ -2,7 +2,6 @@ import {
   attackSchema,
   endAttack,
   isAttackBackdated,
-  isEndBeforeStart,
   isTimestampInFuture,
   MAX_MEDICINE_LENGTH,
   MAX_NOTE_LENGTH,
@@ -11,6 +10,7 @@ import {
 } from '@gallwise/core';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
+import { findEndTimeError } from '@/components/attack/attackText';
 import { i18n } from '@/locales/i18n';
 
 export const ATTACK_STATUSES = ['ongoing', 'ended', 'endedAtUnknownTime'] as const;
@@ -55,12 +55,6 @@ export function getFormTimes({
   const times = { startedAt, isOngoing: true };
   if (status === null || status === 'ongoing') return times;
   return endAttack(times, status === 'ended' && endedAt ? endedAt : undefined);
-}
-
-/** Returns the message that refuses `endedAt`, if any. */
-export function findEndTimeError(startedAt: string, endedAt: string, currentTimeMs: number): string | undefined {
-  if (isEndBeforeStart(startedAt, endedAt)) return i18n.t('attack.errors.endBeforeStart');
-  return isTimestampInFuture(endedAt, currentTimeMs) ? i18n.t('attack.errors.endInFuture') : undefined;
 }
 
 type FormErrors = Partial<Record<keyof AttackFormValues, string>>;

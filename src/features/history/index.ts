@@ -1,5 +1,12 @@
 import type { ScreenMap } from '@/navigation/routes';
+import { EatAgainScreen } from './screens/EatAgainScreen';
+import { EditMealScreen } from './screens/EditMealScreen';
+import { MealDetailScreen } from './screens/MealDetailScreen';
 
-export const historyScreens = {} satisfies ScreenMap;
+export { HistoryScreen } from './screens/HistoryScreen';
 
-export const HistoryScreen = (): null => null;
+export const historyScreens = {
+  EatAgain: EatAgainScreen,
+  EditMeal: EditMealScreen,
+  MealDetail: MealDetailScreen,
+} satisfies ScreenMap;

@@ -2,6 +2,7 @@ export const attack = {
   name: 'Attack',
   logAttack: 'Log attack',
   painOutOfTen: 'Pain {{pain}}/10',
+  rowTitle: 'Attack, pain {{pain}}/10',
   notRecorded: 'Not recorded',
   locations: { upperRight: 'Upper right', upperMiddle: 'Upper middle', back: 'Back', shoulder: 'Shoulder' },
   symptoms: {
@@ -74,7 +75,7 @@ export const attack = {
   open: {
     title: 'Attack in progress',
     staleTitle: 'Has this attack ended?',
-    started: 'Started {{time}}',
+    justStarted: 'Just started',
     end: "It's over",
     update: 'Update',
   },
@@ -88,25 +89,22 @@ export const attack = {
   detail: {
     started: 'Started',
     ended: 'Ended',
+    location: 'Where',
     symptoms: 'Symptoms',
-    noSymptoms: 'None logged',
     impact: 'Impact',
     meals: 'Meals before it',
     mealsHint: "Eaten in the {{hours}} hours before the pain. A meal here isn't always the cause.",
     noMeals:
       'No meals were logged in the {{hours}} hours before. Add one, with the time you ate it, and it will be linked.',
-    addMeal: 'Add a meal',
-    mealDelay: '{{duration}} before the pain',
-    deleteTitle: 'Delete this attack?',
-    deleteMessage: 'Its meals stay in your diary, and will no longer be linked to it.',
-    deleted: 'Attack deleted',
+    addMeal: 'Add a missing meal',
+    mealDelay: '{{duration}} before',
   },
   card: {
     open: 'Show to medical staff',
     title: 'For medical staff',
     statement: 'I have gallstones',
     diagnoses: { new: 'Newly diagnosed', awaitingSurgery: 'Waiting for surgery', dietManaged: 'Managed through diet' },
-    warningSigns: 'Warning signs',
+    noneLogged: 'None logged',
     onset: 'Pain began',
     pain: 'Pain',
     locations: {
@@ -116,9 +114,9 @@ export const attack = {
       shoulder: 'Shoulder',
     },
     lastMeals: 'Last logged meals',
-    mealFat: 'about {{grams}} fat',
+    mealDetail: '{{time}} · about {{grams}} fat',
     earlierAttacks: 'Earlier attacks',
-    earlierCount: '{{count}} logged since {{date}}',
+    earlierCount: 'Earlier attacks: {{count}} since {{date}}',
     footer: "The patient's own record, not a diagnosis. During an attack, seek medical care.",
   },
   help: {

@@ -66,5 +66,5 @@ const useStyles = createStyles(({ colors, tones, radius, spacing }) => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
-  selectedOption: { borderColor: tones.accent.solid, backgroundColor: tones.accent.solid },
+  selectedOption: { borderColor: tones.primary.solid, backgroundColor: tones.primary.solid },
 }));

@@ -37,7 +37,7 @@ function FormCareBanner({ control }: { control: AttackFormControl }): ReactNode 
   });
   const times = getFormTimes({ startedAt, status, endedAt });
   const warningSigns = findWarningSigns({ ...times, pain, symptoms }, useCurrentTime());
-  return <CareBanner warningSigns={warningSigns} hasEnded={!times.isOngoing} />;
+  return <CareBanner warningSigns={warningSigns} mayHaveEnded={!times.isOngoing} />;
 }
 
 /** Logs a new attack, or edits the one that `attackId` names. Saving needs neither the network nor a valid token. */
@@ -77,6 +77,7 @@ export function LogAttackScreen({ navigation, route }: ScreenProps<'LogAttack'>)
       message: t(`attack.form.${isInHistory ? 'saved' : 'savedOutsideHistory'}`, { dayCount: FREE_HISTORY_DAY_COUNT }),
     });
     allowLeave();
+    if (!navigation.isFocused()) return;
     if (original) navigation.goBack();
     else navigation.popTo('Main', { screen: 'History' });
   }

@@ -1,31 +1,21 @@
 import { createTimestamp, getDayKey } from '@gallwise/core';
 import { useNavigation } from '@react-navigation/native';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
-import Salad from 'lucide-react-native/icons/salad';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CareBanner, useOpenAttack } from '@/components/attack';
 import { AttackButton } from '@/components/AttackButton';
-import {
-  Button,
-  Card,
-  Column,
-  EmptyState,
-  IconButton,
-  ListGroup,
-  ListRow,
-  Screen,
-  Section,
-  TabHeader,
-} from '@/components/kit';
+import { Button, Card, Column, EmptyState, IconButton, ListGroup, Screen, Section, TabHeader } from '@/components/kit';
 import { MealRow } from '@/components/meal';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useHistoryStartMs } from '@/hooks/usePlan';
+import { useVisibleRecords } from '@/hooks/useVisibleRecords';
 import { formatDayAndTime } from '@/locales/formatters';
-import { useDeletions, useDiary } from '@/stores/hooks';
 import { HeroCard } from '../components/HeroCard';
+import { OpenAttackCard } from '../components/OpenAttackCard';
 import { RetryPhotos } from '../components/RetryPhotos';
+import { Shortcuts } from '../components/Shortcuts';
 import { SyncNotice } from '../components/SyncNotice';
 
 const RECENT_MEAL_COUNT = 5;
@@ -37,10 +27,11 @@ export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const currentTimeMs = useCurrentTime();
   const historyStartMs = useHistoryStartMs();
-  const pendingIds = useDeletions((state) => state.pendingIds);
-  const meals = useDiary((state) => state.meals)
+  const openAttack = useOpenAttack();
+  const allMeals = useVisibleRecords('meals');
+  const meals = allMeals
     .slice(0, SCANNED_MEAL_COUNT)
-    .filter((meal) => !pendingIds.has(meal.id) && Date.parse(meal.eatenAt ?? meal.createdAt) >= historyStartMs);
+    .filter((meal) => Date.parse(meal.eatenAt ?? meal.createdAt) >= historyStartMs);
   const todayKey = getDayKey(createTimestamp(currentTimeMs));
   const fatGramsToday = meals
     .filter(({ eatenAt }) => eatenAt && getDayKey(eatenAt) === todayKey)
@@ -49,6 +40,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen
       testID="home-screen"
+      banner={openAttack && <CareBanner warningSigns={openAttack.warningSigns} mayHaveEnded={openAttack.isStale} />}
       header={
         <TabHeader
           title={t('common.appName')}
@@ -63,28 +55,15 @@ export function HomeScreen(): ReactNode {
       }
     >
       <Column>
+        {openAttack && <OpenAttackCard key={openAttack.attack.id} {...openAttack} />}
+        {/* A forgotten attack must not hide the way to log a new one. */}
+        {openAttack?.isStale && <AttackButton />}
         <HeroCard fatGramsToday={fatGramsToday} />
-        <AttackButton />
+        {!openAttack?.isStale && <AttackButton />}
         <SyncNotice />
         <RetryPhotos />
       </Column>
-      <ListGroup>
-        <ListRow
-          icon={Salad}
-          title={t('home.ideas.title')}
-          hint={t('home.ideas.hint')}
-          onPress={() => navigation.navigate('MealIdeas')}
-          testID="home-ideas"
-        />
-        <ListRow
-          icon={BookOpen}
-          tone="accent"
-          title={t('home.recipes.title')}
-          hint={t('home.recipes.hint')}
-          onPress={() => navigation.navigate('SavedRecipes')}
-          testID="home-recipes"
-        />
-      </ListGroup>
+      <Shortcuts canEatAgain={allMeals.some(({ eatenAt }) => eatenAt)} />
       <Section
         title={t('home.recentMeals')}
         action={

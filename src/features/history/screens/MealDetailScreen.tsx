@@ -1,0 +1,103 @@
+import { getMealFood, type Meal } from '@gallwise/core';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+import { AssessmentView, EatenAtSheet } from '@/components/assessment';
+import { EntryActions } from '@/components/EntryActions';
+import { Button, Column, LoadingState, Row, Screen, ScreenHeader, Text, useToast } from '@/components/kit';
+import { MealPhoto } from '@/components/meal';
+import { MissingEntryScreen } from '@/components/MissingEntryScreen';
+import { useAssessment } from '@/hooks/useAssessment';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useVisibleRecord } from '@/hooks/useVisibleRecords';
+import { formatDayAndTime } from '@/locales/formatters';
+import type { ScreenProps } from '@/navigation/routes';
+import { useDiary } from '@/stores/hooks';
+import { MealOutcome } from '../components/MealOutcome';
+import { ScoreChange } from '../components/ScoreChange';
+import { useLogRepeat } from '../hooks/useLogRepeat';
+import { createRepeatDraft } from '../repeatMeals';
+
+function MealDetail({ meal }: { meal: Meal }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const currentTimeMs = useCurrentTime();
+  const saveRecord = useDiary((state) => state.saveRecord);
+  const logRepeat = useLogRepeat();
+  const food = useMemo(() => getMealFood(meal), [meal]);
+  const assessment = useAssessment(food);
+  const [isAskingTime, setIsAskingTime] = useState(false);
+
+  async function logMeal(eatenAt: string): Promise<void> {
+    if (meal.eatenAt) await logRepeat(createRepeatDraft(meal, createUuid()), eatenAt);
+    else {
+      await saveRecord('meals', { ...meal, eatenAt });
+      showToast({ message: t('result.logged') });
+    }
+    setIsAskingTime(false);
+  }
+
+  return (
+    <Screen
+      testID="meal-detail-screen"
+      header={<ScreenHeader title={t('history.meal.title')} />}
+      actions={
+        <Column gap="xxs">
+          <Row gap="sm" wrap>
+            <Button
+              fill
+              label={t(meal.eatenAt ? 'history.repeat.title' : 'result.ate')}
+              isDisabled={!assessment}
+              onPress={() => setIsAskingTime(true)}
+            />
+            {assessment?.status === 'scored' && assessment.score < 100 && (
+              <Button
+                fill
+                variant="secondary"
+                label={t('result.makeSafer')}
+                onPress={() => navigation.navigate('Swap', { draft: createRepeatDraft(meal, meal.id) })}
+              />
+            )}
+          </Row>
+          <EntryActions
+            collection="meals"
+            id={meal.id}
+            onEdit={() => navigation.navigate('EditMeal', { mealId: meal.id })}
+          />
+        </Column>
+      }
+    >
+      <Column>
+        <Row gap="lg">
+          {meal.photoKey && <MealPhoto meal={meal} size={96} />}
+          <Column gap="xxs" fill>
+            <Text variant="headline" role="heading" testID="meal-title">
+              {meal.title}
+            </Text>
+            {meal.eatenAt && (
+              <Text color="muted" testID="meal-time">
+                {formatDayAndTime(meal.eatenAt, currentTimeMs)}
+              </Text>
+            )}
+          </Column>
+        </Row>
+        <MealOutcome meal={meal} currentTimeMs={currentTimeMs} />
+        <ScoreChange meal={meal} assessment={assessment} />
+        {assessment ? (
+          <AssessmentView food={food} assessment={assessment} />
+        ) : (
+          <LoadingState message={t('assessment.checkingHistory')} />
+        )}
+      </Column>
+      {isAskingTime && <EatenAtSheet onConfirm={logMeal} onClose={() => setIsAskingTime(false)} />}
+    </Screen>
+  );
+}
+
+export function MealDetailScreen({ route }: ScreenProps<'MealDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const meal = useVisibleRecord('meals', route.params.mealId);
+  return meal ? <MealDetail meal={meal} /> : <MissingEntryScreen title={t('history.meal.title')} />;
+}
