@@ -11,6 +11,7 @@ const developmentConfig: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   ios: { ...productionConfig.ios, bundleIdentifier: 'app.gallwise.dev' },
   android: { ...productionConfig.android, package: 'app.gallwise.dev' },
+  plugins: productionConfig.plugins?.filter((plugin) => plugin !== '@sentry/react-native/expo'),
   web: { favicon: '../assets/mark.png' },
 };
 

@@ -12,6 +12,7 @@ export type ChildProcessHandle = { exitCode: Promise<number>; stop: () => Promis
 type ChildProcessOptions = { cwd: string; env?: Record<string, string>; logFile?: string };
 
 const runningProcesses = new Set<ChildProcessHandle>();
+let isShuttingDown = false;
 
 /** Starts `command` in its own process group, so that Ctrl-C reaches it once, through `stop`. */
 export function startProcess(
@@ -19,6 +20,7 @@ export function startProcess(
   commandArguments: string[],
   options: ChildProcessOptions,
 ): ChildProcessHandle {
+  if (isShuttingDown) throw new Error(`${command} cannot start during shutdown.`);
   const output = options.logFile ? openSync(options.logFile, 'w') : 'inherit';
   const child = spawn(command, commandArguments, {
     cwd: options.cwd,
@@ -72,6 +74,7 @@ export function runSupervised(task: () => Promise<number>): void {
       return 1;
     })
     .then(async (exitCode) => {
+      isShuttingDown = true;
       await Promise.all([...runningProcesses].map((child) => child.stop()));
       process.exit(exitCode);
     });

@@ -16,6 +16,8 @@ export const localEnvironment = {
   METADATA_SERVER_DETECTION: 'none',
   AWS_EC2_METADATA_DISABLED: 'true',
   NO_UPDATE_NOTIFIER: '1',
+  // In seconds; the default of 10 is too short while Metro occupies the processor.
+  FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   GCLOUD_PROJECT: localStack.projectId,
   FIREBASE_AUTH_EMULATOR_HOST: `127.0.0.1:${localStack.ports.auth}`,
   FIRESTORE_EMULATOR_HOST: `127.0.0.1:${localStack.ports.firestore}`,
