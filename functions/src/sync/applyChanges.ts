@@ -22,6 +22,14 @@ type ChangeOutcome = Pick<EndpointResponse<'syncRecords'>, 'accepted' | 'rejecte
   headRevision: number;
 };
 
+/** Firestore fails a whole commit for one unpaired surrogate, as in a text that was cut in the middle of an emoji. */
+function replaceUnpairedSurrogates(record: DiaryRecord): DiaryRecord {
+  const json = JSON.stringify(record, (_key, value: unknown) =>
+    typeof value === 'string' ? value.toWellFormed() : value,
+  );
+  return JSON.parse(json) as DiaryRecord;
+}
+
 function validateChange(change: RecordChange, userId: string): ValidChange | { reason: string } {
   const isDeletion = change.edits.at(-1)?.kind === 'delete';
   if (isDeletion !== (change.record === null)) return { reason: 'record must be null exactly after a delete edit' };
@@ -32,7 +40,7 @@ function validateChange(change: RecordChange, userId: string): ValidChange | { r
   if ('photoKey' in record && record.photoKey && getPhotoOwnerId(record.photoKey) !== userId) {
     return { reason: "photoKey must start with the caller's user id" };
   }
-  return { ...change, record };
+  return { ...change, record: replaceUnpairedSurrogates(record) };
 }
 
 /** Applies the valid changes in one transaction. An edit whose id the record already lists is skipped. */

@@ -82,6 +82,17 @@ test.each([
   expect(await user.listCollections()).toEqual([]);
 });
 
+test('half of a surrogate pair, which Firestore cannot store, blocks no record', async () => {
+  await sendChanges([
+    createPut('meals', createMeal(1, { title: 'Pizza 🍕🍕'.slice(0, -1) })),
+    createPut('meals', createMeal(2)),
+  ]);
+  expect(listRecords((await sendChanges([])).changed)).toMatchObject([
+    { title: 'Pizza 🍕\uFFFD' },
+    { title: 'Meal 2' },
+  ]);
+});
+
 test('nothing is written while the account is being deleted', async () => {
   await user.set({ deletionStartedAt: new Date().toISOString() });
   await expect(sendChanges([createPut('meals', createMeal(1))])).rejects.toThrow('accountDeleted');

@@ -146,35 +146,34 @@ export class DiaryDatabase {
 
   private async loadShard(address: ShardAddress): Promise<void> {
     const name = formatShardName(address);
-    const text = await this.readShardText(name);
+    const text = await this.storage.readValue(name);
     if (text === undefined) {
       const unreadableShardNames = [...this.checkpoint.unreadableShardNames, name];
       await this.updateCheckpoint({ cursor: null, restore: null, unreadableShardNames });
     } else if (text !== null) {
-      const { entries, isCorrupt } = parseShard(address.collection, text);
-      if (isCorrupt) {
-        await this.storage.writeValue(`quarantine/${name}/${createUuid()}`, text);
-        await this.updateCheckpoint({ cursor: null, restore: null });
-      }
+      const { entries, isCorrupt } = await this.salvageShard(address, text);
       this.table.addLoadedShard(address, entries, text.length, isCorrupt);
     }
   }
 
-  /** Returns undefined if two reads fail. */
-  private readShardText(name: string): Promise<string | null | undefined> {
-    return this.storage
-      .readValue(name)
-      .catch(() => this.storage.readValue(name))
-      .catch(() => undefined);
+  /** Parses a shard. If it is corrupt, its text is quarantined and a restore is requested before anything replaces it. */
+  private async salvageShard(address: ShardAddress, text: string): Promise<ReturnType<typeof parseShard>> {
+    const shard = parseShard(address.collection, text);
+    if (shard.isCorrupt) {
+      await this.storage.writeValue(`quarantine/${formatShardName(address)}/${createUuid()}`, text);
+      await this.updateCheckpoint({ cursor: null, restore: null });
+    }
+    return shard;
   }
 
   /** Takes the unsent entries from each shard that has become readable again, and removes the shard. */
   private async recoverUnreadableShards(): Promise<void> {
     for (const name of this.checkpoint.unreadableShardNames) {
       const address = parseShardName(name);
-      const text = await this.readShardText(name);
+      const text = await this.storage.readValue(name);
       if (!address || text === undefined) continue;
-      const entries = parseShard(address.collection, text ?? '').entries.filter((entry) =>
+      const storedEntries = text === null ? [] : (await this.salvageShard(address, text)).entries;
+      const entries = storedEntries.filter((entry) =>
         entry.pendingEdits.length > 0 ? !this.pendingEntries.has(getRecordKey(entry)) : !this.getEntry(entry),
       );
       await this.table.writeEntries(entries, getShardMonth);

@@ -17,8 +17,14 @@ export class DiaryStorage {
     return keys.filter((key) => key.startsWith(this.prefix)).map((key) => key.slice(this.prefix.length));
   }
 
-  async readValue(name: string): Promise<string | null> {
-    return this.getOpenStorage().getItem(this.prefix + name);
+  /** Returns null for a missing key, and undefined if two reads fail. */
+  async readValue(name: string): Promise<string | null | undefined> {
+    const storage = this.getOpenStorage();
+    const key = this.prefix + name;
+    return storage
+      .getItem(key)
+      .catch(() => storage.getItem(key))
+      .catch(() => undefined);
   }
 
   async writeValue(name: string, value: string): Promise<void> {

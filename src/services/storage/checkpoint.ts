@@ -22,12 +22,10 @@ export const INITIAL_CHECKPOINT: Checkpoint = {
   unreadableShardNames: [],
 };
 
-/** A missing or corrupt checkpoint reads as `INITIAL_CHECKPOINT`. Throws `NewerFormatError`. */
+/** A missing, unreadable or corrupt checkpoint reads as `INITIAL_CHECKPOINT`. Throws `NewerFormatError`. */
 export async function readCheckpoint(storage: DiaryStorage): Promise<Checkpoint> {
   const text = await storage.readValue(CHECKPOINT_NAME);
-  return text === null
-    ? INITIAL_CHECKPOINT
-    : (checkpointSchema.safeParse(parseVersionedJson(text)).data ?? INITIAL_CHECKPOINT);
+  return checkpointSchema.safeParse(parseVersionedJson(text ?? '')).data ?? INITIAL_CHECKPOINT;
 }
 
 export function writeCheckpoint(storage: DiaryStorage, checkpoint: Checkpoint): Promise<void> {
