@@ -1,3 +1,4 @@
+import { deleteClaims } from '../billing/claims';
 import type { Dependencies } from '../dependencies';
 import { forEachConcurrently } from '../forEachConcurrently';
 import { isUserNotFoundError } from '../http/authenticate';
@@ -11,8 +12,7 @@ async function deletePhotos({ mediaStore }: Dependencies, userId: string): Promi
 }
 
 async function deleteDocuments({ firestore }: Dependencies, userId: string): Promise<void> {
-  const claims = await firestore.collection('purchases').where('userId', '==', userId).get();
-  await forEachConcurrently(claims.docs, ({ ref }) => ref.delete());
+  await deleteClaims(firestore, userId);
   const collections = await getUserReference(firestore, userId).listCollections();
   // The default writer starts at 500 deletions a second, which is too slow for a ten-year diary.
   const writer = firestore.bulkWriter({ throttling: false });

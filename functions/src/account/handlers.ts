@@ -1,5 +1,5 @@
 import type { accountEndpoints } from '@gallwise/core';
-import { readEntitlement } from '../billing/entitlement';
+import { getCurrentEntitlement } from '../billing/recheckPurchases';
 import type { Dependencies } from '../dependencies';
 import type { Handlers } from '../http/handler';
 import { HttpError } from '../http/HttpError';
@@ -13,7 +13,7 @@ export function createAccountHandlers(dependencies: Dependencies): Handlers<keyo
     getAccountStatus: async ({ timeZone }, { userId }) => {
       const [usage, entitlement] = await Promise.all([
         readUsage(dependencies, userId, timeZone),
-        readEntitlement(dependencies, userId),
+        getCurrentEntitlement(dependencies, userId),
       ]);
       return { usage, entitlement };
     },

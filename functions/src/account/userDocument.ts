@@ -7,6 +7,10 @@ export function getUserReference(firestore: Firestore, userId: string): Document
   return firestore.collection('users').doc(userId);
 }
 
+export function isDeletionStarted(userSnapshot: DocumentSnapshot | undefined): boolean {
+  return userSnapshot?.get('deletionStartedAt') !== undefined;
+}
+
 /**
  * Runs `update` on the snapshots of `references`, in a transaction that cannot commit once the account's deletion has
  * started. Every write of a user's data goes through here.
@@ -23,7 +27,7 @@ export function runUserTransaction<Result>(
   const user = getUserReference(firestore, userId);
   return firestore.runTransaction(async (transaction) => {
     const [userSnapshot, ...snapshots] = await transaction.getAll(user, ...references);
-    if (userSnapshot?.get('deletionStartedAt') !== undefined) {
+    if (isDeletionStarted(userSnapshot)) {
       throw new HttpError('accountDeleted', 'The account is being deleted.');
     }
     if (userSnapshot?.exists) return update(transaction, snapshots);

@@ -18,5 +18,7 @@ export async function readEntitlement(
   { firestore, getCurrentTimeMs }: Pick<Dependencies, 'firestore' | 'getCurrentTimeMs'>,
   userId: string,
 ): Promise<Entitlement> {
-  return parseEntitlement(await getEntitlementReference(firestore, userId).get(), getCurrentTimeMs());
+  // Taken before the read, so that a purchase which commits meanwhile has the later `checkedAt`.
+  const currentTimeMs = getCurrentTimeMs();
+  return parseEntitlement(await getEntitlementReference(firestore, userId).get(), currentTimeMs);
 }

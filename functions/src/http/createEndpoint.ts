@@ -1,7 +1,8 @@
 import { endpoints, type EndpointName, type EndpointRequest } from '@gallwise/core';
 import type { Auth } from 'firebase-admin/auth';
-import { onRequest, type HttpsFunction, type HttpsOptions, type Request } from 'firebase-functions/https';
+import { onRequest, type HttpsFunction, type Request } from 'firebase-functions/https';
 import { authenticateRequest } from './authenticate';
+import type { EndpointLimits } from './endpointLimits';
 import type { Handlers } from './handler';
 import { HttpError } from './HttpError';
 import { logFailure } from './logFailure';
@@ -11,8 +12,6 @@ import { rejectOnAbort } from './rejectOnAbort';
 const WORK_TIME_SHARE = 0.9;
 
 export type Runtime = { auth: Auth; handlers: Handlers };
-
-export type EndpointOptions = { maxBodyByteCount: number; timeoutMs: number; deployment: HttpsOptions };
 
 function validateEnvelope(request: Request, maxBodyByteCount: number): void {
   if (request.method !== 'POST') throw new HttpError('invalidRequest', 'The method must be POST.', { status: 405 });
@@ -33,7 +32,7 @@ function parseBody<Name extends EndpointName>(name: Name, body: unknown): Endpoi
 /** Wraps the handler of `name` with authentication, validation, a time limit and error mapping. */
 export function createEndpoint<Name extends EndpointName>(
   name: Name,
-  { maxBodyByteCount, timeoutMs, deployment }: EndpointOptions,
+  { maxBodyByteCount, timeoutMs, memory, concurrency }: EndpointLimits,
   getRuntime: () => Runtime,
 ): HttpsFunction {
   async function handleRequest(request: Request, signal: AbortSignal): Promise<unknown> {
@@ -44,7 +43,9 @@ export function createEndpoint<Name extends EndpointName>(
     return handlers[name](parseBody(name, request.body), { ...identity, signal });
   }
 
-  return onRequest(deployment, async (request, response) => {
+  // The platform's limit is only a backstop: its 504 has no error body.
+  const timeoutSeconds = Math.ceil((2 * timeoutMs) / 1000);
+  return onRequest({ memory, concurrency, timeoutSeconds }, async (request, response) => {
     const workController = new AbortController();
     const replyController = new AbortController();
     const abortWithTimeout = (controller: AbortController): void =>

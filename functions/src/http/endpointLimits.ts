@@ -20,9 +20,12 @@ const DEFAULT_LIMITS: EndpointLimits = {
 
 const LIMIT_OVERRIDES: Partial<Record<EndpointName | 'exportData', Partial<EndpointLimits>>> = {
   analyzePhoto: { memory: '1GiB', concurrency: 20 },
+  deleteAccount: { timeoutMs: 110_000, memory: '512MiB', concurrency: 4 },
   exportData: { memory: '1GiB', concurrency: 4 },
   getAccountStatus: { memory: '512MiB' },
   syncRecords: { maxBodyByteCount: 4 * MEBIBYTE, memory: '1GiB', concurrency: 20 },
+  refreshEntitlement: { memory: '512MiB' },
+  verifyPurchase: { memory: '512MiB' },
 };
 
 export function getEndpointLimits(name: EndpointName): EndpointLimits {

@@ -7,7 +7,9 @@ const IDENTIFIER_PATTERN = /^[\w/.-]{1,64}$/;
 function describeError(error: unknown): Record<string, unknown> {
   if (!(error instanceof Error)) return { errorName: typeof error };
   const { name, message, stack = '', cause } = error;
-  const code = 'code' in error ? String(error.code) : '';
+  // Apple's library names its codes `httpStatusCode` and `status`.
+  const fields = error as Partial<Record<'code' | 'httpStatusCode' | 'status', string | number>>;
+  const code = String(fields.code ?? fields.httpStatusCode ?? fields.status ?? '');
   const messageIndex = stack.indexOf(message);
   return {
     errorName: name,

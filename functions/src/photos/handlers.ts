@@ -4,15 +4,15 @@ import type { Handler, Handlers } from '../http/handler';
 import { HttpError } from '../http/HttpError';
 import { logFailure } from '../http/logFailure';
 import { enforceRequestLimit, runMetered } from '../quota';
-import { isPhotoAttached } from '../sync';
 import { explainFlags } from './explainFlags';
 import { assertPhotoOwner, createPhotoKey, createPhotoNotFoundError } from './photoKeys';
 import { recognizeMeal } from './recognizeMeal';
+import { removePhotoUnlessAttached } from './removeUnattachedPhotos';
 
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 
 export function createPhotoHandlers(dependencies: Dependencies): Handlers<keyof typeof photoEndpoints> {
-  const { firestore, mediaStore, model } = dependencies;
+  const { mediaStore, model } = dependencies;
 
   const analyzeUpload: Handler<'analyzePhoto'> = async ({ photoKey, requestId, timeZone }, caller) => {
     const jpeg = await mediaStore.get(photoKey);
@@ -32,15 +32,6 @@ export function createPhotoHandlers(dependencies: Dependencies): Handlers<keyof 
     return meal ? { status: 'recognized', ...meal, usage } : { status: 'empty', usage };
   };
 
-  /** Never rejects: the scheduled cleanup removes what is left. */
-  async function removeFailedUpload(userId: string, photoKey: string): Promise<void> {
-    try {
-      if (!(await isPhotoAttached(firestore, userId, photoKey))) await mediaStore.delete(photoKey);
-    } catch (error) {
-      logFailure('removeFailedUpload', error);
-    }
-  }
-
   return {
     issueUploadTarget: async ({ photoId, byteCount }, { userId }) => {
       await enforceRequestLimit(dependencies, userId, 'issueUploadTarget');
@@ -56,8 +47,7 @@ export function createPhotoHandlers(dependencies: Dependencies): Handlers<keyof 
 
     deletePhoto: async ({ photoKey }, { userId }) => {
       assertPhotoOwner(photoKey, userId);
-      await mediaStore.delete(photoKey);
-      return {};
+      return { isDeleted: await removePhotoUnlessAttached(dependencies, photoKey) };
     },
 
     analyzePhoto: async (request, caller) => {
@@ -68,7 +58,12 @@ export function createPhotoHandlers(dependencies: Dependencies): Handlers<keyof 
         isRecognized = response.status === 'recognized';
         return response;
       } finally {
-        if (!isRecognized) await removeFailedUpload(caller.userId, request.photoKey);
+        if (!isRecognized) {
+          // If this fails too, the scheduled job removes the upload.
+          await removePhotoUnlessAttached(dependencies, request.photoKey).catch((error: unknown) =>
+            logFailure('removePhotoUnlessAttached', error),
+          );
+        }
       }
     },
 

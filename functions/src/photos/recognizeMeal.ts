@@ -20,19 +20,22 @@ const INSTRUCTIONS = `You list the ingredients of the meal in a photo for a pers
 - grams is your estimate of the weight as served, for everything on the person's plate. For a dish that is clearly shared, estimate one generous portion.
 - fatLevel is the fat that this amount adds: "high" from 5 g, "medium" from 1.5 g, otherwise "low".`;
 
+// Servers that ignore the schema omit empty fields and vary the case. The model sees only the strict output types.
 const replySchema = z.object({
   isFood: z.boolean(),
-  title: z.string().nullish(),
-  ingredients: z
-    .array(
-      z.object({
-        name: ingredientNameSchema,
-        grams: z.number().nullish(),
-        fatLevel: fatLevelSchema,
-      }),
-    )
-    .max(MAX_INGREDIENT_COUNT)
-    .nullish(),
+  title: z.preprocess((title) => title ?? '', z.string()),
+  ingredients: z.preprocess(
+    (ingredients) => ingredients ?? [],
+    z
+      .array(
+        z.object({
+          name: ingredientNameSchema,
+          grams: z.preprocess((grams) => grams ?? 0, z.number()),
+          fatLevel: z.string().toLowerCase().pipe(fatLevelSchema),
+        }),
+      )
+      .max(MAX_INGREDIENT_COUNT),
+  ),
 });
 export type MealRecognitionReply = z.infer<typeof replySchema>;
 
@@ -46,14 +49,14 @@ export async function recognizeMeal(
     { name: 'recognizeMeal', instructions: INSTRUCTIONS, jpeg, replySchema },
     caller,
   );
-  if (!isFood || !ingredients?.length) return null;
+  if (!isFood || ingredients.length === 0) return null;
   return {
-    title: (title?.trim() || ingredients.map(({ name }) => name).join(', ')).slice(0, MAX_TITLE_LENGTH),
+    title: (title.trim() || ingredients.map(({ name }) => name).join(', ')).slice(0, MAX_TITLE_LENGTH),
     // An amount of 0 g would hide the ingredient's fat. Without an amount, scoring assumes a usual portion.
     ingredients: ingredients.map(({ name, fatLevel, grams }) => ({
       name,
       fatLevel,
-      ...(typeof grams === 'number' && grams > 0 && { portionGrams: Math.min(grams, MAX_SERVING_GRAMS) }),
+      ...(grams > 0 && { portionGrams: Math.min(grams, MAX_SERVING_GRAMS) }),
     })),
   };
 }

@@ -10,7 +10,13 @@ export const ATTEMPT_LIMITS: Record<'free' | 'premium', Record<QuotaKind, number
 };
 
 /** Requests per 24 hours to the functions that have no quota but cost money. */
-export const REQUEST_LIMITS = { explainFlags: 300, exportData: 200, issueUploadTarget: 400, verifyPurchase: 100 };
+export const REQUEST_LIMITS = {
+  explainFlags: 300,
+  exportData: 200,
+  issueUploadTarget: 400,
+  refreshEntitlement: 100,
+  verifyPurchase: 200,
+};
 
 /** Requests in the 24 hours since the first of them. */
 export type RequestWindow = { endsAtMs: number; requestCount: number };

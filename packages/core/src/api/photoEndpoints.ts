@@ -21,7 +21,8 @@ export const photoEndpoints = {
     response: photoReferenceSchema.extend({ uploadUrl: z.string(), headers: z.record(z.string(), z.string()) }),
   },
   getPhotoUrl: { request: photoReferenceSchema, response: z.object({ url: z.string() }) },
-  deletePhoto: { request: photoReferenceSchema, response: z.object({}) },
+  /** `isDeleted` is false while a synced meal still refers to the photo. */
+  deletePhoto: { request: photoReferenceSchema, response: z.object({ isDeleted: z.boolean() }) },
   analyzePhoto: {
     request: meteredRequestSchema.extend(photoReferenceSchema.shape),
     response: z.discriminatedUnion('status', [
