@@ -5,7 +5,9 @@ import { Platform } from 'react-native';
 import type * as PlatformServices from '@/nativeServices';
 import { createFirebaseAuthService } from '@/services/auth/firebaseAuth';
 import type { Services } from '@/services/Services';
+import { browserStorage } from './browser/browserStorage';
 import { currentStack } from './currentStack';
+import { createFakeBilling } from './fakeBilling';
 
 function loadPlatformServices(): typeof PlatformServices {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Native modules throw when a browser evaluates them.
@@ -23,8 +25,9 @@ export function createDevelopmentServices(): Services {
     ...deviceServices,
     auth: createFirebaseAuthService(auth),
     crashReporter: { reportError: (error) => console.error(error) },
+    createBilling: createFakeBilling,
     functionsUrl: currentStack.functionsUrl,
-    storage: AsyncStorage,
+    storage: Platform.OS === 'web' ? browserStorage : AsyncStorage,
     supportEmail: 'support@gallwise.test',
   };
 }

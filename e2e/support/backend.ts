@@ -19,3 +19,8 @@ export async function revokePremium({ userId }) {
 export async function listStoredPhotoKeys({ userId }) {
   return (await sendControlRequest(localStack.functionsUrl, { userId })).photoKeys;
 }
+
+/** Sets `storeAnswer`, `storeAccountId` or `subscription` of the fake store. */
+export async function configureStore({ userId }, change) {
+  await sendControlRequest(localStack.functionsUrl, { ...change, userId });
+}

@@ -31,6 +31,7 @@ export function useQuota(kind: QuotaKind): Quota {
   const limit = useIsPremium() ? null : FREE_QUOTA_LIMITS[kind];
   const mirroredUsage = useAccount((state) => state.usage?.[kind]);
   const usage = mirroredUsage && Date.parse(mirroredUsage.resetsAt) > currentTimeMs ? mirroredUsage : undefined;
-  const usedCount = usage?.usedCount ?? 0;
+  // Scans made on Premium can exceed the free limit in the period in which Premium ends.
+  const usedCount = Math.min(usage?.usedCount ?? 0, limit ?? Infinity);
   return { usedCount, limit, isExhausted: limit !== null && usedCount >= limit, resetsAt: usage?.resetsAt ?? null };
 }

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { AuthService } from './auth/AuthService';
+import type { BillingService, BillingSession } from './billing/BillingService';
 import type { CrashReporter } from './crash/CrashReporter';
 import type { DateTimePickerProps } from './dateTimePicker/DateTimePickerProps';
 import type { DocumentService } from './documents/DocumentService';
@@ -21,6 +22,7 @@ export type DeviceServices = {
 export type Services = DeviceServices & {
   auth: AuthService;
   crashReporter: CrashReporter;
+  createBilling: (session: BillingSession) => BillingService;
   /** Address of the Cloud Functions, without a trailing slash. */
   functionsUrl: string;
   storage: KeyValueStorage;

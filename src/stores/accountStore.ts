@@ -1,4 +1,4 @@
-import { endpoints, type Entitlement, type Usage } from '@gallwise/core';
+import { endpoints, mergeAccountStatus, type Entitlement, type Usage } from '@gallwise/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getDeviceTimeZone } from '@/services/api/getDeviceTimeZone';
 import { getUserKeyPrefix } from '@/services/storage/KeyValueStorage';
@@ -31,10 +31,13 @@ export function createAccountStore({
   const store = createStore<AccountState>((set, get) => ({
     usage: null,
     entitlement: null,
-    applyStatus: ({ usage = get().usage ?? undefined, entitlement = get().entitlement ?? undefined }) => {
+    applyStatus: (status) => {
       if (signal.aborted) return;
-      set({ usage: usage ?? null, entitlement: entitlement ?? null });
-      cache.write({ usage, entitlement }).catch(crashReporter.reportError);
+      const { usage, entitlement } = mergeAccountStatus(get(), status);
+      set({ usage, entitlement });
+      cache
+        .write({ usage: usage ?? undefined, entitlement: entitlement ?? undefined })
+        .catch(crashReporter.reportError);
     },
     refresh: async () => {
       const status = await api

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '@/services/api/ApiClient';
 import { createHttpApiClient } from '@/services/api/httpApiClient';
 import type { AuthUser } from '@/services/auth/AuthService';
+import type { BillingService } from '@/services/billing/BillingService';
 import type { Services } from '@/services/Services';
 import { createAccountStore, type AccountState } from './accountStore';
 import { createAnalysisStore, type AnalysisState } from './analysisStore';
@@ -16,6 +17,7 @@ export type SessionEndReason = 'signedOut' | 'expired' | 'deleted';
 export type UserSession = {
   user: AuthUser;
   api: ApiClient;
+  billing: BillingService;
   signal: AbortSignal;
   accountStore: StoreApi<AccountState>;
   analysisStore: StoreApi<AnalysisState>;
@@ -45,10 +47,16 @@ export function openUserSession(
   const accountStore = createAccountStore(dependencies);
   const diaryStore = createDiaryStore(dependencies);
   const analysisStore = createAnalysisStore({ ...dependencies, diaryStore });
+  const billing = services.createBilling({
+    ...dependencies,
+    onEntitlement: (entitlement) => accountStore.getState().applyStatus({ entitlement }),
+  });
+  void billing.resumePurchases();
 
   return {
     user,
     api,
+    billing,
     signal,
     accountStore,
     analysisStore,
@@ -59,6 +67,7 @@ export function openUserSession(
       analysisStore.getState().refresh();
       void diaryStore.getState().syncNow();
       void accountStore.getState().refresh();
+      void billing.resumePurchases();
     },
     close: () => controller.abort(),
   };

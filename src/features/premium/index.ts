@@ -1,3 +1,5 @@
 import type { ScreenMap } from '@/navigation/routes';
+import { PaywallScreen } from './screens/PaywallScreen';
+import { SubscriptionScreen } from './screens/SubscriptionScreen';
 
-export const premiumScreens = {} satisfies ScreenMap;
+export const premiumScreens = { Paywall: PaywallScreen, Subscription: SubscriptionScreen } satisfies ScreenMap;

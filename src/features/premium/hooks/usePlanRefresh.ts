@@ -1,0 +1,28 @@
+import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useAccount, useSession } from '@/stores/hooks';
+
+/** Checks the plan with the store on mount, and on each return to the app, where the user may come from the store. */
+export function usePlanRefresh(): { isStale: boolean; refreshPlan: () => Promise<void> } {
+  const { billing } = useSession();
+  const refreshAccount = useAccount((state) => state.refresh);
+  const [isStale, setIsStale] = useState(false);
+  const refreshPlan = useCallback(
+    () =>
+      billing.getEntitlement().then(
+        () => setIsStale(false),
+        () => setIsStale(true),
+      ),
+    [billing],
+  );
+
+  useEffect(() => {
+    void refreshAccount();
+    void refreshPlan();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void refreshPlan();
+    });
+    return () => subscription.remove();
+  }, [refreshAccount, refreshPlan]);
+  return { isStale, refreshPlan };
+}
