@@ -6,7 +6,7 @@ import { DIARY_VARIANTS, type DiaryVariant, type Scenario, type SimulatedDiary }
 type Simulator = (options: { seed: number; dayCount: number; scenario: Scenario }) => SimulatedDiary;
 
 /** What a method tells one user. */
-type Findings = { namedFoods: string[]; topFood: string | undefined; hasStrongFood: boolean; hasFatTolerance: boolean };
+type Findings = { namedFoods: string[]; rankedFoods: string[]; hasStrongFood: boolean; hasFatTolerance: boolean };
 type Sample = { analysis: DiaryAnalysis; triggers: string[] };
 type Samples = Record<'none' | 'ingredient' | 'fat', Sample[]>;
 
@@ -17,13 +17,13 @@ const DAY_COUNT = 90;
 
 function getRuleFindings({ learnedTriggers }: DiaryAnalysis): Findings {
   const namedFoods = learnedTriggers.map(({ name }) => name);
-  return { namedFoods, topFood: namedFoods[0], hasStrongFood: namedFoods.length > 0, hasFatTolerance: false };
+  return { namedFoods, rankedFoods: namedFoods, hasStrongFood: namedFoods.length > 0, hasFatTolerance: false };
 }
 
 function getEvidenceFindings({ triggerRanking, fatTolerance }: DiaryAnalysis): Findings {
   return {
     namedFoods: triggerRanking.filter(({ evidenceGrade }) => evidenceGrade !== 'weak').map(({ name }) => name),
-    topFood: triggerRanking[0]?.name,
+    rankedFoods: triggerRanking.map(({ name }) => name),
     hasStrongFood: triggerRanking.some(({ evidenceGrade }) => evidenceGrade === 'strong'),
     hasFatTolerance: fatTolerance !== null,
   };
@@ -56,8 +56,9 @@ function computeMeasures(samples: Samples, getFindings: (analysis: DiaryAnalysis
   return {
     innocent: formatShare(ingredient!.flatMap((user) => user.namedFoods.map((name) => !user.triggers.includes(name)))),
     named: formatShare(ingredient!.flatMap((user) => user.triggers.map((name) => user.namedFoods.includes(name)))),
+    ranked: formatShare(ingredient!.flatMap((user) => user.triggers.map((name) => user.rankedFoods.includes(name)))),
     'top wrong': formatShare(
-      ingredient!.flatMap((user) => (user.topFood ? [!user.triggers.includes(user.topFood)] : [])),
+      ingredient!.flatMap((user) => user.rankedFoods.slice(0, 1).map((name) => !user.triggers.includes(name))),
     ),
     'strong (none)': formatShare(none!.map((user) => user.hasStrongFood)),
     'strong (fat)': formatShare(fat!.map((user) => user.hasStrongFood)),
@@ -75,6 +76,7 @@ export async function evaluate(dataDirectory: string): Promise<void> {
     `Simulated diaries, not clinical data: ${DIARY_COUNT} per scenario, ${DAY_COUNT} days, from seed ${FIRST_SEED}`,
   );
   console.log('innocent: named foods that are no trigger; named: true triggers graded moderate or strong');
+  console.log('ranked: true triggers anywhere in the ranking; foods always eaten together are ranked, but not named');
   console.log('top wrong: non-empty rankings; strong: users with a strong food (learning rule: any learned trigger)');
   console.table({
     'Learning rule': computeMeasures(samples, getRuleFindings),
@@ -82,6 +84,7 @@ export async function evaluate(dataDirectory: string): Promise<void> {
     Target: {
       innocent: '<= 10%',
       named: '>= 60%',
+      ranked: '',
       'top wrong': '<= 15%',
       'strong (none)': '<= 2%',
       'strong (fat)': '<= 2%',

@@ -20,6 +20,9 @@ import { i18n } from '@/locales/i18n';
 
 const { t } = i18n;
 
+const MIN_QUARTILE_COUNT = 6;
+const NO_BREAK_SPACE = '\u00A0';
+
 export function getDayTimestamp(dayKey: string): string {
   return `${dayKey}T12:00:00Z`;
 }
@@ -104,13 +107,12 @@ export function formatTotals({
   return totals.map((total) => ({ ...total, label: t(`patterns.totals.${total.id}`) }));
 }
 
-const MIN_QUARTILE_COUNT = 6;
-
 /** Says how many attacks the median delay rests on, and how widely they spread. */
 export function formatDelayBasis(delayMinutes: Distribution): string {
   const { count, lowerQuartile, upperQuartile } = delayMinutes;
-  const range = formatSpread(delayMinutes, formatDuration);
-  const middleRange = formatSpread({ ...delayMinutes, min: lowerQuartile, max: upperQuartile }, formatDuration);
+  const formatDelay = (minutes: number): string => formatDuration(minutes).replaceAll(' ', NO_BREAK_SPACE);
+  const range = formatSpread(delayMinutes, formatDelay);
+  const middleRange = formatSpread({ ...delayMinutes, min: lowerQuartile, max: upperQuartile }, formatDelay);
   return [
     t('patterns.delay.basis', { count }),
     range && t('patterns.delay.range', { range }),
@@ -128,5 +130,5 @@ export function formatEvidenceGrade({
 }
 
 export function formatEvidenceGap(gap: EvidenceGap, part: 'reason' | 'nextStep'): string {
-  return gap.kind === 'rivalFood' ? t(`patterns.gaps.rivalFood.${part}`, gap) : t(`patterns.gaps.${gap.kind}.${part}`);
+  return 'rivalName' in gap ? t(`patterns.gaps.${gap.kind}.${part}`, gap) : t(`patterns.gaps.${gap.kind}.${part}`);
 }

@@ -44,7 +44,7 @@ export const patterns = {
     moderate: 'It is the likeliest cause of this pain, but chance or another food could still be behind it.',
   },
   together: {
-    reason: "You have only logged these together, so your diary can't tell them apart.",
+    reason: "You have only logged these together, so your diary can't tell them apart. It may be just one of them.",
     nextStep: 'Meals that happen to have one of them without the rest will tell them apart.',
   },
   gaps: {
@@ -67,6 +67,10 @@ export const patterns = {
     rivalFood: {
       reason: 'You also had {{rivalName}} before most of these attacks.',
       nextStep: 'Days when you happen to eat it without {{rivalName}} will show which of them matters.',
+    },
+    classMember: {
+      reason: 'Most of its painful meals had {{rivalName}}. Other kinds may or may not hurt.',
+      nextStep: 'When you log it, name the kind, so that your diary can compare them.',
     },
     highFat: {
       reason: 'Most of its painful meals were high in fat, which may be the real cause.',
@@ -108,6 +112,7 @@ export const patterns = {
   trigger: {
     title: 'Trigger',
     mealsTitle: 'Meals with it',
+    mealsHint: "Each shows today's score.",
     painAfter: 'Pain {{delay}} later',
     hiddenMeals_one: '{{count}} older meal is counted above. The free plan lists the last 30 days.',
     hiddenMeals_other: '{{count}} older meals are counted above. The free plan lists the last 30 days.',
@@ -192,8 +197,8 @@ export const patterns = {
   safe: {
     title: 'Safe so far',
     hint: "Eaten in this period and never followed by pain. That is no promise, so each shows today's score.",
-    count_one: 'No pain logged, eaten once',
-    count_other: 'No pain logged, eaten {{count}} times',
+    count_one: 'Eaten once',
+    count_other: 'Eaten {{count}} times',
     empty: 'A meal shows here 24 hours after you eat it, if no pain has ever followed it.',
     showMore: 'Show more meals',
   },

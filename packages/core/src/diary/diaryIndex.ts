@@ -3,27 +3,36 @@ import { getMealOutcome, LINK_WINDOW_MS, sliceTimeRange } from './links';
 import { TASK_BATCH_SIZE, type Task } from './task';
 import type { DiaryAttack, DiaryIndex, DiaryInput, DiaryMeal, IndexedAttack, IndexedMeal } from './types';
 
+function parseTimestamp(fieldName: string, timestamp: string): number {
+  const timeMs = Date.parse(timestamp);
+  if (Number.isNaN(timeMs)) throw new RangeError(`${fieldName} must be an ISO 8601 timestamp, received ${timestamp}`);
+  return timeMs;
+}
+
 export function* indexDiary<MealRecord extends DiaryMeal, AttackRecord extends DiaryAttack>(
   diary: DiaryInput<MealRecord, AttackRecord>,
 ): Task<DiaryIndex<MealRecord, AttackRecord>> {
-  const currentTimeMs = Date.parse(diary.currentTime);
-  if (Number.isNaN(currentTimeMs)) {
-    throw new RangeError(`currentTime must be an ISO 8601 timestamp, received ${diary.currentTime}`);
-  }
+  const currentTimeMs = parseTimestamp('currentTime', diary.currentTime);
 
   const meals: IndexedMeal<MealRecord>[] = [];
   for (const record of diary.meals) {
     if (!record.eatenAt) continue;
-    meals.push({ record, index: 0, eatenAtMs: Date.parse(record.eatenAt), outcome: 'unknown', attacks: [] });
+    meals.push({
+      record,
+      index: 0,
+      eatenAtMs: parseTimestamp('eatenAt', record.eatenAt),
+      outcome: 'unknown',
+      attacks: [],
+    });
     if (meals.length % TASK_BATCH_SIZE === 0) yield;
   }
-  meals.sort((left, right) => right.eatenAtMs - left.eatenAtMs);
+  meals.sort((left, right) => right.eatenAtMs - left.eatenAtMs || (left.record.id < right.record.id ? -1 : 1));
   yield;
 
   const attacks = diary.attacks
     .map((record): IndexedAttack<MealRecord, AttackRecord> => ({
       record,
-      startedAtMs: Date.parse(record.startedAt),
+      startedAtMs: parseTimestamp('startedAt', record.startedAt),
       meals: [],
     }))
     .sort((left, right) => right.startedAtMs - left.startedAtMs);

@@ -49,6 +49,23 @@ test('a parent class is learned from different members, but not from one', () =>
   expect(getLearnedWeights(createDinnerDiary(repeatRow(2, [['cheddar'], true])))).toEqual([['cheddar', 1]]);
 });
 
+test('a food keeps the one word that the diary uses for it', () => {
+  expect(getLearnedWeights(createDinnerDiary(repeatRow(2, [['Prawns'], true])))).toEqual([['prawns', 1]]);
+});
+
+test('tolerated members of a class do not hide the food itself', () => {
+  const diary = createDinnerDiary([...repeatRow(2, [['cream'], true]), ...repeatRow(5, [['sour cream'], false])]);
+  expect(getLearnedWeights(diary)).toEqual([['cream', 1]]);
+});
+
+test('a cooking method is learned across foods', () => {
+  const diary = createDinnerDiary([
+    [['fried chicken'], true],
+    [['deep-fried cod'], true],
+  ]);
+  expect(getLearnedWeights(diary)).toEqual([['fried food', 1]]);
+});
+
 test('water and salt are never learned', () => {
   const diary = createDinnerDiary(repeatRow(2, [['Water', 'shrimp', 'sea salt'], true]));
   expect(getLearnedWeights(diary)).toEqual([['shrimp', 1]]);

@@ -66,7 +66,7 @@ const BACKGROUND_SHARES: Grid = [
 ];
 
 /** Fat thresholds, as quantiles of the user's own meals. */
-const FAT_THRESHOLD_QUANTILES = [0.25, 0.45, 0.6, 0.72, 0.82, 0.9, 0.96];
+const FAT_THRESHOLD_QUANTILES = [0.3, 0.55, 0.72, 0.85, 0.94];
 /** Total hazard from fat, as a multiple of the diary's episode count. */
 const FAT_SHARES: Grid = [
   [0.3, 0.2],
@@ -74,13 +74,16 @@ const FAT_SHARES: Grid = [
   [0.9, 0.35],
   [1.8, 0.1],
 ];
-/** Fat above this quantile adds no hazard, so that one mistyped amount cannot dominate. */
-const FAT_CAP_QUANTILE = 0.99;
+/** This many of the fattiest meals get one hazard, so that a mistyped amount cannot dominate. */
+const CAPPED_MEAL_COUNT = 2;
 const FAT_RESPONSE_PRIOR = 0.45;
 /** Prior that any meal can start an attack, as it appears when mostly the meals before attacks are logged. */
 const UNIFORM_RESPONSE_PRIOR = 0.05;
 
-/** Stands in for a missing `fatGrams`. */
+/** Corresponds to an attack probability above 0.99. */
+const MAX_MEAL_HAZARD = 5;
+
+const BASE_FAT_GRAMS = 2;
 const TYPICAL_FAT_GRAMS: Record<FatLevel, number> = { low: 0, medium: 4, high: 12 };
 
 function getDelayDensity(delayHours: number, medianHours: number): number {
@@ -112,21 +115,29 @@ function createBackgrounds(index: DiaryIndex, episodes: IndexedAttack[]): Hypoth
   });
 }
 
-/** Returns fat grams by meal index. A missing figure is estimated from fat levels, scaled to the known figures. */
-function* imputeFatGrams(meals: IndexedMeal[]): Task<number[]> {
+/**
+ * Returns two measures of fat, each by meal index: the logged grams, and their geometric mean with an estimate from
+ * fat levels, which predicts better when portions are guessed badly. The estimate also replaces a missing figure.
+ */
+function* getFatMeasures(meals: IndexedMeal[]): Task<number[][]> {
   const estimates: number[] = [];
-  let knownTotal = TYPICAL_FAT_GRAMS.high;
+  let loggedTotal = TYPICAL_FAT_GRAMS.high;
   let estimatedTotal = TYPICAL_FAT_GRAMS.high;
   for (const { record, index } of meals) {
-    const estimate = record.ingredients.reduce((total, { fatLevel }) => total + TYPICAL_FAT_GRAMS[fatLevel], 0);
+    const estimate = record.ingredients.reduce(
+      (total, { fatLevel }) => total + TYPICAL_FAT_GRAMS[fatLevel],
+      BASE_FAT_GRAMS,
+    );
     estimates.push(estimate);
     if (typeof record.fatGrams === 'number') {
-      knownTotal += record.fatGrams;
+      loggedTotal += record.fatGrams;
       estimatedTotal += estimate;
     }
     if (index % TASK_BATCH_SIZE === 0) yield;
   }
-  return meals.map(({ record, index }) => record.fatGrams ?? (estimates[index]! * knownTotal) / estimatedTotal);
+  const scale = loggedTotal / estimatedTotal;
+  const loggedGrams = meals.map(({ record, index }) => record.fatGrams ?? scale * estimates[index]!);
+  return [loggedGrams, loggedGrams.map((grams, index) => Math.sqrt(grams * scale * estimates[index]!))];
 }
 
 function* createFatResponses(
@@ -134,39 +145,39 @@ function* createFatResponses(
   exposures: AttackModel['exposures'],
   episodeCount: number,
 ): Task<FatHypothesis[]> {
-  const fatGrams = yield* imputeFatGrams(index.meals);
-  const knownMeals = index.meals.filter(({ outcome }) => outcome !== 'unknown');
-  yield;
-  const sortedFatGrams = new Float64Array(knownMeals.map((meal) => fatGrams[meal.index]!)).sort();
-  const capGrams = getQuantile(sortedFatGrams, FAT_CAP_QUANTILE);
-
-  const responses: FatHypothesis[] = [
-    {
-      prior: 1 - FAT_RESPONSE_PRIOR - UNIFORM_RESPONSE_PRIOR,
-      values: exposures.map(() => 1),
-      totalHazard: 0,
-      thresholdGrams: null,
-    },
-  ];
-  const addResponses = (prior: number, thresholdGrams: number | null, getDose: (grams: number) => number): void => {
-    const totalDose = sortedFatGrams.reduce((total, grams) => total + getDose(grams), 0);
-    if (totalDose === 0) return;
-    for (const [share, sharePrior] of FAT_SHARES) {
+  const createResponses = (
+    prior: number,
+    thresholdGrams: number | null,
+    doses: number[],
+    totalDose: number,
+  ): FatHypothesis[] =>
+    FAT_SHARES.map(([share, sharePrior]) => {
       const totalHazard = share * episodeCount;
-      const values = exposures.map(({ meal }) =>
-        Math.exp(Math.min(5, (totalHazard * getDose(fatGrams[meal.index]!)) / totalDose)),
-      );
-      responses.push({ prior: prior * sharePrior, values, totalHazard, thresholdGrams });
-    }
-  };
+      const values = doses.map((dose) => Math.exp(Math.min(MAX_MEAL_HAZARD, (totalHazard * dose) / totalDose)));
+      return { prior: prior * sharePrior, values, totalHazard, thresholdGrams };
+    });
 
-  addResponses(UNIFORM_RESPONSE_PRIOR, null, () => 1);
-  for (const quantile of FAT_THRESHOLD_QUANTILES) {
+  const fatMeasures = yield* getFatMeasures(index.meals);
+  const knownMeals = index.meals.filter(({ outcome }) => outcome !== 'unknown');
+  const ones = exposures.map(() => 1);
+  const responses = [
+    { prior: 1 - FAT_RESPONSE_PRIOR - UNIFORM_RESPONSE_PRIOR, values: ones, totalHazard: 0, thresholdGrams: null },
+    ...createResponses(UNIFORM_RESPONSE_PRIOR, null, ones, knownMeals.length),
+  ];
+  const prior = FAT_RESPONSE_PRIOR / (fatMeasures.length * FAT_THRESHOLD_QUANTILES.length);
+  for (const fatGrams of fatMeasures) {
     yield;
-    const thresholdGrams = getQuantile(sortedFatGrams, quantile);
-    const getDose = (grams: number): number =>
-      grams > thresholdGrams ? Math.min(grams, capGrams) - thresholdGrams : 0;
-    addResponses(FAT_RESPONSE_PRIOR / FAT_THRESHOLD_QUANTILES.length, thresholdGrams, getDose);
+    const sortedGrams = new Float64Array(knownMeals.map((meal) => fatGrams[meal.index]!)).sort();
+    const capGrams = sortedGrams[Math.max(0, sortedGrams.length - CAPPED_MEAL_COUNT)]!;
+    for (const quantile of FAT_THRESHOLD_QUANTILES) {
+      yield;
+      const thresholdGrams = getQuantile(sortedGrams, quantile);
+      const getDose = (grams: number): number =>
+        grams > thresholdGrams ? Math.min(grams, capGrams) - thresholdGrams : 0;
+      const totalDose = sortedGrams.reduce((total, grams) => total + getDose(grams), 0);
+      const doses = exposures.map(({ meal }) => getDose(fatGrams[meal.index]!));
+      if (totalDose > 0) responses.push(...createResponses(prior, thresholdGrams, doses, totalDose));
+    }
   }
   return responses;
 }

@@ -26,17 +26,21 @@ export type Evidence = {
   fatThresholds: { thresholdGrams: number; probability: number }[];
 };
 
+export const GRADE_RANKS: Record<EvidenceGrade, number> = { strong: 0, moderate: 1, weak: 2 };
+
 const STRONG_PROBABILITY = 0.9;
 const MODERATE_PROBABILITY = 0.5;
 
 /** `attackCount` counts separate attacks, so that two meals before one attack are not a repetition. */
 export function getEvidenceGrade(probability: number, attackCount: number): EvidenceGrade {
-  if (attackCount < MIN_PAINFUL_MEAL_COUNT || probability < MODERATE_PROBABILITY) return 'weak';
-  return probability < STRONG_PROBABILITY ? 'moderate' : 'strong';
+  if (attackCount < MIN_PAINFUL_MEAL_COUNT) return 'weak';
+  if (probability >= STRONG_PROBABILITY) return 'strong';
+  return probability >= MODERATE_PROBABILITY ? 'moderate' : 'weak';
 }
 
 function getFoodEvidence(candidates: Candidate[], probabilities: number[]): Evidence['foods'] {
   const foods: Evidence['foods'] = new Map();
+  const classProbabilities = new Map<string, number>();
   candidates.forEach(({ members, mealCount }, index) => {
     const probability = probabilities[index]!;
     for (const { food, priorShare } of members) {
@@ -50,11 +54,12 @@ function getFoodEvidence(candidates: Candidate[], probabilities: number[]): Evid
       foods.set(food.id, evidence);
       evidence.ownProbability += probability * priorShare;
       evidence.groupProbability += probability;
+      if (mealCount === food.mealSets[0]!.mealCount) classProbabilities.set(food.id, probability * priorShare);
       if (mealCount === food.mealCount) evidence.groupId = `#${index}`;
     }
   });
   for (const evidence of foods.values()) {
-    for (const id of getParentIds(evidence.food)) evidence.inheritedProbability += foods.get(id)?.ownProbability ?? 0;
+    for (const id of getParentIds(evidence.food)) evidence.inheritedProbability += classProbabilities.get(id) ?? 0;
   }
   return foods;
 }
@@ -67,10 +72,12 @@ export function* weighEvidence(index: DiaryIndex): Task<Evidence> {
   const posterior = yield* samplePosterior(model, candidates);
   return {
     foods: getFoodEvidence(candidates, posterior.triggerProbabilities),
-    fatThresholds: model.fatResponses.flatMap(({ thresholdGrams }, responseIndex) =>
-      thresholdGrams === null
-        ? []
-        : [{ thresholdGrams, probability: posterior.fatResponseProbabilities[responseIndex]! }],
-    ),
+    fatThresholds: model.fatResponses
+      .flatMap(({ thresholdGrams }, responseIndex) =>
+        thresholdGrams === null
+          ? []
+          : [{ thresholdGrams, probability: posterior.fatResponseProbabilities[responseIndex]! }],
+      )
+      .sort((left, right) => left.thresholdGrams - right.thresholdGrams),
   };
 }

@@ -15,22 +15,45 @@ const TRIGGER_STRENGTHS = [0.2, 0.4, 0.6, 0.85].map((probability) => ({
   hazard: -Math.log(1 - probability),
   odds: probability / (1 - probability),
 }));
-const MAX_TRIGGER_COUNT = 8;
+const MAX_TRIGGER_COUNT = 16;
 /** Mean of the Poisson prior on the number of triggers. */
 const EXPECTED_TRIGGER_COUNT = 2;
 
 /** Sweeps times exposures. Short diaries, whose posterior is widest, get the most sweeps. */
-const SAMPLING_BUDGET = 40_000;
-const MIN_SWEEP_COUNT = 60;
-const MAX_SWEEP_COUNT = 200;
-const BURN_IN_SWEEP_COUNT = 10;
+const SAMPLING_BUDGET = 12_000;
+const MIN_SWEEP_COUNT = 24;
+const MAX_SWEEP_COUNT = 150;
+const BURN_IN_SWEEP_COUNT = 6;
 /** Fixed, so that one diary always gives one result. */
 const SEED = 1;
+const NEGLIGIBLE_LOG_RATIO = -12;
+/** Hypotheses or candidates evaluated between two yields. */
+const YIELD_INTERVAL = 16;
 
 /** Sampling error can carry an estimate past 1, and half of it must stay below one half. */
 const MAX_PROBABILITY = 0.999;
 
 type Trigger = { candidateIndex: number; odds: number };
+
+/** Index 0 of a slot's distribution leaves the slot empty; the others enumerate candidates, then strengths. */
+function decodeTrigger(index: number): Trigger | null {
+  if (index === 0) return null;
+  const { odds } = TRIGGER_STRENGTHS[(index - 1) % TRIGGER_STRENGTHS.length]!;
+  return { candidateIndex: Math.floor((index - 1) / TRIGGER_STRENGTHS.length), odds };
+}
+
+/** Returns the sum of `log(offset + scale * value)`, with one logarithm per run of factors that cannot overflow. */
+function sumLogarithms(values: number[], offset: number, scale: number): number {
+  let sum = 0;
+  let product = 1;
+  for (let index = 0; index < values.length; index++) {
+    product *= offset + scale * values[index]!;
+    if (product > 1e-150 && product < 1e150) continue;
+    sum += Math.log(product);
+    product = 1;
+  }
+  return sum + Math.log(product);
+}
 
 function normalizeLogWeights(logWeights: number[]): number[] {
   const maxLogWeight = logWeights.reduce((max, logWeight) => (logWeight > max ? logWeight : max));
@@ -77,7 +100,8 @@ export function* samplePosterior(model: AttackModel, candidates: Candidate[]): T
     return factors;
   }
 
-  function computeEpisodeRates({ delay, background, fatResponse }: typeof state, triggerFactors: number[]): number[] {
+  function computeEpisodeRates(triggerFactors: number[]): number[] {
+    const { delay, background, fatResponse } = state;
     const rates = background.values.slice();
     const fatFactors = fatResponse.values;
     const densities = delay.values;
@@ -88,24 +112,37 @@ export function* samplePosterior(model: AttackModel, candidates: Candidate[]): T
   }
 
   /** Redraws `parameter` and returns its conditional distribution. */
-  function updateParameter(parameter: keyof typeof state, hypotheses: Hypothesis[]): number[] {
+  function* updateParameter(parameter: keyof typeof state, hypotheses: Hypothesis[]): Task<number[]> {
     const triggerFactors = computeTriggerFactors();
-    const probabilities = normalizeLogWeights(
-      hypotheses.map((hypothesis) => {
-        let logWeight = Math.log(hypothesis.prior) - hypothesis.totalHazard;
-        for (const rate of computeEpisodeRates({ ...state, [parameter]: hypothesis }, triggerFactors))
-          logWeight += Math.log(rate);
-        return logWeight;
-      }),
-    );
+    const logWeights: number[] = [];
+    for (const hypothesis of hypotheses) {
+      state[parameter] = hypothesis;
+      logWeights.push(
+        Math.log(hypothesis.prior) - hypothesis.totalHazard + sumLogarithms(computeEpisodeRates(triggerFactors), 0, 1),
+      );
+      if (logWeights.length % YIELD_INTERVAL === 0) yield;
+    }
+    const probabilities = normalizeLogWeights(logWeights);
     state[parameter] = hypotheses[sampleIndex(probabilities, getRandom())]!;
     return probabilities;
   }
 
-  /** Returns the distribution of an empty slot over (candidate, strength) pairs; the last entry leaves it empty. */
-  function computeSlotDistribution(): number[] {
+  function sumByEpisode(exposureIndexes: number[], values: number[]): number[] {
+    const sums: number[] = [];
+    let episodeIndex = -1;
+    for (let position = 0; position < exposureIndexes.length; position++) {
+      const index = exposureIndexes[position]!;
+      if (episodeIndexes[index] === episodeIndex) sums[sums.length - 1]! += values[index]!;
+      else sums.push(values[index]!);
+      episodeIndex = episodeIndexes[index]!;
+    }
+    return sums;
+  }
+
+  /** Returns the distribution of an empty slot over (candidate, strength) pairs; see `decodeTrigger`. */
+  function* computeSlotDistribution(): Task<number[]> {
     const triggerFactors = computeTriggerFactors();
-    const rates = computeEpisodeRates(state, triggerFactors);
+    const rates = computeEpisodeRates(triggerFactors);
     const gains = triggerFactors.map(
       (factor, index) =>
         (factor * state.fatResponse.values[index]! * state.delay.values[index]!) / rates[episodeIndexes[index]!]!,
@@ -113,27 +150,20 @@ export function* samplePosterior(model: AttackModel, candidates: Candidate[]): T
     const activeIndexes = slots.flatMap((trigger) => (trigger ? [trigger.candidateIndex] : []));
     const slotOdds = EXPECTED_TRIGGER_COUNT / (MAX_TRIGGER_COUNT - activeIndexes.length);
 
-    const logWeights: number[] = [];
-    candidates.forEach(({ priorWeight, mealCount }, candidateIndex) => {
-      const indexes = candidateExposures[candidateIndex]!;
-      const logPrior = activeIndexes.includes(candidateIndex)
-        ? -Infinity
-        : Math.log((slotOdds * priorWeight) / TRIGGER_STRENGTHS.length);
+    const logWeights = [0];
+    for (let candidateIndex = 0; candidateIndex < candidates.length; candidateIndex++) {
+      const { priorWeight, mealCount } = candidates[candidateIndex]!;
+      const episodeGains = sumByEpisode(candidateExposures[candidateIndex]!, gains);
+      const logPrior = Math.log((slotOdds * priorWeight) / TRIGGER_STRENGTHS.length);
+      let logRatio = activeIndexes.includes(candidateIndex) ? -Infinity : 0;
       for (const { hazard, odds } of TRIGGER_STRENGTHS) {
-        let logWeight = logPrior - hazard * mealCount;
-        let episodeGain = 0;
-        for (let position = 0; position < indexes.length; position++) {
-          const index = indexes[position]!;
-          episodeGain += gains[index]!;
-          if (position + 1 < indexes.length && episodeIndexes[indexes[position + 1]!] === episodeIndexes[index])
-            continue;
-          logWeight += Math.log(1 + odds * episodeGain);
-          episodeGain = 0;
-        }
-        logWeights.push(logWeight);
+        // Once a strength is ruled out by the meals without pain, so is every greater one.
+        logRatio =
+          logRatio < NEGLIGIBLE_LOG_RATIO ? -Infinity : sumLogarithms(episodeGains, 1, odds) - hazard * mealCount;
+        logWeights.push(logPrior + logRatio);
       }
-    });
-    logWeights.push(0);
+      if (candidateIndex % YIELD_INTERVAL === 0) yield;
+    }
     return normalizeLogWeights(logWeights);
   }
 
@@ -146,29 +176,24 @@ export function* samplePosterior(model: AttackModel, candidates: Candidate[]): T
   for (let sweep = -BURN_IN_SWEEP_COUNT; sweep < sweepCount; sweep++) {
     // Averaging conditional distributions has less variance than counting samples.
     const sweepWeight = sweep < 0 ? 0 : 1 / sweepCount;
-    updateParameter('fatResponse', model.fatResponses).forEach((probability, index) => {
+    const fatDistribution = yield* updateParameter('fatResponse', model.fatResponses);
+    fatDistribution.forEach((probability, index) => {
       fatResponseProbabilities[index]! += sweepWeight * probability;
     });
-    yield;
-    updateParameter('background', model.backgrounds);
-    updateParameter('delay', model.delays);
+    yield* updateParameter('background', model.backgrounds);
+    yield* updateParameter('delay', model.delays);
 
-    let distribution: number[] | null = null;
-    for (let slotIndex = 0; slotIndex < MAX_TRIGGER_COUNT; slotIndex++) {
-      yield;
-      // Consecutive empty slots share one conditional distribution.
-      if (slots[slotIndex]) distribution = null;
+    for (let slotIndex = 0; slotIndex < MAX_TRIGGER_COUNT;) {
       slots[slotIndex] = null;
-      distribution ??= computeSlotDistribution();
-      const emptyIndex = distribution.length - 1;
-      for (let index = 0; index < emptyIndex; index++) {
-        triggerProbabilities[Math.floor(index / TRIGGER_STRENGTHS.length)]! += sweepWeight * distribution[index]!;
+      const distribution = yield* computeSlotDistribution();
+      const firstSlotIndex = slotIndex;
+      // Consecutive empty slots share one conditional distribution.
+      do slots[slotIndex++] = decodeTrigger(sampleIndex(distribution, getRandom()));
+      while (slots[slotIndex - 1] === null && slots[slotIndex] === null);
+      const weight = sweepWeight * (slotIndex - firstSlotIndex);
+      for (let index = 1; index < distribution.length; index++) {
+        triggerProbabilities[decodeTrigger(index)!.candidateIndex]! += weight * distribution[index]!;
       }
-      const index = sampleIndex(distribution, getRandom());
-      if (index === emptyIndex) continue;
-      const { odds } = TRIGGER_STRENGTHS[index % TRIGGER_STRENGTHS.length]!;
-      slots[slotIndex] = { candidateIndex: Math.floor(index / TRIGGER_STRENGTHS.length), odds };
-      distribution = null;
     }
   }
   return {

@@ -1,7 +1,7 @@
 import { getPainfulRatio, MIN_PAINFUL_MEAL_COUNT } from '../diary/foodIndex';
 import type { LearnedTrigger } from '../diary/learnedTriggers';
 import type { DiaryIndex, IndexedMeal } from '../diary/types';
-import { getEvidenceGrade, type Evidence, type EvidenceGrade } from './evidence';
+import { getEvidenceGrade, GRADE_RANKS, type Evidence, type EvidenceGrade } from './evidence';
 
 export type RankedTrigger = {
   name: string;
@@ -12,6 +12,8 @@ export type RankedTrigger = {
   mealCount: number;
   /** Probability that this food is a trigger. Foods that cannot be told apart share their group's probability. */
   probability: number;
+  /** The part of `probability` that does not come from a parent class. */
+  ownProbability: number;
   evidenceGrade: EvidenceGrade;
 };
 
@@ -21,6 +23,17 @@ const MIN_SUSPECT_PROBABILITY = 0.3;
 /** Counts the attacks that first followed one of `meals`. */
 export function countSeparateAttacks(meals: IndexedMeal[]): number {
   return new Set(meals.flatMap(({ attacks }) => attacks.slice(-1))).size;
+}
+
+type RankingKey = Pick<RankedTrigger, 'evidenceGrade' | 'ownProbability' | 'painfulMealCount'>;
+
+/** Orders better evidence first, and a class before the members that only inherit its grade. */
+export function compareEvidence(left: RankingKey, right: RankingKey): number {
+  return (
+    GRADE_RANKS[left.evidenceGrade] - GRADE_RANKS[right.evidenceGrade] ||
+    right.ownProbability - left.ownProbability ||
+    right.painfulMealCount - left.painfulMealCount
+  );
 }
 
 /** Returns the learned triggers and the other suspects, best evidence first. */
@@ -46,10 +59,9 @@ export function rankTriggers(
       painfulMealCount,
       mealCount,
       probability,
+      ownProbability,
       evidenceGrade,
     });
   }
-  return ranking.sort(
-    (left, right) => right.probability - left.probability || right.painfulMealCount - left.painfulMealCount,
-  );
+  return ranking.sort(compareEvidence);
 }

@@ -6,7 +6,7 @@ import { matchesTrigger } from '../ingredients';
 import type { TriggerDismissal, TriggerWeight } from '../schemas';
 import { getEvidenceGrade, type Evidence, type EvidenceGrade } from './evidence';
 import { findEvidenceGap, type EvidenceGap } from './evidenceGap';
-import { countSeparateAttacks, rankTriggers } from './triggerRanking';
+import { compareEvidence, countSeparateAttacks, rankTriggers } from './triggerRanking';
 
 /** A food with neither weight is a suspect: it has evidence against it, but does not affect scores. */
 export type TriggerRowFood = { name: string; declaredWeight: number | null; learnedWeight: number | null };
@@ -14,8 +14,8 @@ export type TriggerRowFood = { name: string; declaredWeight: number | null; lear
 /** One row of the ranking: a food, or several that were only ever eaten together. */
 export type TriggerRow = MealSet & {
   foods: TriggerRowFood[];
-  /** Probability that one of `foods` is a trigger. */
-  probability: number;
+  /** Probability that one of `foods` is itself a trigger. */
+  ownProbability: number;
   evidenceGrade: EvidenceGrade;
   /** Why the evidence is weak; null for the other grades. */
   gap: EvidenceGap | null;
@@ -42,7 +42,7 @@ function* findMatchingMeals(index: DiaryIndex, triggerName: string): Task<Indexe
 }
 
 function createRow(meals: IndexedMeal[]): TriggerRow {
-  return { ...createMealSet(meals), foods: [], probability: 0, evidenceGrade: 'weak', gap: null };
+  return { ...createMealSet(meals), foods: [], ownProbability: 0, evidenceGrade: 'weak', gap: null };
 }
 
 /** Merges the ranking with the user's declared triggers and dismissals, best evidence first. */
@@ -69,16 +69,14 @@ export function* createTriggerRows(index: DiaryIndex, evidence: Evidence, choice
     rowsByGroupId.set(groupId, row);
     row.foods.push(food);
     if (!foodEvidence) continue;
-    row.probability = Math.min(1, row.probability + foodEvidence.ownProbability + foodEvidence.inheritedProbability);
-    row.evidenceGrade = getEvidenceGrade(row.probability, countSeparateAttacks(row.meals));
+    row.ownProbability += foodEvidence.ownProbability;
+    row.evidenceGrade = getEvidenceGrade(
+      row.ownProbability + foodEvidence.inheritedProbability,
+      countSeparateAttacks(row.meals),
+    );
   }
 
-  const rows = [...rowsByGroupId.values()].sort(
-    (left, right) =>
-      Number(left.evidenceGrade === 'weak') - Number(right.evidenceGrade === 'weak') ||
-      right.probability - left.probability ||
-      right.painfulMealCount - left.painfulMealCount,
-  );
+  const rows = [...rowsByGroupId.values()].sort(compareEvidence);
   for (const [rowIndex, row] of rows.entries()) {
     if (row.evidenceGrade === 'weak') row.gap = findEvidenceGap(row, rows.slice(0, rowIndex), evidence);
     yield;

@@ -1,28 +1,11 @@
 import type { SafeMeal } from '@gallwise/core';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ListGroup, Section, Text } from '@/components/kit';
-import { MealRow } from '@/components/meal';
-import { useAssessment } from '@/hooks/useAssessment';
+import { RescoredMealRow } from './RescoredMealRow';
 
 const INITIAL_ROW_COUNT = 4;
 const PAGE_ROW_COUNT = 12;
-
-/** Shows today's score: a trigger learned since the meal was saved may have lowered it. */
-function SafeMealRow({ meal, mealCount }: SafeMeal): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const assessment = useAssessment(meal);
-  const { score, band } = assessment?.status === 'scored' ? assessment : { score: null, band: null };
-  return (
-    <MealRow
-      meal={{ ...meal, score, band }}
-      hint={t('patterns.safe.count', { count: mealCount })}
-      onPress={() => navigation.navigate('MealDetail', { mealId: meal.id })}
-    />
-  );
-}
 
 export function SafeMealsSection({ safeMeals }: { safeMeals: SafeMeal[] }): ReactNode {
   const { t } = useTranslation();
@@ -41,8 +24,8 @@ export function SafeMealsSection({ safeMeals }: { safeMeals: SafeMeal[] }): Reac
         </Card>
       ) : (
         <ListGroup>
-          {safeMeals.slice(0, rowLimit).map((safeMeal) => (
-            <SafeMealRow key={safeMeal.meal.id} {...safeMeal} />
+          {safeMeals.slice(0, rowLimit).map(({ meal, mealCount }) => (
+            <RescoredMealRow key={meal.id} meal={meal} hint={t('patterns.safe.count', { count: mealCount })} />
           ))}
         </ListGroup>
       )}

@@ -1,8 +1,9 @@
 import { findRecordedWarningSigns, getAttackDurationMinutes, getDelayMinutes, html } from '@gallwise/core';
 import type { HtmlContent, HtmlFragment, PeriodSummary } from '@gallwise/core';
+import { formatWarningSign } from '@/components/attack/attackText';
 import { formatDate, formatDuration, formatGrams, formatTime } from '@/locales/formatters';
 import { i18n } from '@/locales/i18n';
-import { formatNameList, formatWarningSign, isOrdinarySymptom } from './reportText';
+import { formatNameList, isOrdinarySymptom } from './reportText';
 
 const { t } = i18n;
 

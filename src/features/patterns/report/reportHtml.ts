@@ -1,6 +1,6 @@
 import { html, type HtmlFragment, type Task } from '@gallwise/core';
 import { i18n } from '@/locales/i18n';
-import { themes } from '@/theme';
+import { lightPalette } from '@/theme/palettes';
 import { renderAttack } from './attackHtml';
 import { renderSummaryPage, type ReportContent } from './summaryHtml';
 
@@ -8,7 +8,7 @@ const { t } = i18n;
 
 /** Uses rules and weight, not fills, so that the report survives a monochrome printer. */
 function renderStyles(): HtmlFragment {
-  const { colors, tones } = themes.light;
+  const { colors, tones } = lightPalette;
   return html`<style>
     @page {
       margin: 40pt;

@@ -1,13 +1,7 @@
-import { PROLONGED_PAIN_HOURS, SEVERE_PAIN_LEVEL, WARNING_SIGNS, type Symptom, type WarningSign } from '@gallwise/core';
+import { WARNING_SIGNS, type Symptom } from '@gallwise/core';
 import { i18n } from '@/locales/i18n';
 
 const { t } = i18n;
-
-export function formatWarningSign(sign: WarningSign): string {
-  return sign === 'severePain' || sign === 'prolongedPain'
-    ? t(`attack.painSigns.${sign}`, { level: SEVERE_PAIN_LEVEL, hours: PROLONGED_PAIN_HOURS })
-    : t(`attack.symptoms.${sign}`);
-}
 
 export function isOrdinarySymptom(symptom: Symptom): boolean {
   return !WARNING_SIGNS.some((sign) => sign === symptom);

@@ -1,5 +1,6 @@
 import { html } from '@gallwise/core';
 import type { DiagnosisStatus, FatTolerance, HtmlFragment, PeriodSummary, TriggerRow } from '@gallwise/core';
+import { formatWarningSign } from '@/components/attack/attackText';
 import { capitalizeFirstLetter, formatDate, formatDuration } from '@/locales/formatters';
 import { i18n } from '@/locales/i18n';
 import {
@@ -11,7 +12,7 @@ import {
   formatTotals,
   formatWeights,
 } from '../formatters';
-import { formatNameList, formatWarningSign, isOrdinarySymptom } from './reportText';
+import { formatNameList, isOrdinarySymptom } from './reportText';
 import { renderTimeline } from './timelineHtml';
 
 const { t } = i18n;

@@ -4,14 +4,15 @@ import ChartBar from 'lucide-react-native/icons/chart-bar';
 import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, EmptyState, Notice, Pill, Screen, ScreenHeader, Text } from '@/components/kit';
-import { DisclaimerFooter, MealRow } from '@/components/meal';
+import { Button, Column, EmptyState, Notice, Pill, Screen, ScreenHeader, Section } from '@/components/kit';
+import { DisclaimerFooter } from '@/components/meal';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useHistoryStartMs } from '@/hooks/usePlan';
 import { formatDayAndTime, formatDuration } from '@/locales/formatters';
 import type { ScreenProps } from '@/navigation/routes';
 import { createStyles } from '@/theme';
 import { PatternsGate } from '../components/PatternsGate';
+import { RescoredMealRow } from '../components/RescoredMealRow';
 import { TriggerDetails } from '../components/TriggerDetails';
 import { usePatterns } from '../hooks/usePatterns';
 
@@ -47,20 +48,16 @@ function TriggerMeals({ route, navigation }: ScreenProps<'TriggerMeals'>): React
         <Column gap="section">
           <TriggerDetails {...details} />
           {meals.length > 0 && (
-            <Text variant="subheading" role="heading">
-              {t('patterns.trigger.mealsTitle')}
-            </Text>
+            <Section title={t('patterns.trigger.mealsTitle')} hint={t('patterns.trigger.mealsHint')}>
+              {null}
+            </Section>
           )}
         </Column>
       }
       renderItem={({ item: { index: mealIndex, outcome, attacks, eatenAtMs } }) => {
         const meal = index.meals[mealIndex]!.record;
         return (
-          <MealRow
-            meal={meal}
-            hint={formatDayAndTime(meal.eatenAt!, currentTimeMs)}
-            onPress={() => navigation.navigate('MealDetail', { mealId: meal.id })}
-          >
+          <RescoredMealRow meal={meal} hint={formatDayAndTime(meal.eatenAt!, currentTimeMs)}>
             {outcome === 'painful' ? (
               <Pill
                 tone="accent"
@@ -71,7 +68,7 @@ function TriggerMeals({ route, navigation }: ScreenProps<'TriggerMeals'>): React
             ) : (
               <Pill label={t(`patterns.outcomes.${outcome}`)} />
             )}
-          </MealRow>
+          </RescoredMealRow>
         );
       }}
       ListFooterComponent={
