@@ -13,6 +13,12 @@ function createNativeProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    // Several dependencies publish only ES modules under the `react-native` export condition.
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      '/node_modules/(?!.*(react-native|expo|react-navigation|standard-navigation|flash-list|@sentry|uuid))',
+    ],
     moduleNameMapper,
     modulePathIgnorePatterns,
   };

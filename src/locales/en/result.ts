@@ -8,5 +8,6 @@ export const result = {
   savedForLater: 'Saved for later',
   leave: { title: 'Discard this result?', message: "It isn't in your diary yet." },
   scanLabel: "Doesn't match? Scan the label",
+  ownLabel: 'From the label you scanned.',
   catalogCredit: 'Catalog data: Open Food Facts contributors (ODbL). Recipes change, so check the package.',
 } as const;

@@ -1,12 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssessmentView, EatenAtSheet } from '@/components/assessment';
-import { Button, Column, LoadingState, Notice, Row, Screen, ScreenHeader, Text, useToast } from '@/components/kit';
+import { Column, LoadingState, Notice, Row, Screen, ScreenHeader, Text, useToast } from '@/components/kit';
 import { MealPhoto } from '@/components/meal';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSaveMeal } from '@/hooks/useSaveMeal';
 import type { ScreenProps } from '@/navigation/routes';
 import { usePhotos } from '@/stores/hooks';
+import { ProductSource } from '../components/ProductSource';
 import { ResultActions } from '../components/ResultActions';
 import { useExplainedAssessment } from '../hooks/useExplainedAssessment';
 
@@ -80,19 +81,7 @@ function DraftResult({ navigation, route }: ScreenProps<'MealResult'>): ReactNod
         </Row>
         {assessment ? (
           <AssessmentView food={food} assessment={assessment} onFoodChange={setFood}>
-            {barcode && (
-              <Column gap="xs">
-                <Button
-                  variant="ghost"
-                  isCompact
-                  label={t('result.scanLabel')}
-                  onPress={() => navigation.navigate('LabelScan', { barcode, name: food.title })}
-                />
-                <Text variant="caption" color="muted" align="center">
-                  {t('result.catalogCredit')}
-                </Text>
-              </Column>
-            )}
+            {barcode && <ProductSource barcode={barcode} name={food.title} />}
           </AssessmentView>
         ) : (
           <LoadingState message={t('assessment.checkingHistory')} />
