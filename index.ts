@@ -7,6 +7,7 @@ import { createApp } from '@/App';
 import { readConfiguration } from '@/configuration';
 import { authPersistence, deviceServices } from '@/nativeServices';
 import { createFirebaseAuthService } from '@/services/auth/firebaseAuth';
+import { createStoreBilling } from '@/services/billing/storeBilling';
 import { startSentryReporter } from '@/services/crash/sentryReporter';
 
 const { firebase, functionsUrl, sentryDsn, supportEmail } = readConfiguration();
@@ -14,5 +15,13 @@ const crashReporter = startSentryReporter({ dsn: sentryDsn });
 const auth = createFirebaseAuthService(initializeAuth(initializeApp(firebase), { persistence: authPersistence }));
 
 registerRootComponent(
-  createApp({ ...deviceServices, auth, crashReporter, functionsUrl, storage: AsyncStorage, supportEmail }),
+  createApp({
+    ...deviceServices,
+    auth,
+    crashReporter,
+    createBilling: createStoreBilling,
+    functionsUrl,
+    storage: AsyncStorage,
+    supportEmail,
+  }),
 );

@@ -43,7 +43,7 @@ export async function renderApp(records) {
     DateTimePicker: NativeDateTimePicker,
     functionsUrl: 'https://functions.gallwise.test',
     network: { subscribe: subscribe(true) },
-    photoFiles: { getPhotoUri: async () => null },
+    photoFiles: { listPhotoKeys: async () => [], getPhotoUri: async () => null },
     storage: createMemoryStorage(),
     supportEmail: 'support@gallwise.test',
   });

@@ -76,7 +76,7 @@ export const legal = {
       },
       {
         heading: 'Fair use',
-        text: 'Unlimited scans are for one person. We may slow or suspend automated or abusive use.',
+        text: 'Unlimited scans are for one person. To stop automated use, Premium pauses after 200 photo scans, 2,000 barcode scans or 200 swaps in one day.',
       },
       {
         heading: 'Ending and changes',

@@ -12,6 +12,7 @@ export const settings = {
   profile: 'Profile',
   subscription: { title: 'Subscription', free: 'See what Premium adds', premium: 'Premium is active' },
   restore: 'Restore purchases',
+  restoring: 'Restoring purchases…',
   appearance: { system: 'Automatic', light: 'Light', dark: 'Dark' },
   aiConsent: {
     title: 'AI meal reading',

@@ -8,6 +8,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogOut from 'lucide-react-native/icons/log-out';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Trash from 'lucide-react-native/icons/trash';
@@ -32,6 +33,7 @@ import {
   useConfirmation,
 } from '@/components/kit';
 import { useIsPremium } from '@/hooks/usePlan';
+import { useRestorePurchases } from '@/hooks/useRestorePurchases';
 import { useDiary, usePreferences, useSession, useSessionState } from '@/stores/hooks';
 import { appearanceSchema } from '@/stores/preferenceStore';
 import { useUpdateProfile } from '../hooks/useUpdateProfile';
@@ -48,6 +50,7 @@ export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const updateProfile = useUpdateProfile();
+  const { restorePurchases, isRestoring } = useRestorePurchases();
   const { user, diaryStore } = useSession();
   const signOut = useSessionState((state) => state.signOut);
   const { appearance, setAppearance } = usePreferences((state) => state);
@@ -106,6 +109,12 @@ export function SettingsScreen(): ReactNode {
             hint={t(`settings.subscription.${plan}`)}
             onPress={() => navigation.navigate('Subscription')}
             testID="settings-subscription"
+          />
+          <ListRow
+            icon={RotateCcw}
+            title={t(isRestoring ? 'settings.restoring' : 'settings.restore')}
+            onPress={() => void restorePurchases()}
+            testID="settings-restore"
           />
         </ListGroup>
       </Section>

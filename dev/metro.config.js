@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Expo watches workspaces only, and the app's source belongs to the root package.
+config.watchFolders.push(path.resolve(__dirname, '../src'), path.resolve(__dirname, '../assets'));
+
+module.exports = config;
