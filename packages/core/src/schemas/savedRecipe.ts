@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { foodSchema, ingredientNameSchema, MAX_INGREDIENT_COUNT } from './food';
+import { foodSchema, ingredientInputSchema, ingredientNameSchema, MAX_INGREDIENT_COUNT } from './food';
 import { reasonSchema } from './meal';
 import { idSchema, scoreSchema, timestampSchema } from './primitives';
 
@@ -7,8 +7,28 @@ export const swapSchema = z.object({
   from: ingredientNameSchema,
   to: ingredientNameSchema,
   reason: reasonSchema,
+  /** How to cook with the change. */
+  hint: reasonSchema.optional(),
+  /** What to ask for when somebody else cooks. */
+  orderingHint: reasonSchema.optional(),
 });
 export type Swap = z.infer<typeof swapSchema>;
+
+const replacementsSchema = z.array(ingredientInputSchema);
+
+/** A swap with the edit that it makes to the `Food` for which it was suggested. */
+export const suggestedSwapSchema = swapSchema.extend({
+  change: z.discriminatedUnion('kind', [
+    z.object({
+      kind: z.literal('ingredient'),
+      indexes: z.array(z.int().min(0)).min(1),
+      replacements: replacementsSchema,
+    }),
+    z.object({ kind: z.literal('product'), replacements: replacementsSchema }),
+    z.object({ kind: z.literal('portion'), share: z.number().positive().max(1) }),
+  ]),
+});
+export type SuggestedSwap = z.infer<typeof suggestedSwapSchema>;
 
 export const savedRecipeSchema = z.object({
   id: idSchema,

@@ -1,1 +1,7 @@
-export * from './products/shelfKind';
+export * from './applySwaps';
+export * from './ideas/listMealIdeas';
+export { MEAL_OCCASIONS, type MealOccasion } from './ideas/mealIdea';
+export * from './planSwaps';
+export { getShelfKind, selectFoodCategory } from './products/shelfKind';
+export * from './products/findAlternatives';
+export { getMarket, getMaxAlternativeFat, hasLowerFatClaim } from './products/productTraits';
