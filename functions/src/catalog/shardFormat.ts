@@ -27,7 +27,7 @@ type ProductFields = [
 const compressBlock = promisify(brotliCompress);
 
 /** FNV-1a, with the high bits folded into the low ones that select the shard. */
-function hashBarcode(barcode: string): number {
+export function hashBarcode(barcode: string): number {
   let hash = 0x811c9dc5;
   for (let index = 0; index < BARCODE_LENGTH; index += 1)
     hash = Math.imul(hash ^ barcode.charCodeAt(index), 0x01000193);

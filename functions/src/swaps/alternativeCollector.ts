@@ -1,10 +1,12 @@
-import { getShelfKind, type Product } from '@gallwise/core';
+import { getMarket, getMaxAlternativeFat, getShelfKind, hasLowerFatClaim, type Product } from '@gallwise/core';
+import { hashBarcode } from '../catalog/shardFormat';
 
-/** Products kept per kind, market and fat range. */
-const BUCKET_CAPACITY = 24;
-const MAX_INGREDIENTS_TEXT_LENGTH = 1200;
+/** Products kept per kind, market, fat range and claim, until `maxCharacterCount` forces a smaller number. */
+const INITIAL_BUCKET_CAPACITY = 32;
+const DEFAULT_MAX_CHARACTER_COUNT = 50_000_000;
+const MAX_INGREDIENTS_TEXT_LENGTH = 1500;
 
-type Entry = { priority: number; json: Buffer };
+type Entry = { hash: number; json: string };
 
 export type AlternativeCollector = {
   /** Offers one catalog product. Call it once per barcode. */
@@ -13,24 +15,53 @@ export type AlternativeCollector = {
   listKinds: () => Iterable<[kind: string, json: string]>;
 };
 
-export function createAlternativeCollector(): AlternativeCollector {
+/**
+ * Samples the products that could be a lower-fat alternative. A bucket keeps those with the lowest barcode hashes,
+ * so the sample does not favor the manufacturers that come first. The kept JSON stays within `maxCharacterCount`.
+ */
+export function createAlternativeCollector(maxCharacterCount = DEFAULT_MAX_CHARACTER_COUNT): AlternativeCollector {
   const bucketsByKind = new Map<string, Map<string, Entry[]>>();
+  let capacity = INITIAL_BUCKET_CAPACITY;
+  let characterCount = 0;
+
+  function trimBucket(entries: Entry[]): void {
+    while (entries.length > capacity) characterCount -= entries.pop()!.json.length;
+  }
+
+  function getBucket(kind: string, key: string): Entry[] {
+    if (!bucketsByKind.has(kind)) bucketsByKind.set(kind, new Map());
+    const buckets = bucketsByKind.get(kind)!;
+    if (!buckets.has(key)) buckets.set(key, []);
+    return buckets.get(key)!;
+  }
+
   return {
     add(product) {
-      const { ingredientsText, fatPer100g } = product;
+      const { barcode, name, ingredientsText, fatPer100g } = product;
       if (fatPer100g === undefined || !ingredientsText || ingredientsText.length > MAX_INGREDIENTS_TEXT_LENGTH) return;
       const kind = getShelfKind(product);
-      if (kind === null) return;
-      const buckets = bucketsByKind.get(kind) ?? new Map<string, Entry[]>();
-      bucketsByKind.set(kind, buckets);
-      const key = `${Math.round(Math.sqrt(fatPer100g))}`;
-      const entries = buckets.get(key) ?? [];
-      buckets.set(key, entries);
-      if (entries.length < BUCKET_CAPACITY) entries.push({ priority: 0, json: Buffer.from(JSON.stringify(product)) });
+      if (kind === null || fatPer100g > getMaxAlternativeFat(kind)) return;
+
+      const entries = getBucket(
+        kind,
+        `${getMarket(barcode)} ${Math.round(Math.sqrt(fatPer100g))} ${hasLowerFatClaim(name)}`,
+      );
+      const hash = hashBarcode(barcode);
+      const index = entries.filter((entry) => entry.hash <= hash).length;
+      if (index >= capacity) return;
+      // Serializing copies the text. A reference to the product would retain the export chunk that it was sliced from.
+      const json = JSON.stringify(product);
+      entries.splice(index, 0, { hash, json });
+      characterCount += json.length;
+      trimBucket(entries);
+      while (characterCount > maxCharacterCount) {
+        capacity -= 1;
+        bucketsByKind.forEach((buckets) => buckets.forEach(trimBucket));
+      }
     },
     *listKinds() {
       for (const [kind, buckets] of bucketsByKind) {
-        yield [kind, `[${[...buckets.values()].flatMap((entries) => entries.map(({ json }) => json)).join(',')}]`];
+        yield [kind, `[${[...buckets.values()].flatMap((entries) => entries.map(({ json }) => json)).join()}]`];
       }
     },
   };
