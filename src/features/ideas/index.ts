@@ -1,3 +1,4 @@
 import type { ScreenMap } from '@/navigation/routes';
+import { MealIdeasScreen } from './screens/MealIdeasScreen';
 
-export const ideasScreens = {} satisfies ScreenMap;
+export const ideasScreens = { MealIdeas: MealIdeasScreen } satisfies ScreenMap;

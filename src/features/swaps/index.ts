@@ -1,3 +1,10 @@
 import type { ScreenMap } from '@/navigation/routes';
+import { SavedRecipeScreen } from './screens/SavedRecipeScreen';
+import { SavedRecipesScreen } from './screens/SavedRecipesScreen';
+import { SwapScreen } from './screens/SwapScreen';
 
-export const swapsScreens = {} satisfies ScreenMap;
+export const swapsScreens = {
+  Swap: SwapScreen,
+  SavedRecipes: SavedRecipesScreen,
+  SavedRecipe: SavedRecipeScreen,
+} satisfies ScreenMap;
