@@ -1,7 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { assessFood, createFoodFromProduct } from '@gallwise/core';
-import { extractFatFeatures, getMixtureFat, listProductParts } from '../packages/core/src/scoring/product/estimateFat';
+import { extractFatFeatures } from '../packages/core/src/scoring/product/estimateFat';
+import { getMixtureFat, listProductParts } from '../packages/core/src/scoring/product/productParts';
 import { getCompanyPrefix, hasFatFigure, isHeldOut, readProductSamples } from './evaluation/products/productSamples';
 
 type TrainingRow = { features: Map<string, number>; target: number; weight: number; companyPrefix: string };
@@ -11,9 +12,9 @@ const OUTPUT_FILE = path.join(__dirname, '../packages/core/src/scoring/product/f
 /** A feature needs products of this many manufacturers, which keeps brand names out of the model. */
 const MIN_COMPANY_COUNT = 10;
 const UNNAMED_ROW_WEIGHT = 0.3;
-const L1_PENALTY = 0.7;
-const L2_PENALTY = 3;
-const HUBER_THRESHOLD = 0.6;
+const L1_PENALTY = 0.45;
+const L2_PENALTY = 1.5;
+const HUBER_THRESHOLD = 0.4;
 const EPOCH_COUNT = 150;
 
 /** Each product gives two rows, with and without its name, so that an uninformative name does no harm. */

@@ -12,6 +12,7 @@ const formatRatio = (count: number, total: number): string => `${((100 * count) 
 const formatShare = (outcomes: boolean[]): string => formatRatio(outcomes.filter(Boolean).length, outcomes.length);
 const formatMeanGrams = (values: number[]): string => `${(sumValues(values) / values.length).toFixed(2)} g`;
 const isLowerRisk = (assessment: Assessment): boolean => assessment.status === 'scored' && assessment.band === 'safe';
+const isWarning = (assessment: Assessment): boolean => assessment.status === 'scored' && assessment.band !== 'safe';
 const assessTextOnly = (assess: Scorer, { name, ingredientsText }: ProductSample): Assessment =>
   assess({ name, ingredientsText }, []);
 
@@ -27,6 +28,9 @@ function measureBands(assess: Scorer, samples: ProductSample[]): Record<string, 
     ),
     'Low fat not called lower risk, text only': formatShare(
       lowFatSamples.map((sample) => !isLowerRisk(assessTextOnly(assess, sample))),
+    ),
+    'Low fat called caution or risky, text only': formatShare(
+      lowFatSamples.map((sample) => isWarning(assessTextOnly(assess, sample))),
     ),
     'No score, text only': formatShare(samples.map((sample) => assessTextOnly(assess, sample).status !== 'scored')),
     'No score, full label': formatShare(samples.map((sample) => assess(sample, []).status !== 'scored')),

@@ -1,5 +1,6 @@
 import { type FatLevel, type IngredientInput, MAX_INGREDIENT_NAME_LENGTH } from '../schemas';
-import { HIGH_FAT_PER_100G, LOW_FAT_PER_100G, resolveIngredient } from './matchIngredient';
+import { HIGH_FAT_PER_100G, LOW_FAT_PER_100G } from './fatContent';
+import { resolveIngredient } from './matchIngredient';
 
 /** Least fat, in grams, that an ingredient of each level adds to a portion. */
 export const MIN_FAT_GRAMS_BY_LEVEL: Record<FatLevel, number> = { low: 0, medium: 1.5, high: 5 };

@@ -21,6 +21,8 @@ describe('resolveIngredient', () => {
     ['cheese flavoured crackers', 'cracker'],
     ['egg-free mayo', 'mayonnaise'],
     ['vegan cheese', 'plant-based cheese'],
+    ['no-bake cheesecake', 'cheesecake'],
+    ['non-alcoholic beer', 'beer'],
     ['E471', 'emulsifier'],
   ])('resolves %s to %s', (name, id) => {
     expect(resolveIngredient(name)?.id).toBe(id);

@@ -1,14 +1,19 @@
-import { type Modifier, MODIFIERS } from './lexicon/modifiers';
+import {
+  applyModifiers,
+  combineFoods,
+  HIGH_FAT_PER_100G,
+  listPhraseFoods,
+  type ModifiedFood,
+  parseStatedFat,
+} from './fatContent';
 import { getLexicon } from './lexiconIndex';
 import { memoizeByText } from './memoize';
 import { type NounPhrase, parseNounPhrases } from './parseName';
 import { tokenizeName } from './tokenize';
-import type { FoodGroup, LexiconEntry, ResolvedIngredient } from './types';
+import type { FoodGroup, ResolvedIngredient } from './types';
 
-export const LOW_FAT_PER_100G = 3;
-export const HIGH_FAT_PER_100G = 17.5;
-const FATTY_MEAT_MIN_FAT_PER_100G = 10;
-const ANIMAL_GROUPS: readonly FoodGroup[] = ['cheese', 'dairy', 'egg', 'fish', 'meat', 'poultry'];
+/** Precedes the compound that a label's ingredient belongs to: "Cream (part of butter)". */
+export const PART_OF_SEPARATOR = ' (part of ';
 /** Groups in which an unknown qualifier names a variety or a brand, and not a richer dish. */
 const VARIETY_GROUPS: readonly FoodGroup[] = ['additive', 'cheese', 'fruit', 'seasoning'];
 
@@ -26,90 +31,10 @@ export type IngredientMatch = {
   modifierParentIds: readonly string[];
   /** True when all that the name says is that a food is absent: "no cheese". */
   isNegated: boolean;
+  /** Equal for names that differ only in case, accents, plurals or regional spelling. */
+  normalizedName: string;
   unknownWordCount: number;
 };
-
-type ModifiedFood = LexiconEntry & { modifierIds: string[] };
-
-/** Reads "93% lean", "5% fat" and, for milk and yogurt, a bare "2%". */
-function parseStatedFat(tokens: readonly string[], entry: LexiconEntry): number | null {
-  const index = tokens.findIndex((token) => token.endsWith('%'));
-  const percent = index < 0 ? NaN : parseFloat(tokens[index]!);
-  if (!(percent <= 100) || !ANIMAL_GROUPS.includes(entry.group)) return null;
-  const suffix = tokens.slice(index + 1, index + 3).join(' ');
-  if (/^(?:lean|fat free)/.test(suffix)) return percent >= 50 && percent < 100 ? 100 - percent : null;
-  if (/^(?:milk ?)?fat/.test(suffix)) return percent;
-  return percent <= 5 && entry.fatPer100g <= 10 && entry.parentIds.includes('dairy') ? percent : null;
-}
-
-function applyModifiers(entry: LexiconEntry, modifiers: readonly Modifier[], statedFat: number | null): ModifiedFood {
-  const food: ModifiedFood = { ...entry, fatPer100g: statedFat ?? entry.fatPer100g, modifierIds: [] };
-  let isReduced = statedFat !== null;
-  let addedClass: Modifier['triggerClass'];
-  for (const modifier of modifiers.length > 0 ? MODIFIERS : []) {
-    if (!modifiers.includes(modifier) || modifier.isApplicable?.(entry) === false) continue;
-    // "battered fried fish" absorbs oil once, and "fried doughnut" is fried already.
-    if (modifier.parentId && food.parentIds.includes(modifier.parentId)) continue;
-    const fatPer100g = modifier.adjustFat(food.fatPer100g, entry);
-    if (fatPer100g < food.fatPer100g) {
-      if (isReduced) continue;
-      isReduced = true;
-    }
-    food.fatPer100g = fatPer100g;
-    food.modifierIds.push(modifier.id);
-    if (modifier.parentId) food.parentIds = [...food.parentIds, modifier.parentId];
-    addedClass ??= modifier.triggerClass;
-  }
-  const isMeat = entry.group === 'meat' || entry.group === 'poultry';
-  const ownFatPer100g = addedClass ? Math.min(entry.fatPer100g, food.fatPer100g) : food.fatPer100g;
-  if (isMeat && ownFatPer100g >= FATTY_MEAT_MIN_FAT_PER_100G) {
-    food.triggerClass ??= 'fattyMeat';
-    if (entry.id !== 'fatty meat') food.parentIds = [...food.parentIds, 'fatty meat'];
-  }
-  food.triggerClass = food.fatPer100g > LOW_FAT_PER_100G ? (addedClass ?? food.triggerClass) : null;
-  return food;
-}
-
-/** Returns the foods of `phrase`, head first. Modifiers apply to the head. */
-function listPhraseFoods(phrase: NounPhrase, tokens: readonly string[]): ModifiedFood[] {
-  return [...phrase.foods].reverse().map((entry, index) => {
-    const isImitation = phrase.isPlantBased && (ANIMAL_GROUPS.includes(entry.group) || entry.id === 'butter');
-    const baseEntry: LexiconEntry = isImitation
-      ? { ...entry, id: `plant-based ${entry.id}`, parentIds: [], group: 'legume', triggerClass: null }
-      : entry;
-    return index === 0
-      ? applyModifiers(baseEntry, phrase.modifiers, parseStatedFat(tokens, baseEntry))
-      : applyModifiers(baseEntry, [], null);
-  });
-}
-
-/** Mixes the head with the other foods by usual portions. The result is never leaner than the head. */
-function combineFoods(head: ModifiedFood, components: ModifiedFood[], isFullyKnown: boolean): ResolvedIngredient {
-  let totalGrams = head.portionGrams;
-  let weightedFat = head.fatPer100g * totalGrams;
-  let triggerClass = head.triggerClass;
-  for (const component of components) {
-    if (component.fatPer100g <= head.fatPer100g) continue;
-    const grams = Math.min(component.portionGrams, head.portionGrams);
-    totalGrams += grams;
-    weightedFat += component.fatPer100g * grams;
-    triggerClass ??= component.triggerClass;
-  }
-  return {
-    id: head.id,
-    name: [...head.modifierIds, head.id].join(' '),
-    parentIds: head.parentIds,
-    group: head.group,
-    triggerClass,
-    fatPer100g: Math.round((weightedFat / totalGrams) * 10) / 10,
-    portionGrams: totalGrams,
-    cupGrams: head.cupGrams,
-    pieceGrams: head.pieceGrams,
-    modifierIds: head.modifierIds,
-    componentIds: components.map(({ id }) => id),
-    isExactMatch: isFullyKnown && components.length === 0,
-  };
-}
 
 /** Drops negated phrases, and origins unless nothing else names a food ("made from oats"). */
 function selectPhrases(phrases: NounPhrase[]): NounPhrase[] {
@@ -125,8 +50,7 @@ function selectPhrases(phrases: NounPhrase[]): NounPhrase[] {
   return selectedPhrases;
 }
 
-export function matchTokens(tokens: readonly string[]): IngredientMatch {
-  const allPhrases = parseNounPhrases(tokens);
+function matchPhrases(allPhrases: NounPhrase[], tokens: readonly string[]): IngredientMatch {
   const phrases = selectPhrases(allPhrases);
   const headPhrase = phrases.find(({ foods }) => foods.length > 0);
   // A phrase without a food describes the head: "chicken, fried".
@@ -138,6 +62,7 @@ export function matchTokens(tokens: readonly string[]): IngredientMatch {
       ingredient: null,
       confidence: 'partial',
       foods: [],
+      normalizedName: tokens.join(' '),
       unknownWordCount,
       modifierParentIds: detachedModifiers.flatMap(({ parentId }) => parentId ?? []),
       isNegated: !hasUnknownHead && allPhrases.some(({ foods }) => foods.length > 0),
@@ -164,11 +89,43 @@ export function matchTokens(tokens: readonly string[]): IngredientMatch {
     foods: [head, ...components],
     modifierParentIds: [],
     isNegated: false,
+    normalizedName: tokens.join(' '),
     unknownWordCount,
   };
 }
 
-export const matchIngredient = memoizeByText((name) => matchTokens(tokenizeName(name)));
+const plainMatchesById = new Map<string, IngredientMatch>();
+
+function matchTokens(tokens: readonly string[]): IngredientMatch {
+  const phrases = parseNounPhrases(tokens);
+  const phrase = phrases[0]!;
+  const normalizedName = tokens.join(' ');
+  const isQualified =
+    phrase.modifiers.length + phrase.unknownWordCount > 0 || phrase.isPlantBased || phrase.hasDishSuffix;
+  if (phrases.length > 1 || phrase.foods.length !== 1 || isQualified || normalizedName.includes('%')) {
+    return matchPhrases(phrases, tokens);
+  }
+  // Most names are one food with descriptors, and all such names of a food share one reading.
+  const { id } = phrase.foods[0]!;
+  if (!plainMatchesById.has(id)) plainMatchesById.set(id, matchPhrases(phrases, tokens));
+  const { ingredient, foods, modifierParentIds } = plainMatchesById.get(id)!;
+  return {
+    ingredient,
+    confidence: 'certain',
+    foods,
+    modifierParentIds,
+    isNegated: false,
+    normalizedName,
+    unknownWordCount: 0,
+  };
+}
+
+export const matchIngredient: (name: string) => IngredientMatch = memoizeByText((name) => {
+  // Spellings of one name share its match.
+  const separatorIndex = name.indexOf(PART_OF_SEPARATOR);
+  const baseName = (separatorIndex < 0 ? name : name.slice(0, separatorIndex)).toLowerCase();
+  return baseName === name ? matchTokens(tokenizeName(name)) : matchIngredient(baseName);
+});
 
 /** Returns the lexicon's reading of `name`, or null if unknown words could hide fat, as in "chicken zorba". */
 export function resolveIngredient(name: string): ResolvedIngredient | null {

@@ -160,8 +160,19 @@ export function parseNounPhrases(tokens: readonly string[]): NounPhrase[] {
   let phrase = createPhrase('separator');
   const phrases = [phrase];
   let previousKind: Term['kind'] | undefined;
-  const expandedTokens = distributeSharedHead(tokens.filter((_, index) => !isFatUnit(tokens, index)));
-  for (const { term, startIndex } of scanTermSpans(expandedTokens)) {
+  const expandedTokens = distributeSharedHead(
+    tokens.includes('fat') || tokens.includes('milkfat')
+      ? tokens.filter((_, index) => !isFatUnit(tokens, index))
+      : tokens,
+  );
+  scanTermSpans(expandedTokens).forEach(({ term, startIndex, endIndex }) => {
+    // In "no-bake cheesecake" the negation ends with the unknown word.
+    const isNegatedWord = previousKind === 'negation' && term.kind === 'unknown' && endIndex < expandedTokens.length;
+    if (isNegatedWord) phrases.push((phrase = createPhrase('separator')));
+    if (isNegatedWord || (previousKind === 'wordNegation' && term.kind !== 'origin' && term.kind !== 'separator')) {
+      previousKind = 'descriptor';
+      return;
+    }
     switch (term.kind) {
       case 'food':
         addFood(phrase, term.entry);
@@ -178,6 +189,8 @@ export function parseNounPhrases(tokens: readonly string[]): NounPhrase[] {
         )
           phrase.hasUnknownQualifier = true;
         else phrase.hasUnknownHead = true;
+        break;
+      case 'wordNegation':
         break;
       case 'plantBased':
         phrase.isPlantBased = true;
@@ -197,6 +210,6 @@ export function parseNounPhrases(tokens: readonly string[]): NounPhrase[] {
       }
     }
     previousKind = term.kind;
-  }
+  });
   return phrases;
 }

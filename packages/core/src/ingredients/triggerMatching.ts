@@ -1,5 +1,6 @@
 import { MAX_TRIGGER_NAME_LENGTH } from '../schemas';
-import { HIGH_FAT_PER_100G, matchIngredient, resolveIngredient } from './matchIngredient';
+import { HIGH_FAT_PER_100G } from './fatContent';
+import { matchIngredient, resolveIngredient } from './matchIngredient';
 import { memoizeByText } from './memoize';
 import { splitWords, tokenizeName } from './tokenize';
 import type { FoodGroup } from './types';
@@ -56,9 +57,12 @@ export const getTriggerNames = memoizeByText((ingredientName): readonly string[]
   return [...new Set(names)].filter((name) => name !== '');
 });
 
-const getIngredientKeys = memoizeByText((ingredientName): ReadonlySet<string> => {
+const getIngredientKeys: (ingredientName: string) => ReadonlySet<string> = memoizeByText((ingredientName) => {
+  const { ingredient, foods } = matchIngredient(ingredientName);
+  const isSynonym = ingredient && ingredient.id !== ingredientName && matchIngredient(ingredient.id).foods === foods;
+  if (isSynonym) return getIngredientKeys(ingredient.id);
   const keys = new Set(getTriggerNames(ingredientName));
-  for (const { group, fatPer100g, modifierIds } of matchIngredient(ingredientName).foods) {
+  for (const { group, fatPer100g, modifierIds } of foods) {
     const groupClassId = GROUP_CLASS_IDS[group];
     if (groupClassId) keys.add(groupClassId);
     if (fatPer100g > HIGH_FAT_PER_100G && group !== 'seasoning' && group !== 'additive') keys.add('fatty food');

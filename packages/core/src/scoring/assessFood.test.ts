@@ -39,9 +39,9 @@ describe('formula', () => {
     });
   });
 
-  it('takes the level from fat per 100 g when the amount is unknown, except for seasonings', () => {
-    const { ingredients } = assessAmounts({ parmesan: null, salmon: null, rice: null, nutmeg: null });
-    expect(ingredients.map(({ fatLevel }) => fatLevel)).toEqual(['high', 'medium', 'low', 'low']);
+  it('takes the higher level of fat per 100 g and of a usual portion when the amount is unknown', () => {
+    const { ingredients } = assessAmounts({ parmesan: null, salmon: null, olives: null, rice: null, nutmeg: null });
+    expect(ingredients.map(({ fatLevel }) => fatLevel)).toEqual(['high', 'high', 'medium', 'low', 'low']);
   });
 
   it('deducts each identity once', () => {

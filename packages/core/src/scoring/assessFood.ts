@@ -1,10 +1,10 @@
-import { HIGH_FAT_PER_100G, matchesTrigger } from '../ingredients';
-import { matchesDishTrigger } from '../ingredients/triggerMatching';
+import { HIGH_FAT_PER_100G } from '../ingredients';
 import type { Food, TriggerWeight } from '../schemas';
+import { assessIngredients } from './assessIngredients';
 import type { AssessedIngredient, Assessment, ScoreCap, ScoreDeduction } from './assessment';
 import { createFoodFromMeal, createFoodFromProduct, type MealInput, type ProductInput } from './createFood';
 import { measureMeal } from './measureMeal';
-import { type MeasuredFood, type MeasuredIngredient, roundToTenth } from './measurement';
+import { type MeasuredFood, roundToTenth } from './measurement';
 import { measureProduct } from './product/measureProduct';
 import {
   GENERAL_TRIGGER_WEIGHT,
@@ -16,45 +16,6 @@ import {
   STRONG_TRIGGER_WEIGHT,
   TRIGGER_POINTS,
 } from './scoreRules';
-import { GENERAL_REASONS } from './text/generalReasons';
-import { formatPersonalReason } from './text/personalReasons';
-
-function assessIngredient(measured: MeasuredIngredient, triggers: readonly TriggerWeight[]): AssessedIngredient {
-  const { input, matchNames, dishTitle, triggerClass, eatenGrams, fatGrams } = measured;
-  const matchedTriggers = triggers
-    .filter(
-      (trigger) =>
-        matchNames.some((name) => matchesTrigger(name, trigger.name)) ||
-        (dishTitle !== undefined && matchesDishTrigger(dishTitle, trigger.name)),
-    )
-    .sort((first, second) => second.weight - first.weight);
-  // The ingredient of a saved meal carries the flag of an earlier assessment.
-  const { reason, flagSource, triggerClass: savedClass, ...inputFields } = input as Partial<AssessedIngredient>;
-  const assessed: AssessedIngredient = {
-    ...inputFields,
-    name: input.name,
-    fatLevel: measured.fatLevel,
-    recognized: measured.isRecognized,
-    flagged: matchedTriggers.length > 0 || triggerClass !== null,
-    matchedTriggers,
-    eatenGrams: eatenGrams === null ? null : roundToTenth(eatenGrams),
-    fatGrams: fatGrams === null ? null : roundToTenth(fatGrams),
-    isTrace: measured.isTrace,
-  };
-  if (!assessed.flagged) return assessed;
-
-  const sentences = [
-    matchedTriggers.find(({ source }) => source !== 'learned'),
-    matchedTriggers.find(({ source }) => source === 'learned'),
-  ].flatMap((trigger) => (trigger ? formatPersonalReason(trigger) : []));
-  if (triggerClass) {
-    assessed.triggerClass = triggerClass;
-    sentences.push(GENERAL_REASONS[triggerClass].text);
-  }
-  assessed.flagSource = matchedTriggers.length > 0 ? 'personal' : 'general';
-  assessed.reason = sentences.join(' ');
-  return assessed;
-}
 
 function listDeductions(food: MeasuredFood, ingredients: readonly AssessedIngredient[]): ScoreDeduction[] {
   const deductionsByIdentity = new Map<string, ScoreDeduction>();
@@ -105,7 +66,7 @@ function listUnrecognizedCaps(food: MeasuredFood, title: string, hasTriggers: bo
 /** Scores `food` for a user with the personal `triggers`. docs/scoring.md describes the method. */
 export function assessFood(food: Food, triggers: readonly TriggerWeight[]): Assessment {
   const measured = food.label ? measureProduct(food, food.label) : measureMeal(food);
-  const ingredients = measured.ingredients.map((ingredient) => assessIngredient(ingredient, triggers));
+  const ingredients = assessIngredients(measured.ingredients, triggers);
   if (!measured.hasSufficientData) return { status: 'insufficientData', ingredients };
 
   const deductions = listDeductions(measured, ingredients);

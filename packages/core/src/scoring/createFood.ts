@@ -1,6 +1,7 @@
 import { matchIngredient } from '../ingredients';
 import { getFatLevelPer100g } from '../ingredients/fatLevel';
-import { type LabelIngredient, parseLabel, resolveLabelIngredient } from '../ingredients/label/parseLabel';
+import { resolveLabelIngredient } from '../ingredients/label/labelItem';
+import { type LabelIngredient, parseLabel } from '../ingredients/label/parseLabel';
 import {
   type Food,
   type FoodLabel,
@@ -48,12 +49,13 @@ function addImpliedMeat(productName: string, ingredientsText: string): string {
 }
 
 function createPartInput({ name, sharePercent, isTrace }: LabelIngredient): IngredientInput {
-  return {
+  const input: IngredientInput = {
     name,
     fatLevel: getFatLevelPer100g(resolveLabelIngredient(name)?.fatPer100g ?? 0),
     sharePercent: Math.min(100, Math.round(sharePercent * 100) / 100),
-    ...(isTrace && { isLabelTrace: true }),
   };
+  if (isTrace) input.isLabelTrace = true;
+  return input;
 }
 
 /** Creates a `Food` that satisfies `foodSchema`. A figure outside its possible range counts as missing. */

@@ -39,7 +39,7 @@ export function measureMealIngredient(input: IngredientInput, portionCount: numb
 
   // A seasoning is used by the pinch, so its amount counts as known.
   const isAmountKnown = input.portionGrams !== undefined || profile?.isSeasoning === true;
-  const lexiconLevel = isAmountKnown ? getFatLevelForAmount(lexiconFatGrams) : densityLevel;
+  const lexiconLevel = getHigherFatLevel(getFatLevelForAmount(lexiconFatGrams), isAmountKnown ? 'low' : densityLevel);
   const fatLevel = profile ? getHigherFatLevel(lexiconLevel, proposedLevel) : proposedLevel;
   const triggerClass = profile?.triggerClass ?? (fatLevel === 'high' ? 'highFat' : null);
   const isRecognized = profile?.isRecognized ?? isNegated;

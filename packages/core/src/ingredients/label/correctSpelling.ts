@@ -24,17 +24,16 @@ const getVocabulary = createLazyGetter(() => {
       addWords(child);
     });
   addWords(getPhraseTrie());
-  const wordsByInitial = new Map<string, string[]>();
+  const wordsByShape = new Map<string, string[]>();
   for (const word of words) {
-    const initial = word.charAt(0);
-    if (!wordsByInitial.get(initial)?.push(word)) wordsByInitial.set(initial, [word]);
+    const shape = `${word.charAt(0)}${word.length}`;
+    if (!wordsByShape.get(shape)?.push(word)) wordsByShape.set(shape, [word]);
   }
-  return { words, wordsByInitial };
+  return { words, wordsByShape };
 });
 
 /** Tells whether one insertion, deletion, substitution or transposition turns `first` into `second`. */
 function isOneEditApart(first: string, second: string): boolean {
-  if (Math.abs(first.length - second.length) > 1) return false;
   let index = 0;
   while (index < first.length && first[index] === second[index]) index++;
   if (first.length > second.length) return first.slice(index + 1) === second.slice(index);
@@ -44,7 +43,7 @@ function isOneEditApart(first: string, second: string): boolean {
 }
 
 const findCorrection = memoizeByText((word): string | null => {
-  const { words, wordsByInitial } = getVocabulary();
+  const { words, wordsByShape } = getVocabulary();
   const stem = normalizeWord(word);
   if (words.has(stem) || word.length > MAX_WORD_LENGTH) return null;
   for (const [misread, intended] of OCR_CONFUSIONS) {
@@ -53,13 +52,18 @@ const findCorrection = memoizeByText((word): string | null => {
       if (words.has(normalizeWord(candidate))) return candidate;
     }
   }
-  for (let index = 1; index < word.length - 1; index++) {
+  for (let index = 1; word.length < MIN_EDIT_WORD_LENGTH && index < word.length - 1; index++) {
     const transposed = word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2);
     if (word.length > MIN_PART_LENGTH && words.has(normalizeWord(transposed))) return transposed;
   }
   if (word.length < MIN_EDIT_WORD_LENGTH || word.endsWith('ed')) return null;
-  const candidates = wordsByInitial.get(word.charAt(0))?.filter((candidate) => isOneEditApart(stem, candidate));
-  if (candidates?.length === 1) return candidates[0]!;
+  const [prefix, suffix] = [stem.slice(0, 3), stem.slice(-2)];
+  const candidates = [-1, 0, 1]
+    .flatMap((lengthChange) => wordsByShape.get(`${word.charAt(0)}${stem.length + lengthChange}`) ?? [])
+    .filter(
+      (candidate) => (candidate.startsWith(prefix) || candidate.endsWith(suffix)) && isOneEditApart(stem, candidate),
+    );
+  if (candidates.length === 1) return candidates[0]!;
   for (let index = MIN_PART_LENGTH; index <= word.length - MIN_PART_LENGTH; index++) {
     const parts = [word.slice(0, index), word.slice(index)];
     if (parts.every((part) => words.has(normalizeWord(part)))) return parts.join(' ');
@@ -67,10 +71,13 @@ const findCorrection = memoizeByText((word): string | null => {
   return null;
 });
 
-/** Repairs an unknown last word from the phrase that it continues: "soybean oi", "wheat four". */
+/** Repairs an unknown last word from the word before it: "soybean oi", "wheat four", "su gar". */
 function completePhrase(text: string): string {
   const [previousWord = '', lastWord = ''] = text.toLowerCase().split(' ').slice(-2);
   if (!/^[a-z]{2,}$/.test(lastWord) || getVocabulary().words.has(normalizeWord(lastWord))) return text;
+  if (getVocabulary().words.has(normalizeWord(previousWord + lastWord))) {
+    return text.slice(0, -lastWord.length - 1) + lastWord;
+  }
   const nextWords = getPhraseTrie().children?.get(normalizeWord(previousWord))?.children?.keys() ?? [];
   const candidates = [...nextWords].filter((word) => word.startsWith(lastWord) || isOneEditApart(word, lastWord));
   return candidates.length === 1 ? text.slice(0, -lastWord.length) + candidates[0]! : text;

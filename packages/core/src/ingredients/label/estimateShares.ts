@@ -1,66 +1,87 @@
-import { matchIngredient } from '../matchIngredient';
 import type { ResolvedIngredient } from '../types';
-import type { LabelNode } from './parseLabelTree';
+import type { LabelItem } from './splitLabelItems';
 
 /** The n-th item of a list weighs n to this power, relative to the first. */
-const RANK_EXPONENT = -1.3;
+const RANK_EXPONENT = -1.4;
 const MAX_TRACE_PERCENT = 1;
 /** Seasonings and additives rarely exceed this part of a list, and the items after them cannot either. */
 const MAX_MINOR_FRACTION = 0.015;
 const MAX_MINOR_PORTION_GRAMS = 3;
+/** Factor by which an upper limit falls from one item to the next. */
+const LIMIT_DECAY = 0.85;
 /** Listed beside the food that they fortify or treat, and so no sign that the rest is minor. */
 const UNORDERED_IDS = ['vitamin', 'preservative', 'mineral', 'culture', 'enzyme'];
 const SCALING_PASS_COUNT = 4;
+
+type UnstatedShare = { index: number; weight: number; min: number; max: number };
 
 function isMinorIngredient({ id, group, portionGrams }: ResolvedIngredient): boolean {
   const isUsedInBulk = portionGrams > MAX_MINOR_PORTION_GRAMS || id === 'seasoning' || id === 'sweetener';
   return (group === 'additive' || group === 'seasoning') && !isUsedInBulk;
 }
 
-const sumValues = (values: readonly (number | undefined)[]): number =>
-  values.reduce<number>((total, value) => total + (value ?? 0), 0);
-
-/** Converts stated percentages to shares of the product. In brackets they may refer to the compound ingredient. */
-function getStatedShares(nodes: readonly LabelNode[], totalPercent: number): (number | undefined)[] {
+/** Converts stated percentages to shares of the product, 0 where none is stated. */
+function getStatedShares(items: readonly LabelItem[], totalPercent: number): number[] {
   // Far down a list, a large percentage is a claim ("cocoa 70%"), since each earlier item weighs more.
-  const percents = nodes.map(({ percent }, index) => (percent && percent * index <= 100 ? percent : undefined));
-  const statedTotal = sumValues(percents);
-  const scale = statedTotal > totalPercent ? totalPercent / Math.max(100, statedTotal) : 1;
-  return percents.map((percent) => percent && percent * scale);
+  const percents = items.map(({ percent = 0 }, index) => (percent * index <= 100 ? percent : 0));
+  const statedTotal = percents.reduce((total, percent) => total + percent, 0);
+  // Percentages that exceed their compound ingredient are parts of it, and not of the product.
+  return statedTotal > totalPercent
+    ? percents.map((percent) => (percent * totalPercent) / Math.max(100, statedTotal))
+    : percents;
+}
+
+/** Bounds each unstated share by the shares before and after it. */
+function listUnstatedShares(
+  items: readonly LabelItem[],
+  statedShares: readonly number[],
+  totalPercent: number,
+): UnstatedShare[] {
+  const unstatedShares: UnstatedShare[] = [];
+  let boundedCount = 0;
+  let limit = totalPercent;
+  let isMinor = false;
+  items.forEach(({ ingredient, isTrace }, index) => {
+    // An unknown item is taken to be like the one before it.
+    if (ingredient) isMinor = index > 0 && isMinorIngredient(ingredient);
+    if (statedShares[index]! > 0) {
+      limit = statedShares[index]!;
+      while (boundedCount < unstatedShares.length) unstatedShares[boundedCount++]!.min = limit;
+    } else {
+      const max = isMinor ? Math.min(limit, totalPercent * MAX_MINOR_FRACTION) : limit;
+      if (isMinor && ingredient && !UNORDERED_IDS.includes(ingredient.id)) limit = max;
+      unstatedShares.push({
+        index,
+        weight: (index + 1) ** RANK_EXPONENT,
+        min: 0,
+        max: isTrace ? Math.min(max, MAX_TRACE_PERCENT) : max,
+      });
+    }
+    if (limit < totalPercent) limit *= LIMIT_DECAY;
+  });
+  return unstatedShares;
 }
 
 /** Divides `totalPercent` among the items of one list, which a label gives in descending order of weight. */
-export function estimateShares(nodes: readonly LabelNode[], totalPercent: number): number[] {
-  const statedShares = getStatedShares(nodes, totalPercent);
-  const minShares: number[] = [];
-  for (let index = nodes.length - 1, minShare = 0; index >= 0; index--) {
-    minShares[index] = minShare = statedShares[index] ?? minShare;
-  }
-  let maxShare = totalPercent;
-  let isMinor = false;
-  const maxShares = nodes.map((node, index) => {
-    const { ingredient } = matchIngredient(node.text);
-    // An unknown item is taken to be like the one before it.
-    isMinor = index > 0 && (ingredient ? isMinorIngredient(ingredient) : isMinor);
-    const ownLimit = Math.min(maxShare, isMinor ? totalPercent * MAX_MINOR_FRACTION : maxShare);
-    if (ingredient && !UNORDERED_IDS.includes(ingredient.id)) maxShare = ownLimit;
-    maxShare = statedShares[index] ?? maxShare;
-    const limit = node.isTrace ? Math.min(ownLimit, MAX_TRACE_PERCENT) : ownLimit;
-    // Items keep descending below a limit.
-    if (maxShare < totalPercent) maxShare *= 0.85;
-    return limit;
-  });
-
-  const weights = nodes.map((_, index) => (statedShares[index] === undefined ? (index + 1) ** RANK_EXPONENT : 0));
-  const unstatedPercent = Math.max(0, totalPercent - sumValues(statedShares));
-  let scale = unstatedPercent / (sumValues(weights) || 1);
-  let shares = weights;
+export function estimateShares(items: readonly LabelItem[], totalPercent: number): number[] {
+  const shares = getStatedShares(items, totalPercent);
+  const unstatedPercent = Math.max(
+    0,
+    shares.reduce((rest, share) => rest - share, totalPercent),
+  );
+  const unstatedShares = listUnstatedShares(items, shares, totalPercent);
+  let scale = unstatedPercent / unstatedShares.reduce((total, { weight }) => total + weight, 0);
+  let correction = 1;
   for (let pass = 0; pass < SCALING_PASS_COUNT; pass++) {
-    shares = weights.map(
-      (weight, index) => weight && Math.min(maxShares[index]!, Math.max(minShares[index]!, weight * scale)),
-    );
-    scale *= unstatedPercent / (sumValues(shares) || 1);
+    let total = 0;
+    for (let position = 0; position < unstatedShares.length; position++) {
+      const { index, weight, min, max } = unstatedShares[position]!;
+      const share = weight * scale < min ? min : weight * scale;
+      total += shares[index] = share > max ? max : share;
+    }
+    correction = unstatedPercent / (total || 1);
+    scale *= correction;
   }
-  const excessFactor = Math.min(1, unstatedPercent / (sumValues(shares) || 1));
-  return shares.map((share, index) => statedShares[index] ?? share * excessFactor);
+  if (correction < 1) unstatedShares.forEach(({ index }) => (shares[index]! *= correction));
+  return shares;
 }

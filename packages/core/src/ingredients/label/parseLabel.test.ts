@@ -1,4 +1,5 @@
-import { parseLabel, resolveLabelIngredient } from './parseLabel';
+import { resolveLabelIngredient } from './labelItem';
+import { parseLabel } from './parseLabel';
 
 const listNames = (text) => parseLabel(text).map(({ name }) => name);
 const listIds = (text) => listNames(text).map((name) => resolveLabelIngredient(name)?.id);
@@ -15,6 +16,7 @@ describe('parseLabel', () => {
     'Rice • sugar • salt (to preserve freshness)',
     'Rice (Italy), sugar, salt. Origin of rice: Italy. Store in a cool place.',
     'Rice, sugar, sait',
+    'Rice*, su\ngar, salt',
     'Riz, sucre, sel. Peut contenir du lait.',
   ])('finds three ingredients in %j', (text) => {
     expect(listNames(text)).toEqual(['Rice', 'Sugar', 'Salt']);
@@ -36,6 +38,8 @@ describe('parseLabel', () => {
       'Filling: apples, sugar. Topping: [oats, butter {cream, salt}',
       ['apple', 'sugar', 'oats', 'butter', 'cream', 'salt'],
     ],
+    ['Oats, vegetable (corn, palm) oil', ['oats', 'vegetable oil']],
+    ['Raisins, chocolate flavored coating', ['raisin', undefined]],
     ['Pasta (wheat, egg), tomato', ['pasta', 'egg', 'tomato']],
     ['Reduced fat milk (2% milkfat), vitamin D3', ['semi-skimmed milk', 'vitamin']],
   ])('identifies the ingredients of %j', (text, ids) => {
@@ -87,6 +91,10 @@ describe('parseLabel', () => {
     'Oats, cocoa (Rainforest Alliance), palm oil',
     'Oats, Rainforest Alliance certified cocoa, palm oil',
     'Oats, single origin cocoa, palm oil',
+    'Oats, non-organic palm oil',
+    'Oats, not hardened palm oil',
+    'Palm oil, natural ingredients including sugar, salt',
+    'Palm oil* coconut nectar* pea protein lemon extract',
     'Oats, color (adds a trivial amount of calories), palm oil',
     'Oats, may contain one or more of the following: palm oil, salt',
     'Keep refrigerated. Oats, palm oil, salt',

@@ -8,9 +8,10 @@ type Cursor = { parts: string[]; index: number };
 
 /** Deeper brackets are read as separators, which bounds the recursion. */
 const MAX_DEPTH = 6;
+const DELIMITERS = `(),;:!.${TRACE_MARKER}`;
 const DELIMITER_PATTERN = new RegExp(`([(),;:!${TRACE_MARKER}]|\\.(?!\\d))`);
 const PERCENT_PATTERN =
-  /(\d{1,3}(?:\.\d{1,3})?) ?%(?! ?(?:milk ?fat|fat\b|lean|reduced|low ?fat|less|acidity|cacao|cocoa solids))/i;
+  /(\d{1,3}(?:\.\d{1,3})?) ?%(?! ?(?:milk ?fat|fat\b|lean|reduced|low ?fat|less|acidity|cacao|cocoa solids))/;
 
 function createNode(rawText: string, isTrace: boolean): LabelNode {
   const match = rawText.includes('%') ? PERCENT_PATTERN.exec(rawText) : null;
@@ -22,7 +23,7 @@ function createNode(rawText: string, isTrace: boolean): LabelNode {
 
 function attachBracket(owner: LabelNode, nodes: LabelNode[]): void {
   for (const node of nodes) {
-    if (/^(?:min|minimum)?$/i.test(node.text) && node.children.length === 0) {
+    if (/^(?:min|minimum)?$/.test(node.text) && node.children.length === 0) {
       owner.percent ??= node.percent;
       owner.isTrace ||= node.isTrace && nodes.length === 1;
     } else {
@@ -68,18 +69,19 @@ function parseList(cursor: Cursor, depth: number, isInheritedTrace: boolean): La
         siblings = lastNode.children;
         isTrace = lastNode.isTrace = isInheritedTrace;
       }
-    } else if (part.length > 1 || !DELIMITER_PATTERN.test(part)) {
+    } else if (part.length > 1 || !DELIMITERS.includes(part)) {
       const node = createNode(part, isTrace);
+      const followsBracket = previousPart === '(';
       // "Cream (milk) 28%" and "vegetable (palm) oil" continue after the bracket.
       if (
         lastNode &&
-        (node.text === '' || (previousPart === ')' && /^(?:oils?|fats?|powder|flour|extract)$/i.test(node.text)))
+        (node.text === '' || (followsBracket && /^(?:oils?|fats?|powder|flour|extract)$/.test(node.text)))
       ) {
         lastNode.text = `${lastNode.text} ${node.text}`.trim();
         lastNode.percent ??= node.percent;
       } else {
         // In "filtered (Texas) water" the bracket qualifies an adjective.
-        if (lastNode && previousPart === ')' && isAdjectiveWithRemark(lastNode)) lastNode.children = [];
+        if (lastNode && followsBracket && isAdjectiveWithRemark(lastNode)) lastNode.children = [];
         (classHeading?.children ?? siblings).push((lastNode = node));
       }
       classHeading = undefined;

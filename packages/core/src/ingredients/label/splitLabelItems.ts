@@ -1,18 +1,26 @@
 import { MAX_INGREDIENT_NAME_LENGTH } from '../../schemas';
+import { DISH_SUFFIX_PATTERN } from '../lexicon/grammar';
 import { matchIngredient } from '../matchIngredient';
 import { memoizeByText } from '../memoize';
 import { isOilSource, parseNounPhrases, scanTermSpans, type TermSpan } from '../parseName';
 import { normalizeWord, splitWords, tokenizeName } from '../tokenize';
-import type { LexiconEntry } from '../types';
+import type { LexiconEntry, ResolvedIngredient } from '../types';
 import { correctSpelling } from './correctSpelling';
+import { resolveLabelIngredient } from './labelItem';
 import type { LabelNode } from './parseLabelTree';
 import { translateLabelItem } from './translateLabelItem';
+
+export type LabelItem = Pick<LabelNode, 'percent' | 'isTrace'> & {
+  name: string;
+  ingredient: ResolvedIngredient | null;
+  children: LabelItem[];
+};
 
 /** No single name holds this many foods in a row, so its commas are missing. */
 const MIN_RUN_ON_FOOD_COUNT = 4;
 const FINAL_WORDS = ['oil', 'salt', 'water', 'flour', 'starch', 'sugar'];
-const FAT_CONTENT_PATTERN = /^[\d.]+ ?% ?(?:milk ?)?fat$/i;
-const PURPOSE_PATTERN = /^(?:(?:added|used) )?(?:to|for|as|from|an?|derived from|(?:processed|treated) with) /i;
+const FAT_CONTENT_PATTERN = /^[\d.]+ ?% ?(?:milk ?)?fat$/;
+const PURPOSE_PATTERN = /^(?:(?:added|used) )?(?:to|for|as|from|an?|derived from|(?:processed|treated) with) /;
 
 function isItemBoundary(previous: LexiconEntry, previousWord: string, next: LexiconEntry): boolean {
   if (previous.group === next.group || next.id === 'flavoring' || next.id === 'extract') return false;
@@ -67,13 +75,13 @@ function splitAtBoundaries(text: string): string[] {
 /** True for text that names nothing to eat: "organic", "to preserve freshness", "gluten free", "12". */
 function isRemark(text: string): boolean {
   const { ingredient, isNegated } = matchIngredient(text);
-  if (isNegated || FAT_CONTENT_PATTERN.test(text) || (PURPOSE_PATTERN.test(text) && !ingredient?.triggerClass))
-    return true;
-  return (
-    !ingredient &&
-    !parseNounPhrases(tokenizeName(text)).some(
-      ({ hasUnknownHead, relation }) => hasUnknownHead && relation !== 'origin' && relation !== 'negation',
-    )
+  if (isNegated || FAT_CONTENT_PATTERN.test(text)) return true;
+  if (PURPOSE_PATTERN.test(text))
+    return !ingredient?.triggerClass || (ingredient.isExactMatch && text.includes('from '));
+  // A bare "filling" or "chocolate flavored coating" is an unknown food.
+  if (ingredient || tokenizeName(text).some((token) => DISH_SUFFIX_PATTERN.test(token))) return false;
+  return !parseNounPhrases(tokenizeName(text)).some(
+    ({ hasUnknownHead, relation }) => hasUnknownHead && relation !== 'origin' && relation !== 'negation',
   );
 }
 
@@ -88,31 +96,33 @@ function correctName(text: string): string {
 
 const listItemNames = memoizeByText((rawText): readonly string[] => {
   const text = rawText.replace(
-    /^(?:[^a-z0-9\u00c0-\uffff]|(?:and|or|with|made (?:with|from|of)|including|containing|consists? of|of|in) )+/i,
+    /^(?:[^a-z0-9\u00c0-\uffff]|(?:and|or|with|made (?:with|from|of)|including|containing|consists? of|of|in) )+/,
     '',
   );
   if (
     matchIngredient(text).ingredient?.isExactMatch &&
-    !/ (?:and|&|with|sugar|salt|water)\b|(?:oil|butter) |\w \w+ oil/i.test(text)
+    !/ (?:and|&|with) |\w (?:sugar|salt|water)\b|(?:oil|butter) |\w \w+ oil|(?: \S+){4}/.test(text)
   ) {
     return isRemark(text) ? [] : [text];
   }
-  return splitAtBoundaries(translateLabelItem(text) ?? correctName(text))
+  return splitAtBoundaries(
+    matchIngredient(text).unknownWordCount === 0 ? text : (translateLabelItem(text) ?? correctName(text)),
+  )
     .map((name) => name.slice(0, MAX_INGREDIENT_NAME_LENGTH).trim())
-    .filter((name) => !/^[a-z]{0,2}$/i.test(name) && !isRemark(name));
+    .filter((name) => !/^[a-z]{0,2}$/.test(name) && !isRemark(name));
 });
 
 function isBareOilSource(name: string): boolean {
-  return !/s$/i.test(name) && isOilSource(tokenizeName(name));
+  return !/s$/.test(name) && isOilSource(tokenizeName(name));
 }
 
 /** Joins "corn, canola or soybean oil", which commas and "and" have split, into one item. */
 function mergeOilChoices(nodes: LabelNode[]): LabelNode[] {
   const mergedNodes: LabelNode[] = [];
   for (const node of nodes) {
-    const match = /oils?$/i.test(node.text) ? /^(.{0,60}?) ?(\bor|\band|&) (.{2,60} oil)s?$/i.exec(node.text) : null;
-    const [, firstSource = '', conjunction = '', lastOil] = match ?? [];
-    if (!lastOil || (firstSource === '' ? conjunction.toLowerCase() !== 'or' : !isBareOilSource(firstSource))) {
+    const match = node.text.includes(' oil') ? /^(.{0,60}?) ?(\bor|\band|&) (.{2,60} oil)s?$/.exec(node.text) : null;
+    const firstSource = match?.[1] ?? '';
+    if (!match || (firstSource === '' ? match[2] !== 'or' : !isBareOilSource(firstSource))) {
       mergedNodes.push(node);
       continue;
     }
@@ -121,22 +131,28 @@ function mergeOilChoices(nodes: LabelNode[]): LabelNode[] {
     while (mergedNodes.length > 1 && isBareOilSource(mergedNodes[mergedNodes.length - 1]!.text)) {
       sources.unshift(mergedNodes.pop()!.text);
     }
-    mergedNodes.push({ ...node, text: [...sources.map((source) => `${source} oil`), lastOil].join(' / ') });
+    mergedNodes.push({ ...node, text: [...sources.map((source) => `${source} oil`), match[3]].join(' / ') });
   }
   return mergedNodes;
 }
 
-/** Rewrites a parsed list so that each node names one ingredient. A remark keeps its node, unnamed, if it has children. */
-export function splitLabelItems(nodes: LabelNode[]): LabelNode[] {
-  return mergeOilChoices(nodes).flatMap((node) => {
-    const children = splitLabelItems(node.children);
-    const names = listItemNames(node.text);
-    if (names.length === 0) return children.length > 0 ? [{ ...node, text: '', children }] : [];
-    return names.map((text, index) => ({
-      text,
-      isTrace: node.isTrace,
-      percent: index === 0 ? node.percent : undefined,
-      children: index === names.length - 1 ? children : [],
-    }));
+/** Rewrites a parsed list so that each item names one ingredient. A remark with children stays, unnamed. */
+export function splitLabelItems(nodes: LabelNode[]): LabelItem[] {
+  const items: LabelItem[] = [];
+  mergeOilChoices(nodes).forEach(({ text, percent, isTrace, children: childNodes }) => {
+    const children = childNodes.length > 0 ? splitLabelItems(childNodes) : [];
+    const names = listItemNames(text);
+    if (names.length === 0 && children.length > 0)
+      items.push({ name: '', ingredient: null, percent, isTrace, children });
+    for (let index = 0; index < names.length; index++) {
+      items.push({
+        name: names[index]!,
+        ingredient: resolveLabelIngredient(names[index]!),
+        percent: index === 0 ? percent : undefined,
+        isTrace,
+        children: index === names.length - 1 ? children : [],
+      });
+    }
   });
+  return items;
 }

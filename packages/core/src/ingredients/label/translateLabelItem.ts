@@ -5,6 +5,7 @@ import { normalizeWord, splitList, splitWords, tokenizeName } from '../tokenize'
 
 const MAX_PHRASE_WORD_COUNT = 3;
 const MAX_NAME_WORD_COUNT = 12;
+const HEAD_WORDS = ['acid', 'butter', 'fat', 'flour', 'oil', 'salt', 'sugar', 'water'];
 
 const getTranslations = createLazyGetter(
   () =>
@@ -21,11 +22,12 @@ const getTranslations = createLazyGetter(
  */
 export function translateLabelItem(text: string): string | null {
   const translations = getTranslations();
-  const words = splitWords(text.replace(/\b([dl])['’]/gi, '$1 '));
+  const words = splitWords(text.replace(/\b([dl])['’]/g, '$1 ').replace(/ (?:non|sans|sin) \S+/g, ''));
   if (words.length > MAX_NAME_WORD_COUNT) return null;
   const tokens = words.map(normalizeWord);
   const phrases: string[][] = [[]];
   let hasForeignWord = false;
+  let previousEnglish: string | undefined;
   for (let index = 0; index < words.length;) {
     let wordCount = Math.min(MAX_PHRASE_WORD_COUNT, words.length - index);
     while (wordCount > 1 && !translations.has(tokens.slice(index, index + wordCount).join(' '))) wordCount--;
@@ -33,8 +35,11 @@ export function translateLabelItem(text: string): string | null {
     const english = translations.get(phraseTokens.join(' '));
     if (english !== undefined)
       hasForeignWord ||= scanTermSpans(phraseTokens).some(({ term }) => term.kind === 'unknown');
-    if (english === 'and') phrases.push([]);
-    else if (english !== '') phrases[phrases.length - 1]!.push(english ?? words[index]!);
+    // A head that follows no preposition starts a new item whose comma is missing.
+    if (english === 'and' || (index > 0 && previousEnglish !== '' && HEAD_WORDS.includes(english ?? '')))
+      phrases.push([]);
+    previousEnglish = english;
+    if (english !== '' && english !== 'and') phrases[phrases.length - 1]!.push(english ?? words[index]!);
     index += wordCount;
   }
   return hasForeignWord ? phrases.map((phrase) => phrase.reverse().join(' ')).join(' and ') : null;

@@ -18,7 +18,8 @@ export const DRINKS: LexiconSection[] = [
       drink: { fat: 0.5, aliases: 'beverage' },
       tea: {
         piece: 2,
-        aliases: 'matcha, rooibos, earl grey, pekoe, oolong, yerba mate, kombucha, chai, guayusa, yaupon, mate',
+        aliases:
+          'matcha, rooibos, earl grey, pekoe, oolong, yerba mate, kombucha, chai, guayusa, yaupon, mate, herbal tea',
       },
       coffee: 'espresso, americano, cold brew, arabica',
       latte: {

@@ -60,7 +60,7 @@ export const FATS: LexiconSection[] = [
   {
     defaults: { group: 'fat', parents: 'butter', triggerClass: 'dairyFat', fat: 81.1, portion: 14, cup: 227 },
     entries: {
-      butter: { parents: 'dairy', piece: 14, aliases: 'sweet cream butter, beurre, butter spread' },
+      butter: { parents: 'dairy', piece: 14, aliases: 'sweet cream butter,  butter spread' },
       ghee: { fat: 99.5, portion: 13, cup: 205, aliases: 'clarified butter' },
       'milk fat': {
         fat: 99.5,

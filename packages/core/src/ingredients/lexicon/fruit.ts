@@ -29,7 +29,7 @@ export const FRUIT: LexiconSection[] = [
       melon: { fat: 0.2, aliases: 'cantaloupe, honeydew' },
       watermelon: { fat: 0.2, piece: 286 },
       pomegranate: { fat: 1.2, portion: 40, piece: 282 },
-      'passion fruit': { fat: 0.7, portion: 36, piece: 18, aliases: 'passionfruit' },
+      'passion fruit': { fat: 0.7, portion: 36, piece: 18, aliases: 'passionfruit, passion' },
       guava: { fat: 1, piece: 55 },
       lychee: { fat: 0.4, piece: 10, aliases: 'longan, rambutan' },
       persimmon: { fat: 0.2 },

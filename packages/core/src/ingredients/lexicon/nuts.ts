@@ -84,7 +84,7 @@ export const NUTS_AND_SEEDS: LexiconSection[] = [
         aliases: 'reduced fat coconut milk, low fat coconut milk',
       },
       'coconut cream': { fat: 30, portion: 50, cup: 240, aliases: 'cream of coconut' },
-      'coconut extract': { fat: 30, portion: 2, cup: 208 },
+      'coconut extract': { fat: 30, portion: 2, cup: 208, aliases: 'coconut milk extract' },
       'coconut yogurt': { fat: 10, portion: 125, cup: 240 },
     },
   },

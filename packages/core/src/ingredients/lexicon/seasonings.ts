@@ -25,7 +25,8 @@ export const SEASONINGS: LexiconSection[] = [
       lemongrass: { fat: 0.5, aliases: 'lemon grass' },
       'lime leaf': 'kaffir lime leaf, makrut lime leaf',
       'curry leaf': '',
-      'edible flowers': 'lavender, hibiscus, chamomile, elderflower, jasmine, rose, rosehip, rose hip, marigold, hops',
+      'edible flowers':
+        'lavender, hibiscus, chamomile, elderflower, jasmine, rose, rosehip, rose hip, marigold, hops, passion flower',
     },
   },
   {

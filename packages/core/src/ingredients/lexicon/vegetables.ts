@@ -58,7 +58,7 @@ export const VEGETABLES: LexiconSection[] = [
       jicama: { fat: 0.1 },
       broccoli: { fat: 0.4, cup: 91, piece: 300, aliases: 'broccolini, tenderstem, broccoli rabe, rapini, gai lan' },
       cauliflower: { fat: 0.3, cup: 107, piece: 588, aliases: 'gobi, romanesco, cauliflower rice' },
-      cabbage: { fat: 0.1, cup: 89, piece: 900, aliases: 'savoy, napa, hispi' },
+      cabbage: { fat: 0.1, cup: 89, piece: 900, aliases: 'savoy, napa, hispi, coleslaw mix, cole slaw mix, slaw mix' },
       sauerkraut: { fat: 0.1, portion: 40, parents: 'cabbage', aliases: 'kraut' },
       kimchi: { fat: 0.5, portion: 40, parents: 'cabbage, spicy food' },
       'brussels sprouts': { fat: 0.3, cup: 88, piece: 19, aliases: 'sprouts' },

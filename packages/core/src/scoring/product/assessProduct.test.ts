@@ -64,6 +64,7 @@ describe('fat', () => {
     ['Mayonnaise', 'Soybean oil, water, eggs, vinegar, salt', 60, 90],
     ['Chopped tomatoes', 'Tomatoes, tomato juice, citric acid', 0, 1],
     ['Test', 'Water, Cream (milk) 28%, onion', 7, 14],
+    ['Test', 'Whole milk, vitamin D3', 3, 4],
     ['Honey roast ham', 'Pork (98%), honey, salt', 2, 9],
   ])('estimates the fat of %s from %j', (name, text, minFat, maxFat) => {
     const { label, isFatEstimated } = assessLabel(text, { name });
@@ -123,6 +124,7 @@ describe('missing information', () => {
     '小麦粉、バター',
     'xq7 ##@ lorem ipsum',
     'Zorblax, quuxle, salt',
+    'Water, salt, zzz, qqq, wwww, rrrr',
   ])('gives no score to %j without a fat figure', (text) => expect(assessLabel(text).status).toBe('insufficientData'));
 
   it('names what it did not recognize', () => {

@@ -5,17 +5,20 @@ import { measureMealIngredient, sumFatGrams } from '../measureMeal';
 import { type MeasuredFood, type MeasuredIngredient, roundToTenth } from '../measurement';
 import { FAT_SAFETY_FACTOR } from '../scoreRules';
 import {
-  estimateFatPer100g,
+  findMainFatSourceIndex,
   getMixtureFat,
   getPartFat,
   listProductParts,
   type ProductPart,
   sumSharePercent,
-} from './estimateFat';
+} from './productParts';
+import { estimateFatPer100g } from './estimateFat';
 import { findProductKind } from './productKind';
 import { getUsualServingGrams } from './usualServing';
 
 const MIN_MAIN_SHARE_PERCENT = 10;
+const MAX_KIND_FAT_FACTOR = 2;
+const MIN_RECOGNIZED_COUNT_RATIO = 0.35;
 const MIN_RECOGNIZED_SHARE_RATIO = 0.5;
 /** A label figure is ruled out if the ingredients indicate a high-fat food even after this multiple of it is taken off. */
 const IMPLAUSIBLE_FAT_MULTIPLE = 4;
@@ -23,8 +26,13 @@ const IMPLAUSIBLE_FAT_MULTIPLE = 4;
 type ProductFat = { fatPer100g: number; maxFatPer100g: number; isEstimated: boolean; isLabelFatRejected: boolean };
 
 function hasRecognizedMajority(parts: readonly ProductPart[]): boolean {
-  const recognizedPercent = sumSharePercent(parts.filter(({ ingredient }) => ingredient));
-  return recognizedPercent > 0 && recognizedPercent >= sumSharePercent(parts) * MIN_RECOGNIZED_SHARE_RATIO;
+  const recognizedParts = parts.filter(({ ingredient }) => ingredient);
+  const recognizedPercent = sumSharePercent(recognizedParts);
+  return (
+    recognizedPercent > 0 &&
+    recognizedParts.length >= parts.length * MIN_RECOGNIZED_COUNT_RATIO &&
+    recognizedPercent >= sumSharePercent(parts) * MIN_RECOGNIZED_SHARE_RATIO
+  );
 }
 
 function isRuledOut(labelFat: number, title: string, parts: readonly ProductPart[]): boolean {
@@ -41,6 +49,11 @@ function determineFat(title: string, parts: readonly ProductPart[], labelFat: nu
   return { fatPer100g, maxFatPer100g, isEstimated: true, isLabelFatRejected: labelFat !== undefined };
 }
 
+/** A product named "Cookies" may be as fatty as cookies usually are, even if its estimate is somewhat lower. */
+function getKindFatLimit(title: string, estimatedFat: number): number {
+  return Math.min(findProductKind(title)?.fatPer100g ?? 0, estimatedFat * MAX_KIND_FAT_FACTOR);
+}
+
 /** Divides the product's fat among its parts, in proportion to what the lexicon expects of each. */
 function measureParts(
   title: string,
@@ -52,9 +65,10 @@ function measureParts(
   const isLowFat = Math.max(fat.maxFatPer100g, (fat.maxFatPer100g * eatenGrams) / 100) <= LOW_FAT_PER_100G;
   const expectedFats = parts.map(getPartFat);
   const expectedTotal = expectedFats.reduce((total, value) => total + value, 0);
-  const mainFats = parts.map(({ input }, index) => (input.isLabelTrace ? -1 : expectedFats[index]!));
-  const mainSourceIndex = mainFats.indexOf(Math.max(...mainFats));
+  const mainSourceIndex = findMainFatSourceIndex(parts);
   const kind = findProductKind(title);
+  // Tea, juice and soft drinks are nearly all their first ingredient, whatever follows it.
+  const isFatFreeDrink = kind?.group === 'drink' && Math.max(kind.fatPer100g, fat.fatPer100g) < 1;
 
   return parts.map(({ input, ingredient, sharePercent }, index) => {
     const isTrace = input.isLabelTrace === true;
@@ -73,7 +87,7 @@ function measureParts(
       input,
       identity: ingredient?.id ?? getTriggerNames(input.name)[0] ?? input.name,
       isRecognized: ingredient !== null,
-      isMain: sharePercent >= MIN_MAIN_SHARE_PERCENT,
+      isMain: sharePercent >= MIN_MAIN_SHARE_PERCENT && (index === 0 || !isFatFreeDrink),
       isTrace,
       fatLevel,
       triggerClass: isLowFat || fatLevel === 'low' ? null : triggerClass,
@@ -103,7 +117,9 @@ export function measureProduct({ title, ingredients: inputs, portionCount }: Foo
     fatGrams: (fat.fatPer100g * eatenGrams) / 100 + addedFatGrams,
     maxFatGrams: (fat.maxFatPer100g * eatenGrams) / 100 + addedFatGrams * FAT_SAFETY_FACTOR,
     isFatEstimated: fat.isEstimated || additions.length > 0,
-    maxFatPer100g: fat.maxFatPer100g,
+    maxFatPer100g: fat.isEstimated
+      ? Math.max(fat.maxFatPer100g, getKindFatLimit(title, fat.fatPer100g))
+      : fat.maxFatPer100g,
     label: {
       fatPer100g: roundToTenth(fat.fatPer100g),
       servingGrams,

@@ -15,12 +15,28 @@ const KIND_RANK_BY_GROUP: Partial<Record<FoodGroup, number>> = {
   meat: 1,
   poultry: 1,
   fish: 1,
+  nut: 0.75,
 };
 /** Kinds that take the name of another made food as their flavor: "Ice Cream, Cookie Dough". */
 const FLAVORED_KIND_PATTERN =
   /ice cream$|yogurt|cereal|dressing|chips|soup|^tea$|seasoning|creamer|candy|spray|baked beans|granola/;
 
+/** Made foods that a name mentions as a flavor more often than as the product. */
+const FLAVOR_IDS = [
+  'maple syrup',
+  'honey',
+  'sugar',
+  'brown sugar',
+  'vinegar',
+  'water',
+  'wine',
+  'beer',
+  'spirits',
+  'cocoa',
+];
+
 export function getKindRank({ id, group }: ResolvedIngredient): number {
+  if (FLAVOR_IDS.includes(id)) return 0.5;
   return FLAVORED_KIND_PATTERN.test(id) ? 5 : (KIND_RANK_BY_GROUP[group] ?? 0);
 }
 

@@ -1,9 +1,10 @@
 import { type FoodGroup, HIGH_FAT_PER_100G, LOW_FAT_PER_100G, type ResolvedIngredient } from '../../ingredients';
-import type { ProductPart } from './estimateFat';
+import type { ProductPart } from './productParts';
 import { findProductKind, getKindRank } from './productKind';
 
 const DEFAULT_SERVING_GRAMS = 100;
 const READY_MEAL_GRAMS = 300;
+const SAUCE_OR_SOUP_GRAMS = 150;
 const BAR_GRAMS = 45;
 const SNACK_GRAMS = 30;
 const MIN_SERVING_GRAMS = 5;
@@ -54,12 +55,6 @@ function isDryMix(parts: readonly ProductPart[]): boolean {
   );
 }
 
-/** Returns the first ingredient. Water stands for a drink, unless the product has more fat than drinks do. */
-function findMainIngredient(parts: readonly ProductPart[], fatPer100g: number): ResolvedIngredient | null | undefined {
-  const [first, second] = parts.map(({ ingredient }) => ingredient);
-  return first?.id === 'water' && fatPer100g > LOW_FAT_PER_100G ? second : first;
-}
-
 function getKindServingGrams({ id, parentIds, group, portionGrams }: ResolvedIngredient, fatPer100g: number): number {
   const classId = [id, ...parentIds].find((candidate) => SERVING_GRAMS_BY_CLASS.has(candidate));
   if (classId) return SERVING_GRAMS_BY_CLASS.get(classId)!;
@@ -77,11 +72,15 @@ export function getUsualServingGrams(productName: string, parts: readonly Produc
   const canBeMeal = !namedKind || (getKindRank(namedKind) < 3 && fatPer100g <= HIGH_FAT_PER_100G);
   if (canBeMeal && isReadyMeal(parts)) return READY_MEAL_GRAMS;
 
-  const kind =
-    namedKind && getKindRank(namedKind) > 0 ? namedKind : (findMainIngredient(parts, fatPer100g) ?? namedKind);
-  if (kind) {
-    const maxGrams = isDryMix(parts) ? DRY_SERVING_GRAMS_BY_GROUP[kind.group] : undefined;
-    return Math.min(getKindServingGrams(kind, fatPer100g), maxGrams ?? Infinity);
-  }
-  return fatPer100g > HIGH_FAT_PER_100G ? BAR_GRAMS : DEFAULT_SERVING_GRAMS;
+  const isNamed = namedKind !== null && getKindRank(namedKind) > 0;
+  const kind = isNamed ? namedKind : (parts[0]?.ingredient ?? namedKind);
+  if (!kind) return fatPer100g > HIGH_FAT_PER_100G ? BAR_GRAMS : DEFAULT_SERVING_GRAMS;
+  if (kind.id === 'water' && fatPer100g > LOW_FAT_PER_100G && fatPer100g <= HIGH_FAT_PER_100G)
+    return SAUCE_OR_SOUP_GRAMS;
+
+  const maxGrams = (isDryMix(parts) ? DRY_SERVING_GRAMS_BY_GROUP[kind.group] : undefined) ?? Infinity;
+  // Starch or spice as the first ingredient of a fatty product says nothing of the portion.
+  const minGrams =
+    !isNamed && kind.group !== 'fat' && fatPer100g > MAX_WATERY_FAT_PER_100G && parts.length > 1 ? SNACK_GRAMS : 0;
+  return Math.max(minGrams, Math.min(getKindServingGrams(kind, fatPer100g), maxGrams));
 }
