@@ -108,6 +108,7 @@ export async function buildCatalog(options: BuildOptions): Promise<BuildSummary>
 
   try {
     await partitionRows(options, workDirectory, summary);
+    if (summary.rowCount === 0) throw new Error(`${options.source} has no line after its header.`);
     const stagingDirectory = path.join(workDirectory, 'next');
     mkdirSync(stagingDirectory);
     const collector = createAlternativeCollector();

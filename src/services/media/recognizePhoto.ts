@@ -6,7 +6,7 @@ import type { PhotoRegistry } from './PhotoRegistry';
 import type { RemotePhotos } from './remotePhotos';
 
 /** After these failures the server may have returned, and counted, a result that never arrived. */
-const UNKNOWN_OUTCOME_CODES: readonly ApiFailureCode[] = ['offline', 'cancelled'];
+const UNKNOWN_OUTCOME_CODES: readonly ApiFailureCode[] = ['offline', 'cancelled', 'timeout'];
 
 export type ScanStage = 'uploading' | 'analyzing';
 export type ScanOptions = { signal: AbortSignal; onStage: (stage: ScanStage) => void };

@@ -15,8 +15,8 @@ const KILOCALORIES_PER_FAT_GRAM = 9;
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const WEIGHT = String.raw`(?<![\d.,/])(${NUMBER}) ?(?:g|ml)\b`;
-/** A weight in brackets always has a unit, so a final 9 there is a misread g. */
-const BRACKETED_WEIGHT = String.raw`[({\[](?:about |approx\.? )?(${NUMBER}) ?(?:g|ml|9)(?: ?[)}\]]|(?<=[gl]) ?/)`;
+/** A weight in brackets always has a unit, so a final 9 or 0 there is a misread g. */
+const BRACKETED_WEIGHT = String.raw`[({\[](?:about |approx\.? )?(${NUMBER}) ?(?:g|ml|9|(?<=\d\d)0)(?: ?[)}\]]|(?<=[gl]) ?/)`;
 const SERVING_PATTERNS = [
   String.raw`serv(?:ing|\.)? size\W*[^\n(]{0,40}?\s*${BRACKETED_WEIGHT}`,
   String.raw`serv(?:ing|\.)? size\W*(?:about )?${WEIGHT}`,
@@ -27,7 +27,8 @@ const SERVING_PATTERNS = [
 
 const PER_100_PATTERN = /(?<![\d(])100 ?(?:g|ml)\b|per 1009\b/;
 const PER_SERVING_PATTERN = /\b(?:serving|portion|each|contains|per (?!100))|\(\d+ ?(?:g|ml|9)\)/;
-const FAT_ROW_PATTERN = /(?:^[^a-z\n]*|\btota[l1i] ?)fat\b(?:,? ?total| ?\/ ?lipides)?( ?\(g\))?/gm;
+const FAT_ROW_PATTERN =
+  /(?:(?<!(?:trans|saturated) ?\n)^[^a-z\n]*|\btota[l1i] ?)fat\b(?:,? ?total| ?\/ ?lipides)?( ?\(g\))?/gm;
 const SATURATES_ROW_PATTERN = /\b(?:saturates|saturated(?: fat)?|sat\.? fat)( ?\(g\))?/;
 const CELL_PATTERN = new RegExp(String.raw`^[\s:|/]*(?:< ?|less than )?(${NUMBER}|o(?=g)) ?(%|g\b|(?![a-z\d]))`);
 
@@ -95,12 +96,19 @@ function readFatPer100g({ amounts }: Row, header: string, servingGrams: number |
     if (servingIndex < 0 || !first.isIntact || !second.isIntact) return undefined;
     return getIntactValue(header.search(PER_100_PATTERN) < servingIndex ? first : second);
   }
-  const findConfirmedValues = (per100g: Amount, perServing: Amount): number[] =>
-    per100g.values.filter((grams) =>
-      perServing.values.some((value) => Math.abs((grams * servingGrams) / 100 - value) <= 0.1 + value * 0.08),
+  const findConfirmedValues = (per100gValues: number[], perServingValues: number[]): number[] =>
+    per100gValues.filter(
+      (grams) =>
+        grams <= 100 &&
+        perServingValues.some((value) => Math.abs((grams * servingGrams) / 100 - value) <= 0.1 + value * 0.05),
     );
-  const confirmedValues = [...findConfirmedValues(first, second), ...findConfirmedValues(second, first)];
-  return confirmedValues.find((grams) => grams <= 100);
+  // The figures as read outrank their repairs.
+  for (const valueCount of [1, Infinity]) {
+    const [left, right] = [first.values.slice(0, valueCount), second.values.slice(0, valueCount)];
+    const values = new Set([...findConfirmedValues(left, right), ...findConfirmedValues(right, left)]);
+    if (values.size === 1) return [...values][0];
+  }
+  return undefined;
 }
 
 /** Returns the column titles: from the line before the last "100 g" to the energy row. Null without a "100 g". */
@@ -133,7 +141,7 @@ export function readNutritionPanel(labelText: string): NutritionReading {
   for (const match of text.matchAll(FAT_ROW_PATTERN)) {
     const row = readRow(text, match);
     const header = findPer100Header(text.slice(0, match.index));
-    if (header === null && !isPerServingPanel) continue;
+    if (header === null && !(isPerServingPanel && /tota|lipides/.test(match[0]))) continue;
     const grams = header === null ? readFatPerServing(row) : readFatPer100g(row, header, servingGrams);
     if (grams === undefined) continue;
     const fat: FatFigure = { grams, basis: header === null ? 'perServing' : 'per100g' };

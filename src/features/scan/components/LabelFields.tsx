@@ -3,11 +3,10 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, FormTextField, Section, SegmentedControl } from '@/components/kit';
+import { Button, Column, FormTextField, Row, Section, SegmentedControl } from '@/components/kit';
 import type { LabelFormValues, LabelPart } from '../labelForm';
 
 const FAT_BASES = ['per100g', 'perServing'] as const;
-const INGREDIENTS_FIELD_STYLE = { minHeight: 152 };
 
 export type FatOrigin = 'fatRead' | 'fatOnFile' | 'fatMissing';
 
@@ -30,7 +29,6 @@ export function LabelFields({ control, fatOrigin, onPhotograph }: LabelFieldsPro
           label={t('scan.label.form.ingredients')}
           hint={hasIngredients ? undefined : t('scan.label.form.ingredientsMissing')}
           multiline
-          style={INGREDIENTS_FIELD_STYLE}
           testID="label-ingredients"
         />
         <Button

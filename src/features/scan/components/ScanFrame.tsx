@@ -6,6 +6,9 @@ import { useAnnouncement } from '@/components/kit/useAnnouncement';
 import { useQuota } from '@/hooks/usePlan';
 import { createStyles, useTheme } from '@/theme';
 
+/** Larger text would cover the preview. */
+const OVERLAY_MAX_FONT_SCALE = 1.4;
+
 export type ScanFrameProps = {
   /** The quota whose remaining scans the frame shows. */
   quotaKind?: 'photoScans' | 'barcodeScans';
@@ -22,7 +25,7 @@ function ScansLeftPill({ kind }: { kind: NonNullable<ScanFrameProps['quotaKind']
   if (limit === null) return null;
   return (
     <View style={styles.pill} testID="scans-left">
-      <Text variant="caption" color="onCamera">
+      <Text variant="caption" maxFontSizeMultiplier={OVERLAY_MAX_FONT_SCALE} color="onCamera">
         {t(`scan.scansLeft.${kind}`, { count: Math.max(0, limit - usedCount) })}
       </Text>
     </View>
@@ -48,7 +51,13 @@ export function ScanFrame({
       {caption ? (
         <Row gap="sm" style={[styles.pill, styles.caption]}>
           {isBusy && <ActivityIndicator aria-hidden color={colors.onCamera} />}
-          <Text variant="label" color="onCamera" align="center" testID="scan-caption">
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={OVERLAY_MAX_FONT_SCALE}
+            color="onCamera"
+            align="center"
+            testID="scan-caption"
+          >
             {caption}
           </Text>
         </Row>

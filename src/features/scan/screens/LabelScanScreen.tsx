@@ -1,4 +1,4 @@
-import { isInStoreBarcode, type LabelReading, type Product } from '@gallwise/core';
+import { isInStoreBarcode, type FatBasis, type LabelReading, type Product } from '@gallwise/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { getLocales } from 'expo-localization';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -19,13 +19,15 @@ const PER_SERVING_REGIONS = ['US', 'CA'];
 
 type LabelParams = RouteParams['LabelScan'];
 
+function getRegionalFatBasis(): FatBasis {
+  return PER_SERVING_REGIONS.includes(getLocales()[0]?.regionCode ?? '') ? 'perServing' : 'per100g';
+}
+
 function getDefaultValues({ name }: LabelParams, product: Product | null): LabelFormValues {
-  const isPerServing =
-    product?.fatPer100g === undefined && PER_SERVING_REGIONS.includes(getLocales()[0]?.regionCode ?? '');
   return {
     name: name ?? '',
     ingredientsText: product?.ingredientsText ?? '',
-    fatBasis: isPerServing ? 'perServing' : 'per100g',
+    fatBasis: product?.fatPer100g === undefined ? getRegionalFatBasis() : 'per100g',
     fatGrams: formatGramsField(product?.fatPer100g),
     servingGrams: formatGramsField(product?.servingGrams),
   };
@@ -52,7 +54,7 @@ function LabelSteps({ params, knownProduct }: { params: LabelParams; knownProduc
   const [fatOrigin, setFatOrigin] = useState<FatOrigin>(
     knownProduct?.fatPer100g === undefined ? 'fatMissing' : 'fatOnFile',
   );
-  const { control, formState, getValues, handleSubmit, reset } = useForm({
+  const { control, formState, getFieldState, getValues, handleSubmit, reset } = useForm({
     resolver: zodResolver(labelFormSchema),
     defaultValues: getDefaultValues(params, knownProduct),
   });
@@ -64,8 +66,14 @@ function LabelSteps({ params, knownProduct }: { params: LabelParams; knownProduc
   }
 
   function applyReading(reading: LabelReading, part: LabelPart): void {
-    reset(applyLabelReading(getValues(), reading, part), { keepDefaultValues: true });
-    if (reading.fat) setFatOrigin('fatRead');
+    // The figures of a product that did not match must not vouch for the photographed ingredients.
+    const isFatOutdated = fatOrigin === 'fatOnFile' && part === 'ingredients' && !getFieldState('fatGrams').isDirty;
+    const values = {
+      ...getValues(),
+      ...(isFatOutdated && { fatBasis: getRegionalFatBasis(), fatGrams: '', servingGrams: '' }),
+    };
+    reset(applyLabelReading(values, reading, part), { keepDefaultValues: true });
+    if (reading.fat || isFatOutdated) setFatOrigin(reading.fat ? 'fatRead' : 'fatMissing');
     showForm();
   }
 
