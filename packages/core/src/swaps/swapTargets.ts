@@ -2,7 +2,7 @@ import { getTriggerNames, resolveIngredient, type ResolvedIngredient } from '../
 import { getFatLevelPer100g, getHigherFatLevel } from '../ingredients/fatLevel';
 import type { Food, IngredientInput, TriggerWeight } from '../schemas';
 import { assessFood, type AssessedIngredient, type ScoredAssessment } from '../scoring';
-import { listProductParts } from '../scoring/product/estimateFat';
+import { listProductParts } from '../scoring/product/productParts';
 import { findTypicalKind } from './products/shelfKind';
 import { createRoleFinder, type Role } from './roles';
 

@@ -2,7 +2,7 @@ import { resolveIngredient } from '../../ingredients';
 import { tokenizeName } from '../../ingredients/tokenize';
 import type { Food, Product, TriggerWeight } from '../../schemas';
 import { assessFood, createFoodFromProduct } from '../../scoring';
-import { listProductParts } from '../../scoring/product/estimateFat';
+import { listProductParts } from '../../scoring/product/productParts';
 import { getMarket, isFatFigurePlausible } from './productTraits';
 import { getFormKey, isConsistentWithKind } from './shelfKind';
 import { BROAD_KINDS } from './shelves';

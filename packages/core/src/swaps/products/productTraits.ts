@@ -1,5 +1,6 @@
 import { HIGH_FAT_PER_100G, resolveIngredient, type ResolvedIngredient } from '../../ingredients';
-import { estimateFatPer100g, type ProductPart, sumSharePercent } from '../../scoring/product/estimateFat';
+import { estimateFatPer100g } from '../../scoring/product/estimateFat';
+import { type ProductPart, sumSharePercent } from '../../scoring/product/productParts';
 import { isInClasses } from '../isInClasses';
 import { STANDARDIZED_FOODS } from './shelves';
 

@@ -7,7 +7,7 @@ import {
 } from '../../ingredients';
 import { memoizeByText } from '../../ingredients/memoize';
 import { tokenizeName } from '../../ingredients/tokenize';
-import { type ProductPart, sumSharePercent } from '../../scoring/product/estimateFat';
+import { type ProductPart, sumSharePercent } from '../../scoring/product/productParts';
 import { findProductKind, getKindRank } from '../../scoring/product/productKind';
 import { isInClasses } from '../isInClasses';
 import { FORM_WORDS, IDS_BY_SHELF_KIND, MADE_FOOD_GROUPS, OTHER_MADE_FOODS } from './shelves';
