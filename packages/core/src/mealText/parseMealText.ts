@@ -52,10 +52,14 @@ function readRecipe(outline: TextOutline, servingCount: number | undefined): Rea
   const [firstLine, ...otherLines] = foodLines;
   const statedCount = servingCount ?? outline.servingCount;
   const isEvidentRecipe =
-    statedCount !== null || methodLines.length > 0 || otherLines.length >= MIN_EVIDENT_RECIPE_LINE_COUNT;
+    statedCount !== null ||
+    outline.hasIngredientsHeading ||
+    methodLines.length > 0 ||
+    otherLines.length >= MIN_EVIDENT_RECIPE_LINE_COUNT;
   const hasTitleLine =
     !outline.hasIngredientsHeading && firstLine !== undefined && isTitleLine(firstLine, otherLines, isEvidentRecipe);
-  const recipe = parseRecipe(hasTitleLine ? otherLines : foodLines, methodLines, statedCount);
+  // A short list of weighed foods is one person's plate, however large.
+  const recipe = parseRecipe(hasTitleLine ? otherLines : foodLines, methodLines, isEvidentRecipe ? statedCount : 1);
   const source = servingCount !== undefined ? 'option' : statedCount === null ? 'assumed' : 'text';
   return {
     title: hasTitleLine ? firstLine.line : preambleLines[0],

@@ -26,9 +26,9 @@ const MIN_LONG_WORD_LENGTH = 7;
 /** Reduces a word to a key that doubled letters and same-sounding spellings share. */
 function getPhoneticKey(word: string): string {
   return word
+    .replace(/(.)\1+/g, '$1')
     .replace(/ck|c(?=[aoulr])/g, 'k')
-    .replaceAll('ph', 'f')
-    .replace(/(.)\1+/g, '$1');
+    .replaceAll('ph', 'f');
 }
 
 /** Words by first letter, most frequent first. */

@@ -16,6 +16,8 @@ type Entry = FoodSuggestion & {
 };
 
 const DEFAULT_LIMIT = 8;
+const MAX_QUERY_LENGTH = 60;
+const FUNCTION_WORD_PATTERN = /^(?:an?|and|with|no|of|on|in|or|the|some|for)$/;
 const MIN_MISSPELLED_LENGTH = 4;
 /** Rank penalties, in characters of name length. */
 const SYNONYM_PENALTY = 8;
@@ -100,7 +102,10 @@ function correctPrefix(word: string): string {
   return knownWords.find((known) => isWithinEditDistance(word, known, 1, true)) ?? word;
 }
 
-const MAX_QUERY_LENGTH = 60;
+/** Builds the index ahead of the first keystroke. */
+export function prepareSuggestions(): void {
+  getIndex();
+}
 
 /** Suggests dishes and ingredients for a partly typed name, best first. It tolerates one typing error per word. */
 export function suggestFoods(query: string, options: SuggestionOptions = {}): FoodSuggestion[] {
@@ -123,7 +128,7 @@ export function suggestCompletions(text: string, limit = DEFAULT_LIMIT): MealTex
     const query = tail.slice(match.index);
     const words = splitWords(query);
     const isLastWord = match === wordMatches[wordMatches.length - 1];
-    if (words.length === 0 || (isLastWord && (query.length < 2 || isKeyword(words[0]!)))) break;
+    if (words.length === 0 || (isLastWord && (query.length < 2 || FUNCTION_WORD_PATTERN.test(words[0]!)))) break;
     let suggestions = searchWords(words, { limit: limit + 1 }, !isLastWord);
     if (suggestions.length === 0)
       suggestions = searchWords(words.map(correctPrefix), { limit: limit + 1 }, !isLastWord);
@@ -136,5 +141,3 @@ export function suggestCompletions(text: string, limit = DEFAULT_LIMIT): MealTex
   }
   return [];
 }
-
-const isKeyword = (word: string): boolean => /^(?:an?|and|with|no|of|on|in|or|the|some|for)$/.test(word);

@@ -2,6 +2,7 @@ import {
   type MealTextCompletion,
   type MealTextResult,
   parseMealText,
+  prepareSuggestions,
   replaceMisspelling,
   type SpellingCorrection,
   suggestCompletions,
@@ -10,6 +11,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 
 /** Long enough that a half-typed word is not reported as unrecognized. */
 const PREVIEW_DELAY_MS = 400;
+const SCREEN_TRANSITION_MS = 400;
 /** A change of more characters than this is a paste, not a keystroke or an autocorrected word. */
 const MAX_TYPED_CHANGE_LENGTH = 12;
 
@@ -38,6 +40,11 @@ export function useMealText(): MealTextState {
   const [previewText, setPreviewText] = useState('');
   const [completions, setCompletions] = useState<MealTextCompletion[]>([]);
   const [servingCount, setServingCount] = useState<number>();
+
+  useEffect(() => {
+    const timer = setTimeout(prepareSuggestions, SCREEN_TRANSITION_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     const timer = setTimeout(() => setPreviewText(text), PREVIEW_DELAY_MS);

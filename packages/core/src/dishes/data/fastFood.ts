@@ -219,6 +219,6 @@ export const FAST_FOOD_DISHES: readonly DishDefinition[] = [
   {
     name: 'halal snack pack',
     synonyms: ['kebab meat and chips'],
-    grams: { 'french fries': 200, 'doner meat': 150, cheddar: 30, mayonnaise: 20 },
+    grams: { 'french fries': 180, 'doner meat': 130, cheddar: 30, mayonnaise: 20 },
   },
 ];

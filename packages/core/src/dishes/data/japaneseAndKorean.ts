@@ -133,7 +133,7 @@ export const JAPANESE_AND_KOREAN_DISHES: readonly DishDefinition[] = [
     synonyms: ['Korean bbq', 'galbi', 'kalbi', 'kbbq'],
     grams: { 'short ribs': 185, 'soy sauce': 22, 'sesame oil': 6, lettuce: 35 },
   },
-  { name: 'samgyeopsal', grams: { 'pork belly': 160, lettuce: 45, 'sesame oil': 5 } },
+  { name: 'samgyeopsal', grams: { 'pork belly': 115, lettuce: 45, kimchi: 40, 'sesame oil': 5 } },
   {
     name: 'Korean fried chicken',
     sliceCount: 6,

@@ -43,7 +43,7 @@ export const MIDDLE_EASTERN_AND_GREEK_DISHES: readonly DishDefinition[] = [
   },
   { name: 'souvlaki', sliceCount: 2, grams: { pork: 145, 'olive oil': 9, tzatziki: 38 } },
   { name: 'mixed grill', grams: { 'lamb chop': 85, 'chicken thigh': 85, sausage: 65, steak: 85, 'vegetable oil': 7 } },
-  { name: 'falafel', pieceCount: 5, grams: { chickpeas: 85, onion: 12, 'frying oil': 18 } },
+  { name: 'falafel', pieceCount: 5, grams: { chickpeas: 85, onion: 12, 'frying oil': 21 } },
   {
     name: 'falafel wrap',
     synonyms: ['falafel pita', 'falafel sandwich'],

@@ -149,6 +149,6 @@ export const SOUTHEAST_ASIAN_DISHES: readonly DishDefinition[] = [
   {
     name: 'sisig',
     synonyms: ['lechon', 'lechon kawali', 'crispy pata'],
-    grams: { 'pork belly': 150, onion: 28, 'frying oil': 7 },
+    grams: { 'pork belly': 80, 'pork shoulder': 70, onion: 28, 'frying oil': 7 },
   },
 ];

@@ -1,6 +1,7 @@
 import type { LexiconSection } from '../types';
 import { ADDITIVES } from './additives';
 import { BAKERY } from './bakery';
+import { BRAND_NAMES } from './brandNames';
 import { DAIRY } from './dairy';
 import { DRINKS } from './drinks';
 import { FATS } from './fats';
@@ -30,5 +31,6 @@ export const LEXICON_SECTIONS: LexiconSection[] = [
   SEASONINGS,
   DRINKS,
   PREPARED_FOODS,
+  BRAND_NAMES,
   ADDITIVES,
 ].flat();

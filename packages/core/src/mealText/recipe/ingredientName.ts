@@ -1,8 +1,9 @@
 import { resolveIngredient } from '../../ingredients';
 import { createLazyGetter } from '../../ingredients/memoize';
 import { splitList, splitWords } from '../../ingredients/tokenize';
-import { guessIngredient } from '../component';
+import { guessIngredient, isInClass } from '../component';
 import { NEUTRAL_WORDS } from '../neutralWords';
+import { hasUnknownWord } from '../vocabulary';
 
 /** Starts a comment on the food: its purpose, an example or a second amount. */
 const COMMENT_PATTERN =
@@ -10,7 +11,7 @@ const COMMENT_PATTERN =
 const ALTERNATIVE_PATTERN = /\b(?:or|substitute|instead|can use|if)\b/;
 /** Words outside the name that change a food's fat: "ground beef (93% lean)", "chicken thighs, skinless". */
 const FAT_QUALIFIER_PATTERN =
-  /\d{1,2} ?% ?(?:lean|fat)|\b(?:skinless|skin removed|skin off|skin[- ]on|(?:extra[- ])?lean|(?:low|reduced|non)[- ]?fat|fat[- ]free|in (?:olive )?oil)\b/;
+  /\d{1,2} ?% ?(?:lean|fat)|\b(?:skinless|skin removed|skin off|skin[- ]on|(?:extra[- ])?lean|(?:low|reduced|non)[- ]?fat|fat[- ]free|in (?:olive )?oil|(?:deep[- ]|pan[- ])?fried|battered|breaded|buttered)\b/;
 
 const trimName = (text: string): string =>
   text
@@ -42,6 +43,8 @@ function splitBrackets(text: string): { mainText: string; bracketText: string } 
   return { mainText, bracketText };
 }
 
+const splitSegments = (text: string): string[] => text.split(/[,;:]| - |\. /).map(trimName);
+
 /** Returns the first of several alternatives. In "chicken or vegetable stock" they share their last word. */
 function selectAlternative(name: string): string {
   const [first = '', ...others] = name.split(/[ -](?:and\/)?or |(?<=[a-z]{3}) ?\/ ?(?=[a-z]{3})/);
@@ -58,7 +61,7 @@ function selectAlternative(name: string): string {
 /** Reduces the lower-case description of a recipe line, with its amounts removed, to the name of its food. */
 export function extractIngredientName(description: string): string {
   const { mainText, bracketText } = splitBrackets(description);
-  const segments = mainText.split(/[,;:]| - |\. /).map(trimName);
+  const segments = splitSegments(mainText);
   // The words before the first food belong to it: "boneless, skinless chicken".
   const foodIndex = segments.findIndex((segment) => guessIngredient(segment) !== null);
   if (foodIndex < 0) return trimName(splitWords(mainText).length > 0 ? mainText : bracketText);
@@ -74,4 +77,29 @@ export function extractIngredientName(description: string): string {
     .map((comment) => FAT_QUALIFIER_PATTERN.exec(comment.split(ALTERNATIVE_PATTERN)[0]!)?.[0])
     .find((match) => match !== undefined && !name.includes(match));
   return qualifier ? `${name}, ${qualifier}` : name;
+}
+
+/** Starts the part of a line that names only alternatives, examples or uses. */
+const DIGRESSION_PATTERN = /(?:^|[ -])(?:or|such as|like|e\.g|preferably|ideally|plus|for|from|if|use|used|see)\b.*/;
+const ADDITION_PREFIX_PATTERN = /^(?:and |then )*(?:(?:[a-z]+ ){0,2}(?:[a-z]+ed (?:in|with)) |with )?/;
+
+/** Lists the foods that a description names after the food `mainName`: the butter of "mushrooms, fried in butter". */
+export function listFurtherNames(description: string, mainName: string): string[] {
+  const segments = splitSegments(splitBrackets(description).mainText.replace(DIGRESSION_PATTERN, ''));
+  const foodIndex = segments.findIndex((segment) => guessIngredient(segment) !== null);
+  return segments
+    .slice(foodIndex < 0 ? segments.length : foodIndex + 1)
+    .map((segment) => trimName(segment.replace(ADDITION_PREFIX_PATTERN, '')))
+    .filter((name) => {
+      // A participle marks a note on preparation: "seeds removed", "fat trimmed".
+      if (name === '' || (/(?:ed|ly|en|ing|off|on)$/.test(name) && !guessIngredient(name.split(' ').pop()!)))
+        return false;
+      if (!guessIngredient(name)) return name.split(' ').length <= 2 && name.split(' ').every(hasUnknownWord);
+      return (
+        resolveIngredient(name) !== null &&
+        !/\b(?:fat|seeds|juices?)$/.test(name) &&
+        !isInClass(name, [mainName]) &&
+        !isInClass(mainName, [name])
+      );
+    });
 }

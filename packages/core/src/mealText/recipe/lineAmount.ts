@@ -23,7 +23,7 @@ const BARE_UNIT_PATTERN = new RegExp(
   'i',
 );
 const PREFIX_PATTERN =
-  /^(?:\(?optional\)?:?|about|approximately|approx\.?|around|scant|up to|(?:(?:finely |grated |the )*(?:juice|zest)(?: and| &)? )+(?:of|from)?) ?/i;
+  /^(?:\(?optional\)?:?|about|approximately|approx\.?|additional|around|scant|up to|(?:(?:finely |grated |the )*(?:juice|zest)(?: and| &)? )+(?:of|from)?) ?/i;
 const NUMBER_WORD_PATTERN = new RegExp(`^(${NUMBER_WORDS.join('|')}) (?!spice)`, 'i');
 const LEADING_COUNT_PATTERN = new RegExp(String.raw`^(${QUANTITY_SOURCE})(?![\d.]| ?%)(?: ?x\b)?`, 'i');
 const TRAILING_COUNT_PATTERN = new RegExp(String.raw`(?:[,:(-]| x)? ?(?<![\d#/.])(${QUANTITY_SOURCE})\)?$`, 'i');

@@ -21,6 +21,7 @@ type Section = 'preamble' | 'ingredients' | 'method' | 'appendix';
 
 /** A longer line is prose or a run-on list. The quantity parser is quadratic in a line's length. */
 const MAX_FOOD_LINE_LENGTH = 300;
+const MAX_EVIDENT_LINE_LENGTH = 80;
 const MIN_SENTENCE_WORD_COUNT = 5;
 const MIN_PROSE_WORD_COUNT = 14;
 
@@ -45,24 +46,25 @@ const SECTION_HEADINGS: readonly (readonly [Section, RegExp])[] = [
   ],
 ];
 const METADATA_PATTERN =
-  /^(?:(?:prep|preparation|cook|cooking|bake|total|active|rest|chill|additional)(?: time)?:? ?(?:\d|$)|ready in |(?:author|course|cuisine|category|keywords?|difficulty|source|calories|serving size|note|tip) ?:|(?:recipe )?by |jump to|print(?: recipe)?$|pin recipe|https?:|www\.|\d{1,4} ?(?:mins?|minutes|hours?|hrs?|kcal|calories)$)/i;
+  /^(?:(?:prep|preparation|cook|cooking|bake|total|active|rest|chill)(?: time)?:? ?(?:\d{1,3} ?(?:m|h)(?:ins?|inutes?|rs?|ours?)?\b|$)|additional time|ready in |(?:author|course|cuisine|category|keywords?|difficulty|source|calories|serving size|note|tip) ?:|(?:recipe )?by |jump to|print(?: recipe)?$|pin recipe|https?:|www\.|\d{1,4} ?(?:mins?|minutes|hours?|hrs?|kcal|calories)$)/i;
 const SUBHEADING_PATTERN =
   /^(?:for (?:the )?[a-z' &-]{3,40}|to (?:serve|finish|garnish|decorate)|(?:optional )?(?:toppings?|garnish(?:es)?|filling|assembly)|(?:dry|wet|other) ingredients|optional)$|:$/i;
 /** Without an amount, and above lines that have one, these words head a part of the recipe. */
 const PART_NAME_PATTERN =
   /^(?:the )?(?:sauce|dressing|marinade|glaze|frosting|icing|crust|base|dough|batter|salad|cake|streusel)$/i;
 const LIST_NUMBER_PATTERN = /^(?:step \d{1,2}[.:)]?|\d{1,2}[.)]) /i;
+const NUTRIENT_PATTERN =
+  /^\W*(?:(?:total|saturated|trans|dietary) )?(?:fat|saturates|carb\w*|protein|fib(?:er|re)|sugars|sodium|cholesterol)\W*$/;
 const LEADING_QUANTITY_PATTERN = new RegExp(`^${QUANTITY_SOURCE}`);
 const COOKING_VERB_PATTERN =
   /^(?:(?:then|next|now|first|finally|meanwhile|gently|slowly|lightly|carefully),? )?(?:add|allow|arrange|bake|beat|blend|boil|bring|brush|chill|chop|combine|cook|cover|cut|divide|drain|enjoy|flip|fold|heat|in an? (?:small|medium|large|separate|bowl|pan)|knead|leave|let|line|marinate|meanwhile|melt|mix|once|place|pour|pre-?heat|put|reduce|refrigerate|remove|repeat|return|rinse|saut[eé]|season|serve|set|sift|simmer|stir(?![ -]fr)|toss|transfer|turn|when|while|whisk|(?:butter|cream|oil) (?:the|an?|together)|(?:brown|drizzle|(?:deep[ -]|stir[ -])?fry|garnish|grease|grill|mash|roast|roll|slice|spread|sprinkle|toast|top) (?:the|a|an|in|for|until|with|over|out|each|\d+))(?![a-zé-])/i;
 
 function isMethodSentence(line: string): boolean {
-  if (LEADING_QUANTITY_PATTERN.test(line)) return false;
   const wordCount = line.split(' ').length;
   const isSentence = /[.!]$/.test(line);
-  return COOKING_VERB_PATTERN.test(line)
-    ? isSentence || wordCount >= MIN_SENTENCE_WORD_COUNT
-    : isSentence && wordCount >= MIN_PROSE_WORD_COUNT;
+  if (COOKING_VERB_PATTERN.test(line.replace(/^\d{1,2} /, '')))
+    return isSentence || wordCount >= MIN_SENTENCE_WORD_COUNT;
+  return isSentence && wordCount >= MIN_PROSE_WORD_COUNT && !LEADING_QUANTITY_PATTERN.test(line);
 }
 
 /** Splits a run-on list before each amount that names a further food: "200 g pasta, 2 eggs and 50 g bacon". */
@@ -103,11 +105,12 @@ export const isMeasuredLine = ({ amount }: FoodLine): boolean =>
 
 /** Tests for a line that is an ingredient wherever it stands, such as "50 g butter" below the method. */
 function isEvidentIngredient(line: string): boolean {
+  if (!LEADING_QUANTITY_PATTERN.test(line) || line.length > MAX_EVIDENT_LINE_LENGTH || /[.!]$/.test(line)) return false;
+  const foodLine = createFoodLine(line);
+  const { description } = foodLine.amount;
   return (
-    LEADING_QUANTITY_PATTERN.test(line) &&
-    line.length < 80 &&
-    !/[.!]$/.test(line) &&
-    isMeasuredLine(createFoodLine(line))
+    !NUTRIENT_PATTERN.test(description) &&
+    (isMeasuredLine(foodLine) || guessIngredient(description)?.isExactMatch === true)
   );
 }
 
@@ -139,12 +142,15 @@ export function outlineText(lines: readonly string[]): TextOutline {
       line = line.replace(heading[1], '');
     }
     line = line.replace(LIST_NUMBER_PATTERN, '');
-    if (!/[^\d\s.,:;()-]/.test(line) || section === 'appendix' || METADATA_PATTERN.test(line)) return;
+    if (!/[^\d\s.,:;()-]/.test(line) || METADATA_PATTERN.test(line)) return;
 
-    if (section === 'preamble' && !isEvidentIngredient(line)) outline.preambleLines.push(line);
-    else if (section === 'method' ? !isEvidentIngredient(line) : lines.length > 1 && isMethodSentence(line))
+    const isTitle = index === 0 && section === 'preamble' && !isMeasuredLine(createFoodLine(line));
+    if (section !== 'ingredients' && (isTitle || !isEvidentIngredient(line))) {
+      if (section === 'preamble') outline.preambleLines.push(line);
+      if (section === 'method') outline.methodLines.push(line);
+    } else if (lines.length > 1 && isMethodSentence(line)) {
       outline.methodLines.push(line);
-    else {
+    } else {
       const isAboveAmount = LEADING_QUANTITY_PATTERN.test(lines[index + 1] ?? '');
       const isSubheading =
         index < lines.length - 1 && (SUBHEADING_PATTERN.test(line) || (isAboveAmount && PART_NAME_PATTERN.test(line)));

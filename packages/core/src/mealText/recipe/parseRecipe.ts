@@ -1,14 +1,15 @@
 import { findDishByName } from '../../dishes';
-import { matchIngredient, resolveIngredient } from '../../ingredients';
+import { resolveIngredient } from '../../ingredients';
 import { type Component, guessIngredient, scaleComponents, sumGrams } from '../component';
-import { QUANTITY_SOURCE } from '../quantity';
+
 import { findSpellingCandidate, type SpellingCorrection } from '../spelling';
 import { isMassUnit } from '../units';
 
 import { getAbsorbedOilGrams, getEatenShare, isFryingBath, mentionsDeepFrying } from './eatenShare';
-import { extractIngredientName } from './ingredientName';
+import { extractIngredientName, listFurtherNames } from './ingredientName';
 import { getLineGrams, hasAmount } from './lineAmount';
-import { createFoodLine, type FoodLine, isMeasuredLine } from './outlineText';
+import { listMethodFoodLines } from './methodFoods';
+import type { FoodLine } from './outlineText';
 import { estimateServingCount } from './servings';
 import { listUnmeasuredComponents, listUnmeasuredNames } from './unmeasuredLine';
 
@@ -20,10 +21,6 @@ export type ParsedRecipe = {
 };
 
 const PER_SERVING_PATTERN = /^[^(]*\bper (?:person|serving|portion)\b/;
-const METHOD_AMOUNT_PATTERN = new RegExp(
-  `${QUANTITY_SOURCE}(?: (?!(?:and|in|into|to|with|over|until|for|on|then)\\b)[a-z-]{1,20}){2,5}`,
-  'gi',
-);
 
 function correctSpelling(name: string, corrections: SpellingCorrection[]): string {
   if (resolveIngredient(name)) return name;
@@ -50,21 +47,10 @@ function listEntries({ line: typedLine, amount }: FoodLine, corrections: Spellin
     return scaleComponents(dish.ingredients, portionCount).map((component) => ({ ...component, line }));
   }
   const isWeighed = amount.measurements.some(({ unitId }) => isMassUnit(unitId));
-  return [{ name, portionGrams: grams === null ? undefined : grams * getEatenShare(name, line, isWeighed), line }];
-}
-
-/** Finds measured foods that only the method names: "Stir in 200 ml cream". */
-function listMethodFoodLines(methodLines: readonly string[], foodLines: readonly FoodLine[]): FoodLine[] {
-  const listedIds = new Set(
-    foodLines.flatMap(({ line }) => matchIngredient(line).foods.flatMap(({ id, parentIds }) => [id, ...parentIds])),
-  );
-  return methodLines
-    .flatMap((line) => line.match(METHOD_AMOUNT_PATTERN) ?? [])
-    .map(createFoodLine)
-    .filter((foodLine) => {
-      const id = isMeasuredLine(foodLine) ? guessIngredient(foodLine.amount.description)?.id : undefined;
-      return id !== undefined && id !== 'water' && !listedIds.has(id);
-    });
+  return [
+    { name, portionGrams: grams === null ? undefined : grams * getEatenShare(name, line, isWeighed), line },
+    ...listFurtherNames(amount.description, name).map((furtherName) => ({ name: furtherName, line })),
+  ];
 }
 
 /**

@@ -36,10 +36,12 @@ export function parseServingStatement(line: string): ServingStatement | null {
 const MAIN_COURSE_GRAMS = 450;
 const BAKED_SWEET_GRAMS = 130;
 const MIN_SWEET_SHARE = 0.15;
+const ABSORBED_WATER_SHARE = 1.2;
 
 /** Guesses how many people a recipe feeds from the total weight of its `components`. */
 export function estimateServingCount(components: readonly Component[]): number {
-  const totalGrams = sumGrams(components);
+  const dryGrains = components.filter(({ name }) => isInClass(name, ['pasta', 'rice']) && !/\bcooked/.test(name));
+  const totalGrams = sumGrams(components) + sumGrams(dryGrains) * ABSORBED_WATER_SHARE;
   const sweetGrams = sumGrams(
     components.filter(({ name }) => isInGroup(name, ['sweet']) || isInClass(name, ['sugar'])),
   );

@@ -44,7 +44,8 @@ export function listUnmeasuredComponents(
   if (usualGrams === undefined) return [{ name }];
 
   const isSuggestion = /optional|if desired|toppings|\bserv(?:e|ing)\b/.test(line);
-  if (!isSuggestion && isInGroup(name, ['meat', 'poultry', 'fish', 'dish'])) return limitGrams(usualGrams);
+  if (!isSuggestion && (servingCount === 1 || isInGroup(name, ['meat', 'poultry', 'fish', 'dish'])))
+    return limitGrams(usualGrams);
   const toppingGrams = usualGrams * (isSuggestion ? SUGGESTION_PORTION_SHARE : TOPPING_PORTION_SHARE);
   const isBatchTopping =
     servingCount >= MIN_BATCH_SERVING_COUNT && servingGrams > 0 && !/pastry|crust|dough/.test(name);
