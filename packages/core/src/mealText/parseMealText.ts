@@ -3,8 +3,9 @@ import { type Food, MAX_INGREDIENT_COUNT, MAX_TITLE_LENGTH } from '../schemas';
 import type { Component } from './component';
 import { parseMealLine } from './meal/parseMealLine';
 import { splitLines } from './normalizeText';
+import { isMeasuredLine } from './recipe/foodLine';
 import { hasAmount } from './recipe/lineAmount';
-import { isMeasuredLine, outlineText, type TextOutline } from './recipe/outlineText';
+import { outlineText, type TextOutline } from './recipe/outlineText';
 import { parseRecipe } from './recipe/parseRecipe';
 
 import { isTitleLine } from './recipe/title';

@@ -111,4 +111,6 @@ export const CARIBBEAN_AND_AFRICAN_DISHES: readonly DishDefinition[] = [
     synonyms: ['koshary'],
     grams: { rice: 130, lentils: 85, pasta: 65, 'tomato sauce': 70, onion: 30, 'frying oil': 14 },
   },
+  { name: 'sukuma wiki', grams: { kale: 130, tomato: 45, onion: 25, 'vegetable oil': 8 } },
+  { name: 'coco bread', grams: { flour: 65, 'coconut milk': 25, butter: 9 } },
 ];

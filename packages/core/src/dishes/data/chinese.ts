@@ -198,7 +198,11 @@ export const CHINESE_DISHES: readonly DishDefinition[] = [
     synonyms: ['spring onion pancake'],
     grams: { flour: 65, 'green onion': 18, 'frying oil': 18 },
   },
-  { name: 'wonton soup', grams: { 'chicken broth': 260, flour: 26, 'ground pork': 28, 'green onion': 6 } },
+  {
+    name: 'wonton soup',
+    synonyms: ['wonton noodle soup'],
+    grams: { 'chicken broth': 260, flour: 26, 'ground pork': 28, 'green onion': 6 },
+  },
   { name: 'hot and sour soup', grams: { 'chicken broth': 240, tofu: 38, egg: 20, mushrooms: 28, 'sesame oil': 1 } },
   {
     name: 'egg drop soup',

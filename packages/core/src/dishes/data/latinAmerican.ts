@@ -158,11 +158,15 @@ export const LATIN_AMERICAN_DISHES: readonly DishDefinition[] = [
     synonyms: ['Mexican street corn', 'esquites'],
     grams: { corn: 115, mayonnaise: 16, 'queso fresco': 16 },
   },
-  { name: 'chips and salsa', grams: { 'tortilla chips': 50, salsa: 70 } },
-  { name: 'chips and guacamole', synonyms: ['chips and guac'], grams: { 'tortilla chips': 55, guacamole: 85 } },
+  { name: 'chips and salsa', synonyms: ['chips with salsa'], grams: { 'tortilla chips': 50, salsa: 70 } },
+  {
+    name: 'chips and guacamole',
+    synonyms: ['chips with guacamole', 'chips and guac'],
+    grams: { 'tortilla chips': 55, guacamole: 85 },
+  },
   {
     name: 'chips and queso',
-    synonyms: ['queso dip', 'chips and dip'],
+    synonyms: ['chips with queso', 'queso dip', 'chips and dip'],
     grams: { 'tortilla chips': 55, 'american cheese': 50, 'whole milk': 28 },
   },
   {

@@ -285,4 +285,6 @@ export const SOUTH_ASIAN_DISHES: readonly DishDefinition[] = [
     pieceCount: 2,
     grams: { paneer: 40, 'whole milk': 90, sugar: 24, pistachios: 4 },
   },
+  { name: 'rajma chawal', grams: { 'kidney beans': 150, rice: 170, tomato: 60, onion: 35, 'vegetable oil': 10 } },
+  { name: 'dal chawal', synonyms: ['dal bhat'], grams: { lentils: 170, rice: 170, tomato: 30, onion: 25, ghee: 9 } },
 ];

@@ -41,6 +41,18 @@ export const BRAND_NAMES: LexiconSection[] = [
     },
   },
   {
+    defaults: {
+      group: 'dairy',
+      parents: 'ice cream',
+      triggerClass: 'dairyFat',
+      fat: 15,
+      portion: 130,
+      cup: 200,
+      piece: 66,
+    },
+    entries: { "ben and jerry's": '', 'häagen-dazs': '' },
+  },
+  {
     defaults: { group: 'grain', parents: 'cereal', fat: 2, portion: 40, cup: 35 },
     entries: { 'special k': '', frosties: '', shreddies: '' },
   },

@@ -26,7 +26,7 @@ export const SPELLING_VARIANTS: Record<string, string> = {
   loaf: 'loaves',
   mayonnaise: 'mayo',
   mold: 'mould',
-  omelet: 'omelette',
+  omelet: 'omelette omlette omlet',
   pita: 'pitta',
   savory: 'savoury',
   soy: 'soya soja',

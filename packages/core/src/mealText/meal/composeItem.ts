@@ -1,8 +1,8 @@
 import { listDishIngredients } from '../../dishes/dish';
 import { type FoodGroup, resolveIngredient } from '../../ingredients';
-import { type Component, guessIngredient, isInClass, isInGroup, scaleComponents, sumGrams } from '../component';
+import { type Component, isInClass, isInGroup, scaleComponents, sumGrams } from '../component';
 import { addModifier, addQualifier, combineDishes, makePlantBased, PROTEIN_GROUPS } from './editDish';
-import { type Amount, isFoodPhrase, isUnknownPhrase, type MealItem } from './groupItems';
+import { type Amount, isFoodPhrase, isUnknownPhrase, type MealItem } from './mealItem';
 import { getDishPortionCount, getFoodGrams } from './portionSize';
 import { joinPhrases, type Phrase } from './scanPhrases';
 
@@ -26,8 +26,8 @@ function areSeparateFoods(first: Phrase, second: Phrase): boolean {
   if (first.dish || second.dish || first.term?.kind !== 'food' || second.term?.kind !== 'food') return true;
   const [firstEntry, secondEntry] = [first.term.entry, second.term.entry];
   if (secondEntry.role !== undefined) return false;
-  // The lexicon's blend of "peanut butter toast" is right for fat, but the two are eaten and edited separately.
-  if (secondEntry.id === 'toast') return true;
+  if (second.text === 'toast' && firstEntry.group !== 'grain' && firstEntry.group !== 'bakery') return true;
+  if (firstEntry.parentIds.concat(firstEntry.id).includes('pasta') && secondEntry.group === 'sauce') return true;
   const firstCategory = PLATE_CATEGORIES[firstEntry.group];
   const secondCategory = PLATE_CATEGORIES[secondEntry.group];
   if (!firstCategory || !secondCategory) return false;
@@ -67,15 +67,17 @@ function mergeSuffixes(phrases: readonly Phrase[]): Phrase[] {
 }
 
 function createFoodComponent(name: string, amount: Amount): Component {
-  return { name, portionGrams: getFoodGrams(amount, guessIngredient(name)) };
+  return { name, portionGrams: getFoodGrams(amount, name) };
 }
 
 function composeFoods(phrases: readonly Phrase[], { amount, venue }: MealItem): Component[] {
   const isFriedByDefault = venue?.keyword?.kind === 'venue' && venue.keyword.isFried;
-  return splitFoodRuns(phrases, areSeparateFoods).map((run, index) => {
-    const name = joinPhrases(run);
+  const names = splitFoodRuns(phrases, areSeparateFoods).map(joinPhrases);
+  // The amount counts the eggs of "2 eggs toast", but the toast of "2 slices of peanut butter toast".
+  const countedIndex = names.at(-1)!.endsWith('toast') && !names[0]!.endsWith('s') ? names.length - 1 : 0;
+  return names.map((name, index) => {
     const isFried = isFriedByDefault && isInGroup(name, PROTEIN_GROUPS) && !/grilled|steamed|fried/.test(name);
-    return createFoodComponent(isFried ? `fried ${name}` : name, index === 0 ? amount : USUAL_AMOUNT);
+    return createFoodComponent(isFried ? `fried ${name}` : name, index === countedIndex ? amount : USUAL_AMOUNT);
   });
 }
 

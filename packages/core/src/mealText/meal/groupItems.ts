@@ -1,32 +1,9 @@
+import { isFoodPhrase, isUnknownPhrase, MAX_ITEM_PHRASE_COUNT, type MealItem } from './mealItem';
+import { mergeFoodlessItems, mergeSharedFillings } from './mergeItems';
 import type { Phrase } from './scanPhrases';
 
-export type Amount = {
-  count?: number;
-  unitId?: string;
-  sizeFactor: number;
-  /** True after "a": one piece of a counted dish, a usual portion of anything else. */
-  hasArticle?: boolean;
-  isWhole?: boolean;
-};
-
-/** The words between two conjunctions: one dish or food, with its qualifiers and amount. */
-export type MealItem = {
-  relation: 'and' | 'negation' | 'separator' | 'with';
-  amount: Amount;
-  /** The phrases that name the food. Keywords are not among them. */
-  phrases: Phrase[];
-  venue?: Phrase;
-  /** A restaurant, brand or unit, which stands for an unknown food if the item names none: "a slice and a coke". */
-  placeholder?: Phrase;
-  isExtra?: boolean;
-  isCombo?: boolean;
-};
-
-/** Longest run of phrases that is read as one food. It keeps the work per item bounded. */
-const MAX_ITEM_PHRASE_COUNT = 10;
-
-export const isFoodPhrase = ({ dish, form, term }: Phrase): boolean => Boolean(dish ?? form) || term?.kind === 'food';
-export const isUnknownPhrase = ({ dish, form, term }: Phrase): boolean => !dish && !form && !term;
+/** The longest usual amount is "half a large bowl of". */
+const MAX_AMOUNT_PHRASE_COUNT = 6;
 
 const createItem = (relation: MealItem['relation']): MealItem => ({ relation, amount: { sizeFactor: 1 }, phrases: [] });
 
@@ -96,29 +73,21 @@ function addPhrase(item: MealItem, phrase: Phrase, previous: Phrase | undefined)
   }
 }
 
-/** Tests whether a phrase only says how the preceding food was prepared, as in "chicken, lightly grilled". */
-const isPreparationPhrase = ({ term, text }: Phrase): boolean =>
-  term?.kind === 'modifier' ||
-  (term?.kind === 'descriptor' && /(?:ed|ly|plain|raw|rare|hot|cold|well|done|black)$/.test(text));
-
-function mergeFoodlessItems(items: MealItem[]): MealItem[] {
-  const mergedItems: MealItem[] = [];
-  for (const item of items) {
-    const previous = mergedItems[mergedItems.length - 1];
-    const { phrases, placeholder, relation } = item;
-    const canMerge = previous !== undefined && previous.phrases.length < MAX_ITEM_PHRASE_COUNT;
-    if (!phrases.every(isPreparationPhrase) || (!canMerge && phrases.length > 0)) {
-      mergedItems.push(item);
-    } else if (placeholder && (item.venue ?? (!previous || relation !== 'separator'))) {
-      const { text, tokens, dish } = placeholder;
-      mergedItems.push({ ...item, phrases: [...phrases, { text, tokens, dish }] });
-    } else if (previous && relation !== 'negation') {
-      previous.phrases.unshift(...phrases);
-      const sizeFactor = previous.amount.sizeFactor * item.amount.sizeFactor;
-      previous.amount = { ...previous.amount, ...item.amount, sizeFactor };
-    }
+/** Tests whether a new item starts at `index` without a comma: "2 eggs 3 sausages", "burger no mayo large fries". */
+function startsUnmarkedItem(phrases: readonly Phrase[], index: number, item: MealItem): boolean {
+  if (item.phrases.length >= MAX_ITEM_PHRASE_COUNT) return true;
+  if (!item.phrases.some(isFoodPhrase)) return false;
+  const phrase = phrases[index]!;
+  const kind = phrase.keyword?.kind;
+  if (kind === 'count' || kind === 'size' || kind === 'extra') {
+    // An amount with no name after it belongs to the food before it: "pizza 3 slices".
+    const next = phrases
+      .slice(index + 1, index + MAX_AMOUNT_PHRASE_COUNT)
+      .find((later) => !later.keyword || getRelation(later, item));
+    return next !== undefined && getRelation(next, item) === null;
   }
-  return mergedItems;
+  const isClassWord = phrase.term?.kind === 'food' && phrase.term.entry.role !== undefined;
+  return item.relation === 'negation' && kind === undefined && isFoodPhrase(phrase) && !isClassWord;
 }
 
 /** Groups the phrases of one line into items. */
@@ -127,28 +96,10 @@ export function groupItems(phrases: readonly Phrase[]): MealItem[] {
   const items = [item];
   phrases.forEach((phrase, index) => {
     const relation = getRelation(phrase, item);
-    if (relation) {
-      items.push((item = createItem(relation)));
-      return;
+    if (relation ?? startsUnmarkedItem(phrases, index, item)) {
+      items.push((item = createItem(relation ?? (phrase.keyword?.kind === 'extra' ? 'with' : 'and'))));
     }
-    const hasFood = item.phrases.some(isFoodPhrase);
-    const kind = phrase.keyword?.kind;
-    // People omit commas: "2 eggs 3 sausages", "burger extra cheese", "burger no mayo large fries".
-    const isAmount = kind === 'count' || kind === 'size' || kind === 'extra';
-    const nextName = isAmount
-      ? phrases.slice(index + 1, index + 5).find((next) => !next.keyword || getRelation(next, item))
-      : undefined;
-    const startsNextFood = nextName !== undefined && getRelation(nextName, item) === null;
-    const endsNegation =
-      item.relation === 'negation' && !phrase.keyword && isFoodPhrase(phrase) && !isGenericFood(phrase);
-    if ((hasFood && (startsNextFood || endsNegation)) || item.phrases.length >= MAX_ITEM_PHRASE_COUNT) {
-      items.push((item = createItem(kind === 'extra' ? 'with' : 'and')));
-    }
-    addPhrase(item, phrase, phrases[index - 1]);
+    if (!relation) addPhrase(item, phrase, phrases[index - 1]);
   });
-  return mergeFoodlessItems(items);
-}
-
-function isGenericFood({ term }: Phrase): boolean {
-  return term?.kind === 'food' && term.entry.role !== undefined;
+  return mergeSharedFillings(mergeFoodlessItems(items));
 }

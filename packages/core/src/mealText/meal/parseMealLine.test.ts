@@ -62,6 +62,7 @@ describe('amounts', () => {
     ['big cheeseburger', 'cheeseburger', 1.4],
     ['2 x sausage rolls', 'sausage roll', 2],
     ['sausage rolls x2', 'sausage roll', 2],
+    ['3 tuna and cucumber sandwiches', 'tuna and cucumber sandwich', 3],
     ['3 tacos', 'tacos', 1.5],
     ['a dozen wings', 'wings', 2],
     ['2 large fries', 'fries', 2.8],
@@ -77,7 +78,10 @@ describe('amounts', () => {
   it.each([
     ['200g salmon', { salmon: 200 }],
     ['two eggs 100 g ham', { eggs: 100, ham: 100 }],
-    ['coffee with milk', { milk: 30 }],
+    ['coffee w/ milk', { milk: 30 }],
+    ['eggs', { eggs: 100 }],
+    ['2 slices of peanut butter toast', { 'peanut butter': 32, toast: 64 }],
+    ['1 popcorn', { popcorn: 30 }],
   ])('reads the weights of %j', (text, gramsByName) => {
     expect(parseGramsByName(text)).toMatchObject(gramsByName);
   });
@@ -104,6 +108,7 @@ describe('unknown words', () => {
     'toast with no end of butter',
     'tub of ice cream',
     'bar of dairy milk',
+    '200 g peas\nI also had a plate of chicken wings with lots of ranch dressing on the side.',
   ])('does not call %j lower risk', (text) => {
     expect(assessText(text).band).not.toBe('safe');
   });

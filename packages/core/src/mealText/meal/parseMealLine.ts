@@ -2,7 +2,8 @@ import { type Component, isInClass } from '../component';
 import type { SpellingCorrection } from '../spelling';
 import { type ComposedItem, composeItem } from './composeItem';
 import { isDishRole, mergeAccompaniment, MILKS, removeNegated } from './editDish';
-import { groupItems, isFoodPhrase, isUnknownPhrase, type MealItem } from './groupItems';
+import { groupItems } from './groupItems';
+import { hasOwnAmount, isFoodPhrase, isUnknownPhrase, type MealItem } from './mealItem';
 import { joinPhrases, listCorrections, scanPhrases } from './scanPhrases';
 
 export type ParsedLine = { components: Component[]; corrections: SpellingCorrection[] };
@@ -66,11 +67,9 @@ export function parseMealLine(line: string): ParsedLine {
       return;
     }
     const composed = composeItem(item, items[index + 1]?.relation === 'with');
-    const { count, unitId, hasArticle, sizeFactor } = item.amount;
-    const hasOwnAmount = count !== undefined || unitId !== undefined || hasArticle || sizeFactor !== 1 || item.isExtra;
     isAfterWith =
       item.relation === 'with' || (isAfterWith && !composed.isDish && items[index + 1]?.relation !== 'with');
-    const accompanied = isAfterWith && !composed.isDish && !hasOwnAmount ? main : undefined;
+    const accompanied = isAfterWith && !composed.isDish && !hasOwnAmount(item) ? main : undefined;
     if (accompanied) {
       composed.components = composed.components.flatMap((component) => applyAccompaniment(accompanied, component));
     }

@@ -1,31 +1,52 @@
 import type { PortionCounts } from '../../dishes/dish';
-import type { ResolvedIngredient } from '../../ingredients';
+import { guessIngredient } from '../component';
 import { getUnitGrams, isMeasuredUnit } from '../units';
-import type { Amount } from './groupItems';
+import type { Amount } from './mealItem';
 
 /** In a meal these hold one usual portion, unlike the family-size packages of a recipe. */
 const SINGLE_PORTION_UNITS = new Set(['portion', 'bag', 'carton', 'container', 'pack', 'package', 'packet', 'pot']);
 const SNACK_BAR_GRAMS = 45;
-/** Below this, "a cheese" or "a popcorn" means a portion and not one piece. */
+/** Below this, "a popcorn" and "2 peanut butter" mean portions and not pieces. */
 const MIN_SINGLE_PIECE_GRAMS = 8;
 /** Above this, a piece is a joint for a table, and "a leg of lamb" means a portion of it. */
 const MAX_SINGLE_PIECE_GRAMS = 350;
+/** Up to this piece weight, a plural without a number means two: "eggs", "sausages". */
+const MAX_PLURAL_PIECE_GRAMS = 110;
 /** From this count on, "8 sushi" and "10 chips" mean pieces and not portions. */
 const MIN_SLICE_COUNT = 4;
 const STANDARD_PIZZA_INCHES = 12;
 const STANDARD_SUB_INCHES = 6;
 
-/** Returns the grams that `amount` gives for a single food; undefined if the food and its amount are both unknown. */
-export function getFoodGrams(amount: Amount, ingredient: ResolvedIngredient | null): number | undefined {
-  const { count, unitId, sizeFactor, hasArticle, isWhole } = amount;
-  const pieceGrams = ingredient?.pieceGrams ?? 0;
-  const isOnePiece = hasArticle && pieceGrams >= MIN_SINGLE_PIECE_GRAMS && pieceGrams <= MAX_SINGLE_PIECE_GRAMS;
-  let unitGrams: number | null | undefined;
-  if (unitId === 'bar' && !isWhole) unitGrams = SNACK_BAR_GRAMS;
-  else if (unitId && (isWhole || !SINGLE_PORTION_UNITS.has(unitId))) unitGrams = getUnitGrams(unitId, ingredient);
-  else if (!unitId && (count !== undefined || isOnePiece || isWhole)) unitGrams = getUnitGrams(null, ingredient);
-  else unitGrams = ingredient?.portionGrams;
-  return typeof unitGrams === 'number' ? unitGrams * (count ?? 1) * sizeFactor : undefined;
+/** Returns the grams of one counted unit of the food `name`; null if the food and the unit's weight are unknown. */
+function getCountedUnitGrams({ count, unitId, hasArticle, isWhole }: Amount, name: string): number | null {
+  const ingredient = guessIngredient(name);
+  if (unitId === 'bar' && !isWhole) return SNACK_BAR_GRAMS;
+  const isPieceUnit = unitId === 'slice' || unitId === 'piece';
+  if (unitId && !isPieceUnit && (isWhole || !SINGLE_PORTION_UNITS.has(unitId))) return getUnitGrams(unitId, ingredient);
+  if (!ingredient) return null;
+
+  const { portionGrams, triggerClass, id } = ingredient;
+  const pieceGrams = getUnitGrams(isPieceUnit ? unitId : null, ingredient)!;
+  const isPlural = /[^su]s$/.test(name);
+  if (unitId && !isPieceUnit) return portionGrams;
+  if (count === undefined && !hasArticle && !isWhole && !unitId) {
+    const isPair =
+      isPlural && triggerClass && !id.endsWith('s') && ingredient.pieceGrams && pieceGrams <= MAX_PLURAL_PIECE_GRAMS;
+    return isPair ? Math.max(portionGrams, 2 * pieceGrams) : portionGrams;
+  }
+  const isTooSmall =
+    pieceGrams < MIN_SINGLE_PIECE_GRAMS &&
+    !isPieceUnit &&
+    ((count ?? 1) <= 1 || (!isPlural && count! < MIN_SLICE_COUNT));
+  const isTooLarge = pieceGrams > MAX_SINGLE_PIECE_GRAMS && count === undefined && !isWhole;
+
+  return isTooSmall || isTooLarge ? portionGrams : pieceGrams;
+}
+
+/** Returns the grams that `amount` gives for a single food; undefined if they are unknown. */
+export function getFoodGrams(amount: Amount, name: string): number | undefined {
+  const unitGrams = getCountedUnitGrams(amount, name);
+  return unitGrams === null ? undefined : unitGrams * (amount.count ?? 1) * amount.sizeFactor;
 }
 
 /** Returns how many portions of a dish, of `portionGrams` each, `amount` gives before its size factor. */

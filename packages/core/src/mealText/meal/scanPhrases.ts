@@ -13,15 +13,18 @@ export type Phrase = Readings & { text: string; term?: Term; tokens: readonly To
 /** A portion with this much fat is never lower risk, so a doubtful correction to it hides nothing. */
 const MIN_RICH_FAT_GRAMS = 10;
 const QUANTITY_SPLIT_PATTERN = new RegExp(String.raw`(\d{1,3}(?:\.\d)? ?%|${QUANTITY_SOURCE})`);
-const MEAL_TIME_PATTERN =
-  /\b(?:(?:breakfast|brunch|lunch|dinner|supper|snacks?|dessert|starter|main|drinks?) ?(?::|- |was )|\d{1,2}(?:[:.]\d\d)? ?[ap]m\b|\d{1,2}:\d\d)/gi;
+/** Labels and times, as in "Lunch: soup at 1pm", whose numbers are no amounts. */
+const ANNOTATION_PATTERN =
+  /\b(?:(?:breakfast|brunch|lunch|dinner|supper|snacks?|dessert|starter|main|drinks?) ?(?::|- |was )|\d{1,2}(?:[:.]\d\d)? ?[ap]m\b|\d{1,2}:\d\d|(?:serves|feeds) \d{1,3})/gi;
 const QUANTITY_PATTERN = new RegExp(`^${QUANTITY_SOURCE}$`);
 
 export const joinPhrases = (phrases: readonly Phrase[]): string => phrases.map(({ text }) => text).join(' ');
 
 function tokenize(line: string): Token[] {
   return line
-    .replace(MEAL_TIME_PATTERN, ',')
+    .replace(ANNOTATION_PATTERN, ',')
+    .replace(/\bw\/ ?o(?:ut)?\b/gi, 'without')
+    .replace(/\bw(?:\/|\b(?!'))/gi, 'with ')
     .replace(/(\d)"/g, '$1 inch ')
     .replace(/\b(oz|lbs?|tbsp|tsp|pcs?|dr|approx)\./gi, '$1')
     .replace(/[.!?](?= |$)| - /g, ',')

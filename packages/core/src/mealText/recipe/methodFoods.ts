@@ -1,7 +1,7 @@
 import { matchIngredient } from '../../ingredients';
 import { guessIngredient } from '../component';
 import { QUANTITY_SOURCE } from '../quantity';
-import { createFoodLine, type FoodLine, isMeasuredLine } from './outlineText';
+import { createFoodLine, type FoodLine, isMeasuredLine } from './foodLine';
 
 const MEASURED_FOOD_PATTERN = new RegExp(
   String.raw`${QUANTITY_SOURCE}(?: (?!(?:and|in|into|to|with|over|until|for|on|then)\b)[a-z-]{1,20}){2,5}`,

@@ -1,11 +1,8 @@
 import { guessIngredient } from '../component';
 import { QUANTITY_SOURCE } from '../quantity';
-import { isMeasuredUnit } from '../units';
-import { hasUnknownWord } from '../vocabulary';
-import { hasAmount, type LineAmount, parseLineAmount } from './lineAmount';
+import { createFoodLine, type FoodLine, isMeasuredLine, splitRunOnList } from './foodLine';
+import { hasAmount, parseLineAmount } from './lineAmount';
 import { parseServingStatement } from './servings';
-
-export type FoodLine = { line: string; amount: LineAmount };
 
 /** The lines of a text, sorted by their role in a recipe. */
 export type TextOutline = {
@@ -19,9 +16,8 @@ export type TextOutline = {
 
 type Section = 'preamble' | 'ingredients' | 'method' | 'appendix';
 
-/** A longer line is prose or a run-on list. The quantity parser is quadratic in a line's length. */
-const MAX_FOOD_LINE_LENGTH = 300;
 const MAX_EVIDENT_LINE_LENGTH = 80;
+const MIN_LIST_LINE_COUNT = 3;
 const MIN_SENTENCE_WORD_COUNT = 5;
 const MIN_PROSE_WORD_COUNT = 14;
 
@@ -56,52 +52,18 @@ const LIST_NUMBER_PATTERN = /^(?:step \d{1,2}[.:)]?|\d{1,2}[.)]) /i;
 const NUTRIENT_PATTERN =
   /^\W*(?:(?:total|saturated|trans|dietary) )?(?:fat|saturates|carb\w*|protein|fib(?:er|re)|sugars|sodium|cholesterol)\W*$/;
 const LEADING_QUANTITY_PATTERN = new RegExp(`^${QUANTITY_SOURCE}`);
+const BARE_AMOUNT_PATTERN = new RegExp(`^${QUANTITY_SOURCE}(?: [a-z. ]{1,12})?$`, 'i');
 const COOKING_VERB_PATTERN =
   /^(?:(?:then|next|now|first|finally|meanwhile|gently|slowly|lightly|carefully),? )?(?:add|allow|arrange|bake|beat|blend|boil|bring|brush|chill|chop|combine|cook|cover|cut|divide|drain|enjoy|flip|fold|heat|in an? (?:small|medium|large|separate|bowl|pan)|knead|leave|let|line|marinate|meanwhile|melt|mix|once|place|pour|pre-?heat|put|reduce|refrigerate|remove|repeat|return|rinse|saut[eé]|season|serve|set|sift|simmer|stir(?![ -]fr)|toss|transfer|turn|when|while|whisk|(?:butter|cream|oil) (?:the|an?|together)|(?:brown|drizzle|(?:deep[ -]|stir[ -])?fry|garnish|grease|grill|mash|roast|roll|slice|spread|sprinkle|toast|top) (?:the|a|an|in|for|until|with|over|out|each|\d+))(?![a-zé-])/i;
 
-function isMethodSentence(line: string): boolean {
+/** Prose without a cooking verb counts as method only beside an ingredient list; otherwise it describes a meal. */
+function isMethodSentence(line: string, hasIngredientList: boolean): boolean {
   const wordCount = line.split(' ').length;
   const isSentence = /[.!]$/.test(line);
   if (COOKING_VERB_PATTERN.test(line.replace(/^\d{1,2} /, '')))
     return isSentence || wordCount >= MIN_SENTENCE_WORD_COUNT;
-  return isSentence && wordCount >= MIN_PROSE_WORD_COUNT && !LEADING_QUANTITY_PATTERN.test(line);
+  return hasIngredientList && isSentence && wordCount >= MIN_PROSE_WORD_COUNT && !LEADING_QUANTITY_PATTERN.test(line);
 }
-
-/** Splits a run-on list before each amount that names a further food: "200 g pasta, 2 eggs and 50 g bacon". */
-export function splitRunOnList(line: string): string[] {
-  const parts = line.split(/(?:[,;]| and| with| &| \+)(?: and)? (?=[\d¼-¾⅐-⅞])(?!\d{1,3} ?%)/i);
-  const foodParts: string[] = [];
-  let startIndex = 0;
-  let partIndex = 0;
-  let openBracketCount = 0;
-  let hasFood = false;
-  for (const part of parts) {
-    const endIndex = partIndex;
-    partIndex = line.indexOf(part, partIndex);
-    const namesFood =
-      parts.length > 1 && guessIngredient(part.split(/[,(]| for /)[0]!.slice(0, MAX_FOOD_LINE_LENGTH)) !== null;
-    if (hasFood && openBracketCount <= 0 && (namesFood || isUnknownFood(part))) {
-      foodParts.push(line.slice(startIndex, endIndex));
-      startIndex = partIndex;
-    }
-    hasFood ||= namesFood;
-    openBracketCount += part.split('(').length - part.split(')').length;
-    partIndex += part.length;
-  }
-  return [...foodParts, line.slice(startIndex)];
-}
-
-function isUnknownFood(part: string): boolean {
-  return hasUnknownWord(createFoodLine(part).amount.description.split(/[,(]| for /)[0]!);
-}
-
-export function createFoodLine(line: string): FoodLine {
-  const isParsable = line.length <= MAX_FOOD_LINE_LENGTH || LEADING_QUANTITY_PATTERN.test(line);
-  return { line, amount: parseLineAmount(isParsable ? line.slice(0, MAX_FOOD_LINE_LENGTH) : '') };
-}
-
-export const isMeasuredLine = ({ amount }: FoodLine): boolean =>
-  amount.measurements.some(({ unitId }) => isMeasuredUnit(unitId));
 
 /** Tests for a line that is an ingredient wherever it stands, such as "50 g butter" below the method. */
 function isEvidentIngredient(line: string): boolean {
@@ -114,7 +76,23 @@ function isEvidentIngredient(line: string): boolean {
   );
 }
 
-export function outlineText(lines: readonly string[]): TextOutline {
+/** Rejoins what a copied table or web page breaks over two lines: "Servings:" and "4", "1 cup" and "butter". */
+function joinBrokenLines(lines: readonly string[]): string[] {
+  const joinedLines: string[] = [];
+  for (let index = 0; index < lines.length; index++) {
+    const [line, nextLine = ''] = [lines[index]!, lines[index + 1]];
+    const isServingLabel =
+      /^\d{1,3}$/.test(nextLine) && !/\d/.test(line) && parseServingStatement(`${line} ${nextLine}`) !== null;
+    const isBareAmount =
+      BARE_AMOUNT_PATTERN.test(line) && /^[a-z]/i.test(nextLine) && !/[a-z]/.test(parseLineAmount(line).description);
+    joinedLines.push(isServingLabel || isBareAmount ? `${line} ${lines[++index]}` : line);
+  }
+  return joinedLines;
+}
+
+export function outlineText(brokenLines: readonly string[]): TextOutline {
+  const lines = joinBrokenLines(brokenLines);
+  const hasIngredientList = lines.filter((line) => LEADING_QUANTITY_PATTERN.test(line)).length >= MIN_LIST_LINE_COUNT;
   const firstListIndex = lines.findIndex((line) => SECTION_HEADINGS[0]![1].test(line));
   const outline: TextOutline = {
     preambleLines: [],
@@ -127,11 +105,7 @@ export function outlineText(lines: readonly string[]): TextOutline {
   let section: Section = firstListIndex > 0 ? 'preamble' : 'ingredients';
 
   lines.forEach((fullLine, index) => {
-    // Web pages put "Servings:" and its number on two lines.
-    if (/^\d{1,3}$/.test(fullLine) && index > 0 && parseServingStatement(`${lines[index - 1]} ${fullLine}`)) return;
-    const statement = parseServingStatement(
-      /^\d{1,3}$/.test(lines[index + 1] ?? '') ? `${fullLine} ${lines[index + 1]}` : fullLine,
-    );
+    const statement = parseServingStatement(fullLine);
     outline.servingCount ??= statement?.servingCount ?? null;
     let line = (statement?.remainingText ?? fullLine).trim();
 
@@ -148,7 +122,7 @@ export function outlineText(lines: readonly string[]): TextOutline {
     if (section !== 'ingredients' && (isTitle || !isEvidentIngredient(line))) {
       if (section === 'preamble') outline.preambleLines.push(line);
       if (section === 'method') outline.methodLines.push(line);
-    } else if (lines.length > 1 && isMethodSentence(line)) {
+    } else if (lines.length > 1 && isMethodSentence(line, hasIngredientList)) {
       outline.methodLines.push(line);
     } else {
       const isAboveAmount = LEADING_QUANTITY_PATTERN.test(lines[index + 1] ?? '');

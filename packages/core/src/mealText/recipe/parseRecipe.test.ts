@@ -167,6 +167,7 @@ describe('layout', () => {
     ['a numbered title', `15-Minute Creamy Pasta\n${RECIPE_TEXT}`],
     ['subheadings', RECIPE_TEXT.replace('1,5', 'For the sauce\n1,5').replace('400g', '## Base:\n400g')],
     ['a method without a heading', `${RECIPE_TEXT}\n${method}`],
+    ['amounts on lines of their own', RECIPE_TEXT.replace(/(g|dl|tbsp) /g, '$1\n')],
     ['one line', `${INGREDIENT_LINES.join('; ')}; serves 4`],
     [
       'a whole page',

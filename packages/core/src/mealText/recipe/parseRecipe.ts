@@ -9,7 +9,7 @@ import { getAbsorbedOilGrams, getEatenShare, isFryingBath, mentionsDeepFrying } 
 import { extractIngredientName, listFurtherNames } from './ingredientName';
 import { getLineGrams, hasAmount } from './lineAmount';
 import { listMethodFoodLines } from './methodFoods';
-import type { FoodLine } from './outlineText';
+import type { FoodLine } from './foodLine';
 import { estimateServingCount } from './servings';
 import { listUnmeasuredComponents, listUnmeasuredNames } from './unmeasuredLine';
 

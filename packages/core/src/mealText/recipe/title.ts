@@ -2,7 +2,7 @@ import { findDish } from '../../dishes';
 import { type FoodGroup, HIGH_FAT_PER_100G, matchIngredient, resolveIngredient } from '../../ingredients';
 import { guessIngredient, isInClass, sumGrams } from '../component';
 import { hasAmount } from './lineAmount';
-import { type FoodLine, isMeasuredLine } from './outlineText';
+import { type FoodLine, isMeasuredLine } from './foodLine';
 
 /** "3 Ingredient Cookies" and "15-minute pasta" start with a number that is no amount. */
 const NUMBERED_TITLE_PATTERN =
