@@ -17,6 +17,7 @@ function createStores(overrides = {}) {
   const { meals, attacks } = createDinnerDiary(repeatRow(2, [['shrimp'], true]));
   const diaryStore = createStore((set) => ({
     loadState: 'complete',
+    syncStatus: { phase: 'idle', restoreProgress: null },
     triggers: [],
     dismissals: [],
     meals,
@@ -54,6 +55,32 @@ test('links and declared triggers are available before the history has loaded', 
   expect(store.getState().isReady).toBe(false);
   await waitForAnalysis();
   expect(store.getState()).toMatchObject({ isReady: true, scoringTriggers: [declared, SHRIMP] });
+});
+
+test.each([
+  ['ends', { phase: 'idle', restoreProgress: null }],
+  ['stalls', { phase: 'offline', restoreProgress: { loadedCount: 4, totalCount: 9 } }],
+])('scores wait until a download of the diary %s', async (_, syncStatus) => {
+  const { diaryStore, store } = createStores();
+  await waitForAnalysis();
+  diaryStore.setState({ syncStatus: { phase: 'syncing', restoreProgress: { loadedCount: 4, totalCount: 9 } } });
+  await waitForAnalysis();
+  expect(store.getState().isReady).toBe(false);
+  diaryStore.setState({ syncStatus });
+  await waitForAnalysis();
+  expect(store.getState().isReady).toBe(true);
+});
+
+test('a save resolves before the analysis runs, and the previous patterns stay until it ends', async () => {
+  const { diaryStore, store } = createStores();
+  await waitForAnalysis();
+  const { patterns } = store.getState();
+  await diaryStore.getState().saveRecord('attacks', createAttack(getTimestamp(3, 19)));
+  expect(store.getState().patterns).toBe(patterns);
+  expect(store.getState().arePatternsStale).toBe(true);
+  await waitForAnalysis();
+  expect(store.getState().patterns.index.attacks).toHaveLength(3);
+  expect(store.getState().arePatternsStale).toBe(false);
 });
 
 test('scoringTriggers keeps its identity through an unrelated change, and the link queries do not', async () => {

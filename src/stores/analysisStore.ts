@@ -34,7 +34,7 @@ import type { DiaryState } from './diaryState';
 export type Patterns = TriggerRows & { index: StoredDiaryIndex; fatTolerance: FatTolerance | null };
 
 export type AnalysisState = {
-  /** True once the whole history has been analysed. Until then, `scoringTriggers` lacks learned triggers. */
+  /** True once the whole history is loaded, downloaded and analysed. Until then, `scoringTriggers` is incomplete. */
   isReady: boolean;
   /** Declared triggers, then `learnedTriggers`. The identity changes only with the content. */
   scoringTriggers: TriggerWeight[];
@@ -67,6 +67,11 @@ function reuseIfEqual<Item>(previous: Item[], next: Item[]): Item[] {
 function getNextOutcomeTimeMs(meals: readonly Meal[], timeMs: number): number {
   const oldestPendingMeal = findEatenMeals(meals, timeMs - OUTCOME_WINDOW_MS + 1, Infinity).pop();
   return oldestPendingMeal ? Date.parse(oldestPendingMeal.eatenAt) + OUTCOME_WINDOW_MS : Infinity;
+}
+
+/** A stalled download counts as available, so that a user who is offline still gets scores from the records at hand. */
+function isHistoryAvailable({ loadState, syncStatus }: DiaryState): boolean {
+  return loadState === 'complete' && !(syncStatus.restoreProgress && syncStatus.phase === 'syncing');
 }
 
 function createLinkQueries(
@@ -130,7 +135,8 @@ export function createAnalysisStore({ diaryStore, signal }: AnalysisStoreOptions
     const diary = diaryStore.getState();
     analysisController.abort();
     analysisController = new AbortController();
-    if (diary.loadState === 'complete') void runTaskInSlices(analyzeHistory(diary), analysisController.signal);
+    if (isHistoryAvailable(diary)) void runTaskInSlices(analyzeHistory(diary), analysisController.signal);
+    else store.setState({ isReady: false, patterns: null });
   }
 
   function scheduleOutcomeTimer(): void {
@@ -182,7 +188,7 @@ export function createAnalysisStore({ diaryStore, signal }: AnalysisStoreOptions
     if (
       diary.meals !== previous.meals ||
       diary.attacks !== previous.attacks ||
-      diary.loadState !== previous.loadState
+      isHistoryAvailable(diary) !== isHistoryAvailable(previous)
     ) {
       updateOutcomes();
     }

@@ -3,7 +3,7 @@ import { patternsReport } from './patternsReport';
 export const patterns = {
   title: 'Patterns',
   loading: 'Looking through your diary…',
-  restoring: 'Your diary is still downloading to this phone, so these figures are incomplete.',
+  restoring: 'Your diary is still downloading to this phone, so your patterns are incomplete.',
   loadFailed: { title: "Couldn't read your diary", message: 'Nothing has been deleted. Please try again.' },
   empty: {
     title: 'No patterns yet',

@@ -7,7 +7,7 @@ import { formatNameList, isOrdinarySymptom } from './reportText';
 
 const { t } = i18n;
 
-const MAX_INGREDIENT_COUNT = 12;
+const MAX_INGREDIENT_LIST_LENGTH = 200;
 
 function renderField(label: string, value: HtmlContent, className = ''): HtmlContent {
   return (
@@ -29,7 +29,7 @@ export function renderAttack({ record: attack, startedAtMs, meals }: PeriodSumma
     return renderField(
       t('patterns.report.pdf.mealDelay', { delay: formatDuration(getDelayMinutes(eatenAtMs, startedAtMs)) }),
       html`${title}${fat}
-        <small>${ingredients.length > 0 && `(${formatNameList(ingredients, MAX_INGREDIENT_COUNT)})`}</small>`,
+        <small>${ingredients.length > 0 && `(${formatNameList(ingredients, MAX_INGREDIENT_LIST_LENGTH)})`}</small>`,
     );
   });
   const heading = [

@@ -91,7 +91,7 @@ function renderStyles(): HtmlFragment {
       min-width: 0;
     }
     .columns > .wide {
-      flex: 1.6;
+      flex: 2.1;
     }
     .blank {
       padding-top: 10pt;

@@ -7,12 +7,11 @@ export function isOrdinarySymptom(symptom: Symptom): boolean {
   return !WARNING_SIGNS.some((sign) => sign === symptom);
 }
 
-export function formatNameList(items: readonly { name: string }[], maxCount: number): string {
-  const names = items
-    .slice(0, maxCount)
-    .map(({ name }) => name)
-    .join(', ');
-  return items.length > maxCount
-    ? t('patterns.report.pdf.moreFoods', { names, count: items.length - maxCount })
-    : names;
+/** Lists the first name and as many more as fit in `maxLength` characters, then counts the rest. */
+export function formatNameList(items: readonly { name: string }[], maxLength: number): string {
+  const listedNames = items.map(({ name }) => name);
+  while (listedNames.length > 1 && listedNames.join(', ').length > maxLength) listedNames.pop();
+  const names = listedNames.join(', ');
+  const count = items.length - listedNames.length;
+  return count > 0 ? t('patterns.report.pdf.moreFoods', { names, count }) : names;
 }

@@ -10,7 +10,6 @@ import {
   formatFatTolerance,
   formatMealCounts,
   formatTotals,
-  formatWeights,
 } from '../formatters';
 import { formatNameList, isOrdinarySymptom } from './reportText';
 import { renderTimeline } from './timelineHtml';
@@ -28,7 +27,7 @@ export type ReportContent = {
 
 /** These limits keep the summary on one A4 or US Letter page. */
 const MAX_TRIGGER_ROW_COUNT = 6;
-const MAX_GROUP_NAME_COUNT = 3;
+const MAX_GROUP_NAMES_LENGTH = 60;
 
 function renderCounts<Key extends string>(
   title: string,
@@ -73,20 +72,22 @@ function renderAttackOverview(summary: PeriodSummary): HtmlFragment {
   return html`<h2>${t('patterns.report.pdf.timeline')} <small>${t('patterns.report.pdf.timelineLegend')}</small></h2>
     ${renderTimeline(summary)}
     <div class="columns">
-      <div class="wide">${warningSigns}</div>
-      ${otherCounts.map((counts) => html`<div>${counts}</div>`)}
-    </div>
-    <small>${t('patterns.report.pdf.countsLegend')}</small>
-    ${delay}`;
+      <div>${warningSigns}</div>
+      <div class="wide">
+        <div class="columns">${otherCounts.map((counts) => html`<div>${counts}</div>`)}</div>
+        <small>${t('patterns.report.pdf.countsLegend')}</small>${delay}
+      </div>
+    </div>`;
 }
 
 function renderTriggerRow(row: TriggerRow): HtmlFragment {
-  const names = capitalizeFirstLetter(formatNameList(row.foods, MAX_GROUP_NAME_COUNT));
+  const isDeclared = row.foods.some(({ declaredWeight }) => declaredWeight !== null);
+  const names = capitalizeFirstLetter(formatNameList(row.foods, MAX_GROUP_NAMES_LENGTH));
   return html`<tr>
     <td><b>${names}</b> <small>${row.foods.length > 1 && t('patterns.report.pdf.together')}</small></td>
     <td class="nowrap">${formatMealCounts(row)}</td>
     <td class="nowrap">${formatEvidenceGrade(row)}</td>
-    <td>${formatWeights(row.foods).map((line) => html`<div>${line}</div>`)}</td>
+    <td class="nowrap">${t(`patterns.report.pdf.sources.${isDeclared ? 'patient' : 'diary'}`)}</td>
   </tr>`;
 }
 
