@@ -1,6 +1,7 @@
 import { endpoints, type EndpointName } from '@gallwise/core';
 import type { HttpsFunction } from 'firebase-functions/https';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
+import { deleteUserPhotos } from './account/deleteAccount';
 import { createAccountHandlers } from './account/handlers';
 import { createBillingHandlers } from './billing/handlers';
 import { createCatalogHandlers } from './catalog/handlers';
@@ -18,6 +19,8 @@ const JOB_TIMEOUT_SECONDS = 30 * 60;
 function createRuntime(dependencies: Dependencies): Runtime {
   return {
     auth: dependencies.auth,
+    // A signed upload URL outlives its account, and the phone that used it calls analyzePhoto next.
+    onDeletedAccount: (userId) => deleteUserPhotos(dependencies, userId),
     handlers: {
       ...createAccountHandlers(dependencies),
       ...createBillingHandlers(dependencies),

@@ -5,7 +5,7 @@ import { isUserNotFoundError } from '../http/authenticate';
 import { getPhotoKeyPrefix } from '../photos/photoKeys';
 import { getUserReference } from './userDocument';
 
-async function deletePhotos({ mediaStore }: Dependencies, userId: string): Promise<void> {
+export async function deleteUserPhotos({ mediaStore }: Dependencies, userId: string): Promise<void> {
   for await (const objects of mediaStore.listPages(getPhotoKeyPrefix(userId))) {
     await forEachConcurrently(objects, ({ key }) => mediaStore.delete(key));
   }
@@ -16,7 +16,9 @@ async function deleteDocuments({ firestore }: Dependencies, userId: string): Pro
   const collections = await getUserReference(firestore, userId).listCollections();
   // The default writer starts at 500 deletions a second, which is too slow for a ten-year diary.
   const writer = firestore.bulkWriter({ throttling: false });
-  await forEachConcurrently(collections, (collection) => firestore.recursiveDelete(collection, writer));
+  await forEachConcurrently(collections, (collection) => firestore.recursiveDelete(collection, writer)).finally(() =>
+    writer.close(),
+  );
 }
 
 /** Removes everything of `userId`. Each step can be repeated. `runUserTransaction` relies on their order. */
@@ -24,7 +26,7 @@ export async function deleteAccount(dependencies: Dependencies, userId: string):
   const { auth, firestore, getCurrentTimeMs } = dependencies;
   const user = getUserReference(firestore, userId);
   await user.set({ deletionStartedAt: new Date(getCurrentTimeMs()).toISOString() });
-  await Promise.all([deletePhotos(dependencies, userId), deleteDocuments(dependencies, userId)]);
+  await forEachConcurrently([deleteUserPhotos, deleteDocuments], (deletePart) => deletePart(dependencies, userId));
   await auth.deleteUser(userId).catch((error: unknown) => {
     if (!isUserNotFoundError(error)) throw error;
   });

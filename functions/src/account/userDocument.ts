@@ -3,6 +3,9 @@ import type { Dependencies } from '../dependencies';
 import { isUserNotFoundError } from '../http/authenticate';
 import { HttpError } from '../http/HttpError';
 
+/** A burst of one user's requests can exhaust the default of 5. */
+const MAX_ATTEMPT_COUNT = 10;
+
 export function getUserReference(firestore: Firestore, userId: string): DocumentReference {
   return firestore.collection('users').doc(userId);
 }
@@ -25,18 +28,21 @@ export function runUserTransaction<Result>(
   update: (transaction: Transaction, snapshots: DocumentSnapshot[]) => Result | Promise<Result>,
 ): Promise<Result> {
   const user = getUserReference(firestore, userId);
-  return firestore.runTransaction(async (transaction) => {
-    const [userSnapshot, ...snapshots] = await transaction.getAll(user, ...references);
-    if (isDeletionStarted(userSnapshot)) {
-      throw new HttpError('accountDeleted', 'The account is being deleted.');
-    }
-    if (userSnapshot?.exists) return update(transaction, snapshots);
+  return firestore.runTransaction(
+    async (transaction) => {
+      const [userSnapshot, ...snapshots] = await transaction.getAll(user, ...references);
+      if (isDeletionStarted(userSnapshot)) {
+        throw new HttpError('accountDeleted', 'The account is being deleted.');
+      }
+      if (userSnapshot?.exists) return update(transaction, snapshots);
 
-    await auth.getUser(userId).catch((error: unknown) => {
-      throw isUserNotFoundError(error) ? new HttpError('accountDeleted', 'The account has been deleted.') : error;
-    });
-    const result = await update(transaction, snapshots);
-    transaction.set(user, {}, { merge: true });
-    return result;
-  });
+      await auth.getUser(userId).catch((error: unknown) => {
+        throw isUserNotFoundError(error) ? new HttpError('accountDeleted', 'The account has been deleted.') : error;
+      });
+      const result = await update(transaction, snapshots);
+      transaction.set(user, {}, { merge: true });
+      return result;
+    },
+    { maxAttempts: MAX_ATTEMPT_COUNT },
+  );
 }

@@ -1,7 +1,6 @@
 import { endpoints, type EndpointName, type EndpointRequest } from '@gallwise/core';
-import type { Auth } from 'firebase-admin/auth';
 import { onRequest, type HttpsFunction, type Request } from 'firebase-functions/https';
-import { authenticateRequest } from './authenticate';
+import { authenticateRequest, type Authenticator } from './authenticate';
 import type { EndpointLimits } from './endpointLimits';
 import type { Handlers } from './handler';
 import { HttpError } from './HttpError';
@@ -11,7 +10,7 @@ import { rejectOnAbort } from './rejectOnAbort';
 /** Share of the time limit after which the handler's signal aborts. In the rest it releases its reservation. */
 const WORK_TIME_SHARE = 0.9;
 
-export type Runtime = { auth: Auth; handlers: Handlers };
+export type Runtime = Authenticator & { handlers: Handlers };
 
 function validateEnvelope(request: Request, maxBodyByteCount: number): void {
   if (request.method !== 'POST') throw new HttpError('invalidRequest', 'The method must be POST.', { status: 405 });
@@ -37,8 +36,8 @@ export function createEndpoint<Name extends EndpointName>(
 ): HttpsFunction {
   async function handleRequest(request: Request, signal: AbortSignal): Promise<unknown> {
     validateEnvelope(request, maxBodyByteCount);
-    const { auth, handlers } = getRuntime();
-    const identity = await authenticateRequest(request.headers.authorization, auth);
+    const { handlers, ...authenticator } = getRuntime();
+    const identity = await authenticateRequest(request.headers.authorization, authenticator);
     signal.throwIfAborted();
     return handlers[name](parseBody(name, request.body), { ...identity, signal });
   }
