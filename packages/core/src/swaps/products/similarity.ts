@@ -1,6 +1,6 @@
 import { type FoodGroup, matchIngredient } from '../../ingredients';
 import { tokenizeName } from '../../ingredients/tokenize';
-import type { ProductPart } from '../../scoring/product/estimateFat';
+import type { ProductPart } from '../../scoring/product/productParts';
 
 export type Vector = ReadonlyMap<string, number>;
 
