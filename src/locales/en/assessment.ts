@@ -1,6 +1,8 @@
 export const assessment = {
   outOf: 'out of 100',
   checkingHistory: 'Checking this against your diary…',
+  partialHistory:
+    "Your diary hasn't fully downloaded to this phone, so this score may miss a trigger from older meals.",
   insufficient: {
     title: 'Not enough information',
     unrecognized: "Gallwise didn't recognise: {{names}}. It won't guess a score.",

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AssessmentView, EatenAtSheet } from '@/components/assessment';
-import { Column, LoadingState, Notice, Row, Screen, ScreenHeader, Text, useToast } from '@/components/kit';
+import { AssessmentPending, AssessmentView, EatenAtSheet } from '@/components/assessment';
+import { Column, Notice, Row, Screen, ScreenHeader, Text, useToast } from '@/components/kit';
 import { MealPhoto } from '@/components/meal';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSaveMeal } from '@/hooks/useSaveMeal';
@@ -84,7 +84,7 @@ function DraftResult({ navigation, route }: ScreenProps<'MealResult'>): ReactNod
             {barcode && <ProductSource barcode={barcode} name={food.title} />}
           </AssessmentView>
         ) : (
-          <LoadingState message={t('assessment.checkingHistory')} />
+          <AssessmentPending />
         )}
       </Column>
       {isAskingTime && <EatenAtSheet onConfirm={saveDraft} onClose={() => setIsAskingTime(false)} />}
