@@ -9,11 +9,10 @@ export const dataTransfer = {
     products: 'Products you added',
   },
   export: {
-    title: 'Export your data',
+    title: 'Export data',
     intro: 'Keep a copy of your whole diary in one JSON file. You can import it into any Gallwise account.',
     contents: 'In the file',
-    contentsHint: 'With your profile, learned triggers, plan and scan counts.',
-    noPhotos: 'Photos are not included.',
+    contentsHint: 'With your profile, learned triggers, plan and scan counts. Photos are not included.',
     privacy: 'The file holds health information and has no password, so share it with care.',
     action: 'Export as JSON',
     doneTitle: 'Your file is ready',
@@ -53,6 +52,8 @@ export const dataTransfer = {
     done_other: '{{count, number}} entries are now in your diary.',
     saveFailed:
       "Couldn't save everything on this phone. Free up some space and try again. Nothing will be added twice.",
+    olderHidden:
+      'History shows the last {{dayCount}} days on the free plan. Older entries are kept and count towards your scores.',
     refusedTitle: 'Nothing was imported',
     failures: {
       unreadable: "This file couldn't be opened. Save it on this phone and choose it again.",

@@ -1,4 +1,3 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,15 +54,10 @@ export function ExportDataScreen(): ReactNode {
       ) : (
         <Text color="muted">{t('dataTransfer.export.intro')}</Text>
       )}
-      <Notice
-        kind="info"
-        icon={ImageOff}
-        title={t('dataTransfer.export.noPhotos')}
-        message={t('dataTransfer.export.privacy')}
-      />
       <Section title={t('dataTransfer.export.contents')} hint={t('dataTransfer.export.contentsHint')}>
         <RecordCounts records={diary} />
       </Section>
+      <Notice kind="info" message={t('dataTransfer.export.privacy')} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { MAX_ARCHIVE_BYTE_COUNT, type ArchiveFailure } from '@gallwise/core';
 import type { TFunction } from 'i18next';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Button, EmptyState, LoadingState, Notice, Screen, ScreenHeader } from '
 import type { ScreenProps } from '@/navigation/routes';
 import { useDiary, useServices, useSession } from '@/stores/hooks';
 import { ImportPreviewView } from '../components/ImportPreviewView';
+import { ImportSummary } from '../components/ImportSummary';
 import {
   applyImport,
   countImportedRecords,
@@ -149,14 +149,7 @@ export function ImportDataScreen({ navigation }: ScreenProps<'ImportData'>): Rea
           onChoicesChange={setChoices}
         />
       )}
-      {step.name === 'done' && (
-        <EmptyState
-          icon={CircleCheck}
-          tone="success"
-          title={t('dataTransfer.import.doneTitle')}
-          message={t('dataTransfer.import.done', { count: step.importedCount })}
-        />
-      )}
+      {step.name === 'done' && <ImportSummary importedCount={step.importedCount} />}
     </Screen>
   );
 }
