@@ -20,6 +20,7 @@ export function formatWarningSign(sign: WarningSign): string {
 export function formatAttackDuration(attack: AttackTimes, currentTimeMs: number): string {
   const minutes = getAttackDurationMinutes(attack, currentTimeMs);
   if (minutes === null) return i18n.t('attack.duration.unknown');
+  if (minutes === 0 && attack.isOngoing) return i18n.t('attack.open.justStarted');
   return i18n.t(`attack.duration.${attack.isOngoing ? 'ongoing' : 'ended'}`, { duration: formatDuration(minutes) });
 }
 

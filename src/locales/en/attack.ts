@@ -25,8 +25,8 @@ export const attack = {
     whenToCall: 'When to call',
     urgentTitle: 'Get urgent care now',
     urgentMessage: '{{sign}} can be serious.',
-    endedTitle: 'Get medical care',
-    endedMessage: '{{sign}} can be serious. Get urgent care if you are still unwell.',
+    endedTitle: 'Still unwell?',
+    endedMessage: '{{sign}} needs urgent care.',
   },
   call: {
     label: 'Call {{number}}',

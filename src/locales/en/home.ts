@@ -6,7 +6,7 @@ export const home = {
   fatToday: '{{grams}} fat today',
   actions: { photo: 'Photo scan', barcode: 'Barcode', type: 'Type a meal' },
   repeat: { title: 'Eat again', hint: 'Log a meal you often have' },
-  ideas: { title: 'What can I eat?', hint: 'Lower-fat ideas picked for you' },
+  ideas: { title: 'What can I eat?', hint: 'Lower-fat ideas for you' },
   recipes: { title: 'Saved recipes', hint: 'Your safer versions' },
   recentMeals: 'Recent meals',
   seeAll: 'See all',

@@ -21,7 +21,7 @@ function FactGroup({ label, facts }: { label: string; facts: Fact[] }): ReactNod
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Column gap="xs" style={styles.group}>
+    <Column gap="sm" style={styles.group}>
       <Text variant="bodyStrong" color="muted" role="heading">
         {label}
       </Text>

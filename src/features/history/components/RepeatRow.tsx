@@ -10,6 +10,9 @@ import { useAnalysis } from '@/stores/hooks';
 import { useLogRepeat } from '../hooks/useLogRepeat';
 import { createRepeatDraft, type MealSeries } from '../repeatMeals';
 
+/** An attack is linked to every meal of its 12 hours, so a lower ratio is mostly chance and would only worry the user. */
+const MIN_PAINFUL_RATIO = 0.5;
+
 /** The row opens Meal Result; its button logs the meal as eaten now. */
 export function RepeatRow({ series, hint }: { series: MealSeries; hint: string }): ReactNode {
   const [meal] = series;
@@ -30,18 +33,17 @@ export function RepeatRow({ series, hint }: { series: MealSeries; hint: string }
   }
 
   return (
-    <Row gap="sm" testID="repeat-row">
+    <Row testID="repeat-row">
       <Column fill>
         <ListRow
-          leading={<ScoreBadge score={score} band={band} />}
           title={meal.title}
           hint={
             meal.portionCount === 1 ? hint : `${hint} · ${t('history.repeat.portions', { count: meal.portionCount })}`
           }
-          trailing={false}
+          trailing={<ScoreBadge score={score} band={band} />}
           onPress={() => navigation.navigate('MealResult', { draft })}
         >
-          {painfulCount > 0 && (
+          {painfulCount / series.length >= MIN_PAINFUL_RATIO && (
             <Text variant="small" color="accent">
               {t('history.repeat.painful', { painfulCount, count: series.length })}
             </Text>

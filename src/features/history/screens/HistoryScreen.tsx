@@ -80,7 +80,8 @@ export function HistoryScreen(): ReactNode {
               variant="secondary"
               isCompact
               icon={Plus}
-              label={t('attack.logAttack')}
+              label={t('attack.name')}
+              accessibilityLabel={t('attack.logAttack')}
               onPress={() => navigation.navigate('LogAttack')}
             />
           }

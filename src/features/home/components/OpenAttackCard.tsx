@@ -28,7 +28,7 @@ export function OpenAttackCard({ attack, isStale }: OpenAttack): ReactNode {
           </Text>
         </Row>
         {!isStale && (
-          <Text variant="display" role="timer" testID="attack-timer">
+          <Text variant="display" role="timer" maxFontSizeMultiplier={1.4} testID="attack-timer">
             {elapsedMinutes ? formatDuration(elapsedMinutes) : t('attack.open.justStarted')}
           </Text>
         )}
