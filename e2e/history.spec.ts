@@ -13,6 +13,7 @@ import {
   startWithRecords,
 } from './support/diary';
 import { expect, test } from './support/fixtures';
+import { buyPremium } from './support/premium';
 import { setStorageFull } from './support/storage';
 
 const getRows = (page: Page, type: string, hasText = '') =>
@@ -57,7 +58,7 @@ test('acceptance 11: a meal 40 days old is hidden on the free plan and visible a
   await expect(page.getByText('Paella')).toHaveCount(0);
   await auditScreen(page, 'history-empty');
   await page.getByTestId('older-history').click();
-  await page.getByTestId('subscribe').click();
+  await buyPremium(page);
   await expect(page.getByTestId('history-screen').getByText('Paella')).toBeVisible();
   await expect(page.getByTestId('older-history')).toBeHidden();
 });
