@@ -43,7 +43,11 @@ function* groupFoodsByMeals(index: DiaryIndex): Task<{ mealSet: MealSet; foods: 
 /** Returns the candidates that have a painful meal. A class that adds no meal to one of its members is omitted. */
 export function* findCandidates(index: DiaryIndex): Task<Candidate[]> {
   const groups = yield* groupFoodsByMeals(index);
-  const classIds = new Set([...index.foods.values()].flatMap(getParentIds));
+  const classIds = new Set<string>();
+  for (const food of index.foods.values()) {
+    getParentIds(food).forEach((id) => classIds.add(id));
+    yield;
+  }
   const candidates: Candidate[] = [];
   let dietWeight = 0;
   for (const { mealSet, foods: groupFoods } of groups) {

@@ -5,7 +5,7 @@ import type { Evidence } from './evidence';
 /** Outcomes of the meals with less fat than `lower.limitGrams` and with more than `upper.limitGrams`. */
 export type FatTolerance = Record<'lower' | 'upper', MealCounts & { limitGrams: number }>;
 
-const MIN_FAT_PROBABILITY = 0.75;
+const MIN_FAT_PROBABILITY = 0.8;
 const MIN_UPPER_PAINFUL_MEAL_COUNT = 2;
 const MIN_LOWER_MEAL_COUNT = 5;
 const MIN_PAIN_RATE_RATIO = 1.5;
