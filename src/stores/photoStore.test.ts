@@ -171,6 +171,14 @@ test('a photo is deleted with the last meal that uses it, also offline', async (
   expect((await app.restart()).countCopies()).toEqual({ device: 0, server: 0 });
 });
 
+test('a meal that is deleted before its first sync leaves no photo', async () => {
+  const app = await startApp();
+  const photoKey = await app.scanNewPhoto();
+  app.device.failureCode = 'offline';
+  await app.deleteMeal(await app.saveMeal(1, photoKey));
+  expect((await app.restart()).countCopies()).toEqual({ device: 0, server: 0 });
+});
+
 test('a meal in a quarantined shard keeps its photo', async () => {
   const app = await startApp();
   await app.saveMeal(1, await app.scanNewPhoto());

@@ -46,20 +46,26 @@ export function LabelFields({ control, fatOrigin, onPhotograph }: LabelFieldsPro
           value={fatBasis}
           onChange={setFatBasis}
         />
-        <FormTextField
-          control={control}
-          name="fatGrams"
-          label={t(`scan.label.form.fat.${fatBasis}`)}
-          inputMode="decimal"
-          testID="label-fat"
-        />
-        <FormTextField
-          control={control}
-          name="servingGrams"
-          label={t('scan.label.form.serving')}
-          inputMode="decimal"
-          testID="label-serving"
-        />
+        <Row align="flex-start">
+          <Column fill>
+            <FormTextField
+              control={control}
+              name="fatGrams"
+              label={t(`scan.label.form.fat.${fatBasis}`)}
+              inputMode="decimal"
+              testID="label-fat"
+            />
+          </Column>
+          <Column fill>
+            <FormTextField
+              control={control}
+              name="servingGrams"
+              label={t('scan.label.form.serving')}
+              inputMode="decimal"
+              testID="label-serving"
+            />
+          </Column>
+        </Row>
         <Button
           variant="ghost"
           isCompact
