@@ -1,8 +1,8 @@
 import type { DiaryRecordSet } from '@gallwise/core';
-import Activity from 'lucide-react-native/icons/activity';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
@@ -11,7 +11,7 @@ import { ListGroup, ListRow, Text } from '@/components/kit';
 
 const ROWS = [
   { collection: 'meals', icon: Utensils },
-  { collection: 'attacks', icon: Activity },
+  { collection: 'attacks', icon: HeartPulse },
   { collection: 'triggers', icon: Flag },
   { collection: 'dismissals', icon: EyeOff },
   { collection: 'recipes', icon: BookOpen },

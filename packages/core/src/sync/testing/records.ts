@@ -101,7 +101,9 @@ export function createCompleteRecords(userId: string) {
       id: createId(6),
       mealId: createId(3),
       food: { title: 'Lighter dip', ingredients: [ingredient], portionCount: 1, label },
-      swaps: [{ from: 'cream', to: 'yogurt', reason: 'Less fat.' }],
+      swaps: [
+        { from: 'cream', to: 'yogurt', reason: 'Less fat.', hint: 'Stir it in last.', orderingHint: 'Ask for yogurt.' },
+      ],
       newScore: 80,
       createdAt: CREATED_AT,
     },
