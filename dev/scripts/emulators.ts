@@ -1,4 +1,4 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { context as createBuildContext } from 'esbuild';
@@ -9,6 +9,9 @@ import { DEV_DIRECTORY, GENERATED_DIRECTORY, localStack, ROOT_DIRECTORY } from '
 
 export const EMULATOR_LOG_FILE = path.join(GENERATED_DIRECTORY, 'emulators.log');
 
+/** Outside `GENERATED_DIRECTORY`, because the emulator does not watch a path that contains a dot directory. */
+const PROJECT_DIRECTORY = path.join(DEV_DIRECTORY, 'build', localStack.projectId);
+
 type EmulatorOptions = {
   /** Address on which the emulators listen. */
   host: string;
@@ -18,7 +21,7 @@ type EmulatorOptions = {
 
 /** Bundles the dev entry point of the functions, and again whenever a source file changes. */
 async function bundleFunctions(): Promise<void> {
-  const outputDirectory = path.join(GENERATED_DIRECTORY, 'functions');
+  const outputDirectory = path.join(PROJECT_DIRECTORY, 'functions');
   const { '@gallwise/core': coreVersion, ...dependencies } = functionsManifest.dependencies;
   const buildContext = await createBuildContext({
     entryPoints: [path.join(DEV_DIRECTORY, 'functions/index.ts')],
@@ -45,7 +48,7 @@ async function writeFirebaseConfiguration(host: string): Promise<void> {
       singleProjectMode: false,
     },
   };
-  await writeFile(path.join(GENERATED_DIRECTORY, 'firebase.json'), JSON.stringify(configuration));
+  await writeFile(path.join(PROJECT_DIRECTORY, 'firebase.json'), JSON.stringify(configuration));
 }
 
 /** Returns the address at which clients, phones included, reach a server that listens on `host`. */
@@ -57,7 +60,9 @@ function getReachableHostname(host: string): string {
 
 /** Starts the Auth, Firestore and Functions emulators and resolves when they accept requests. */
 export async function startEmulators({ host, dataDirectory }: EmulatorOptions): Promise<ChildProcessHandle> {
-  await mkdir(GENERATED_DIRECTORY, { recursive: true });
+  const temporaryDataDirectory = path.join(GENERATED_DIRECTORY, 'data');
+  await rm(temporaryDataDirectory, { recursive: true, force: true });
+  for (const directory of [GENERATED_DIRECTORY, PROJECT_DIRECTORY]) await mkdir(directory, { recursive: true });
   await Promise.all([bundleFunctions(), writeFirebaseConfiguration(host)]);
 
   const commandArguments = ['emulators:start', '--only', 'auth,firestore,functions', '--project', localStack.projectId];
@@ -67,14 +72,14 @@ export async function startEmulators({ host, dataDirectory }: EmulatorOptions): 
     commandArguments.push('--import', exportDirectory, '--export-on-exit');
   }
   const emulators = startProcess('firebase', commandArguments, {
-    cwd: GENERATED_DIRECTORY,
+    cwd: PROJECT_DIRECTORY,
     logFile: EMULATOR_LOG_FILE,
     env: {
       DEV_FUNCTIONS_URL: describeStack(getReachableHostname(host), localStack.ports.app).functionsUrl,
       DEV_ROOT_DIRECTORY: ROOT_DIRECTORY,
       // The default of 10 s is too short on a busy computer.
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
-      DEV_DATA_DIRECTORY: dataDirectory ?? path.join(GENERATED_DIRECTORY, 'data'),
+      DEV_DATA_DIRECTORY: dataDirectory ?? temporaryDataDirectory,
     },
   });
   await waitUntilReady(`The Firebase CLI (log: ${EMULATOR_LOG_FILE})`, emulators, async () =>

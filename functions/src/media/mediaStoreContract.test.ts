@@ -14,7 +14,7 @@ const s3Settings = {
   bucket: process.env.S3_TEST_BUCKET,
   accessKeyId: process.env.S3_TEST_ACCESS_KEY_ID,
   secretAccessKey: process.env.S3_TEST_SECRET_ACCESS_KEY,
-  region: 'us-east-1',
+  region: process.env.S3_TEST_REGION ?? 'us-east-1',
 };
 
 async function startFakeStore(getCurrentTimeMs) {
