@@ -60,6 +60,10 @@ export function createExpoIapClient(store: StoreName): StoreClient {
     });
   }
 
+  async function listOwnedPurchases(): Promise<StorePurchase[]> {
+    return wrapPurchases(await iap.getAvailablePurchases({ includeSuspendedAndroid: true }));
+  }
+
   /** The result comes through the listeners, except that on iOS they skip a transaction they have delivered before. */
   function awaitPurchase(planId: PlanId, request: iap.RequestSubscriptionPropsByPlatforms): Promise<StorePurchase> {
     const subscriptions: { remove: () => void }[] = [];
@@ -83,6 +87,8 @@ export function createExpoIapClient(store: StoreName): StoreClient {
     requestPurchase: async (planId, accountToken) => {
       const offer = (await fetchOffers()).find((candidate) => candidate.planId === planId);
       if (!offer) throw new Error(`The store does not offer ${planId}.`);
+      // Google Play has no subscription groups, so it would bill a second plan alongside the first.
+      if (store === 'google' && (await listOwnedPurchases()).length > 0) return 'alreadyOwned';
       const subscriptionOffers = offer.offerToken ? [{ sku: planId, offerToken: offer.offerToken }] : [];
       try {
         return await awaitPurchase(planId, {
@@ -104,7 +110,7 @@ export function createExpoIapClient(store: StoreName): StoreClient {
         if (classifyError(error) !== 'cancelled') throw error;
         return 'cancelled';
       }
-      return wrapPurchases(await iap.getAvailablePurchases({ includeSuspendedAndroid: true }));
+      return listOwnedPurchases();
     },
 
     listUnfinishedPurchases: async () => {

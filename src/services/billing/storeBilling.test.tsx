@@ -142,6 +142,13 @@ test('a plan that is already owned is restored', async () => {
   expect(await billing.purchase(PRODUCT.id)).toBe('active');
 });
 
+test('a second plan is requested only from the App Store, where it replaces the first', async () => {
+  storedPurchases = [createPurchase({ productId: 'premium_yearly' })];
+  completeNextPurchase();
+  expect(await billing.purchase(PRODUCT.id)).toBe('active');
+  expect(native.requestPurchase).toHaveBeenCalledTimes(isApple ? 1 : 0);
+});
+
 test('a transaction that the store returns a second time still completes the purchase', async () => {
   const purchase = createPurchase();
   completeNextPurchase(purchase);

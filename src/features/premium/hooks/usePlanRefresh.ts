@@ -2,16 +2,18 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useAccount, useSession } from '@/stores/hooks';
 
+type CheckStatus = 'pending' | 'succeeded' | 'failed';
+
 /** Checks the plan with the store on mount, and on each return to the app, where the user may come from the store. */
-export function usePlanRefresh(): { isStale: boolean; refreshPlan: () => Promise<void> } {
+export function usePlanRefresh(): { checkStatus: CheckStatus; refreshPlan: () => Promise<void> } {
   const { billing } = useSession();
   const refreshAccount = useAccount((state) => state.refresh);
-  const [isStale, setIsStale] = useState(false);
+  const [checkStatus, setCheckStatus] = useState<CheckStatus>('pending');
   const refreshPlan = useCallback(
     () =>
       billing.getEntitlement().then(
-        () => setIsStale(false),
-        () => setIsStale(true),
+        () => setCheckStatus('succeeded'),
+        () => setCheckStatus('failed'),
       ),
     [billing],
   );

@@ -44,14 +44,15 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const [lastOutcome, setLastOutcome] = useState<BillingOutcome>();
   const [isBusy, setIsBusy] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
-  // The subscription may have renewed, or been bought on another phone, since the last check.
-  usePlanRefresh();
+  // Since the last check, the subscription may have been renewed, refunded or bought on another phone.
+  const { checkStatus } = usePlanRefresh();
+  const isPremiumConfirmed = isPremium && (checkStatus !== 'pending' || lastOutcome === 'active');
 
   useEffect(() => {
-    if (!isPremium || !isFocused) return;
+    if (!isPremiumConfirmed || !isFocused) return;
     showToast({ message: t('premium.outcomes.active') });
     navigation.goBack();
-  }, [isPremium, isFocused, navigation, showToast, t]);
+  }, [isPremiumConfirmed, isFocused, navigation, showToast, t]);
 
   async function runBillingAction(action: () => Promise<BillingOutcome>): Promise<void> {
     setLastOutcome(undefined);

@@ -19,7 +19,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>):
   const showToast = useToast();
   const isPremium = useIsPremium();
   const entitlement = useAccount((state) => state.entitlement);
-  const { isStale, refreshPlan } = usePlanRefresh();
+  const { checkStatus, refreshPlan } = usePlanRefresh();
   const { restorePurchases, isRestoring } = useRestorePurchases();
   const status = entitlement?.subscription?.status;
   const sellingStore = entitlement?.subscription?.store ?? billing.store;
@@ -50,7 +50,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>):
       {status === 'gracePeriod' && <Notice kind="warning" message={t('premium.subscription.gracePeriod', { store })} />}
       {status === 'onHold' && <Notice kind="warning" message={t('premium.outcomes.onHold', { store })} />}
       {status === 'pending' && <Notice kind="info" message={t('premium.outcomes.pending')} />}
-      {isStale && entitlement && (
+      {checkStatus === 'failed' && entitlement && (
         <Notice
           kind="info"
           message={t('premium.subscription.stale', {
