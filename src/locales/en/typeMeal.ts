@@ -1,7 +1,7 @@
 export const typeMeal = {
   title: 'Type or paste',
   fieldLabel: 'What do you want to eat?',
-  placeholder: 'A dish, a list of foods or a whole recipe',
+  placeholder: 'A dish, a list or a recipe',
   hint: 'Free, unlimited and works offline.',
   suggestions: 'Suggestions',
   check: 'Check this meal',

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { MAX_MEAL_TEXT_LENGTH, parseMealText, suggestCompletions } from '.';
 import { listIngredientNames } from '../ingredients';
 import { foodSchema } from '../schemas';
-import { assessText } from './testing/parseText';
+import { assessText, listUnrecognizedNames } from './testing/parseText';
+import { FATTY_MEALS, LEAN_MEALS, MODERATE_MEALS } from './testing/typedMeals';
 
 const FRAGMENTS =
   `0|1|2|1/0|½|1,5|2-3|999999|1e9|x|%|"|g|cups|tbsp|cans|inch|slices|half|a|no|with|and|or|free|extra|large|meal
@@ -46,5 +47,20 @@ describe('parseMealText', () => {
       expect(suggestCompletions(text).length).toBeLessThanOrEqual(8);
     });
     fc.assert(property, { seed: 4, numRuns: 500 });
+  });
+});
+
+describe('meals as patients type them', () => {
+  it('recognizes every word of at least 95%', () => {
+    const meals = [...FATTY_MEALS, ...MODERATE_MEALS, ...LEAN_MEALS];
+    const recognizedMeals = meals.filter(
+      (text) => assessText(text).status === 'scored' && listUnrecognizedNames(text).length === 0,
+    );
+    expect(recognizedMeals.length / meals.length).toBeGreaterThanOrEqual(0.95);
+  });
+
+  it('calls no fatty meal lower risk, and no lean meal risky', () => {
+    expect(FATTY_MEALS.filter((text) => assessText(text).band === 'safe')).toEqual([]);
+    expect(LEAN_MEALS.filter((text) => assessText(text).band === 'risky')).toEqual([]);
   });
 });

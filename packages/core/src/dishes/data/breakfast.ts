@@ -27,7 +27,7 @@ export const BREAKFAST_DISHES: readonly DishDefinition[] = [
       'frying oil': 8,
     },
   },
-  { name: 'bacon and eggs', synonyms: ['eggs and bacon'], grams: { egg: 100, bacon: 28, 'frying oil': 5 } },
+  { name: 'bacon and eggs', grams: { egg: 100, bacon: 28, 'frying oil': 5 } },
   {
     name: 'scrambled eggs',
     synonyms: ['egg scramble', 'scramble'],
@@ -125,7 +125,7 @@ export const BREAKFAST_DISHES: readonly DishDefinition[] = [
   {
     name: 'biscuits and gravy',
     synonyms: ['sausage gravy and biscuits'],
-    sliceCount: 2,
+    pieceCount: 2,
     grams: { flour: 70, butter: 26, buttermilk: 45, sausage: 45, 'whole milk': 110 },
   },
   {

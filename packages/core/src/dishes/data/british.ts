@@ -33,6 +33,7 @@ export const BRITISH_DISHES: readonly DishDefinition[] = [
   {
     name: 'bangers and mash',
     synonyms: ['sausage and mash'],
+    pieceCount: 2,
     grams: { sausage: 130, potato: 200, butter: 11, 'whole milk': 30, gravy: 70 },
   },
   { name: 'toad in the hole', grams: { sausage: 115, flour: 40, egg: 40, 'whole milk': 70, 'vegetable oil': 9 } },

@@ -86,6 +86,13 @@ export const MEAT: LexiconSection[] = [
       pork: { parents: 'red meat', aliases: 'pig, boar' },
       'ground pork': { fat: 21.2, cup: 225, aliases: 'pork mince, minced pork' },
       'pork chop': { fat: 11, portion: 150, aliases: 'pork loin chop, pork steak' },
+      'boneless pork chop': {
+        fat: 8.3,
+        portion: 130,
+        piece: 140,
+        parents: 'pork chop',
+        aliases: 'boneless pork loin chop',
+      },
       'pork loin': { fat: 8.8, aliases: 'loin of pork, pork leg' },
       'pork tenderloin': { fat: 3.5, piece: 450, aliases: 'pork fillet, pork medallion' },
       'pork shoulder': {

@@ -10,7 +10,7 @@ export type ComposedItem = { components: Component[]; isDish: boolean };
 
 const USUAL_AMOUNT: Amount = { sizeFactor: 1 };
 
-/** Neighbouring foods of two of these categories are separate foods: "tuna pasta", "chicken rice broccoli". */
+/** Neighbouring foods of two of these categories are separate foods: "chicken rice broccoli". */
 const PLATE_CATEGORIES: Partial<Record<FoodGroup, string>> = {
   cheese: 'cheese',
   egg: 'egg',
@@ -111,7 +111,7 @@ function composeDish(head: Phrase, phrases: readonly Phrase[], amount: Amount, i
   let components: Component[];
   if (form) {
     const fillings = qualifiers.flatMap(({ components, isDish }) =>
-      // Most of a dish's weight is its sauce or starch, which a filling has too.
+      // A dish brings its sauce or coating into the filling, so it may weigh twice as much.
       scaleComponents(components, Math.min(1, (form.maxFillingGrams * (isDish ? 2 : 1)) / sumGrams(components))),
     );
     components = [...fillings, ...listDishIngredients(form.base)];

@@ -5,13 +5,17 @@ import type { Phrase } from './scanPhrases';
 
 export const PROTEIN_GROUPS: readonly FoodGroup[] = ['fish', 'meat', 'poultry'];
 const DAIRY_GROUPS: readonly FoodGroup[] = ['cheese', 'dairy'];
+const ANIMAL_GROUPS: readonly FoodGroup[] = [...PROTEIN_GROUPS, ...DAIRY_GROUPS, 'egg'];
 const MEAT_SUBSTITUTES = ['tofu', 'tempeh', 'seitan', 'quorn', 'paneer', 'lentil', 'chickpea', 'jackfruit'];
 export const MILKS = ['milk', 'oat milk', 'soy milk', 'almond milk', 'rice milk'];
 const DRESSINGS = ['salad dressing', 'vinaigrette'];
 /** Upper limits on what a qualifier adds, as shares of the dish's weight. */
 const MAX_PROTEIN_SHARE = 0.4;
 const MAX_TOPPING_SHARE = 0.2;
-const MAX_FLAVOR_SHARE = 0.07;
+const MAX_SHARES_BY_GROUP: readonly (readonly [FoodGroup[], number])[] = [
+  [['bakery', 'grain'], 1],
+  [['snack', 'sweet'], 0.07],
+];
 
 /** What a modifier adds to a dish, by the class that it puts a food in. */
 const MODIFIER_ADDITIONS = new Map<string, Component>([
@@ -42,7 +46,7 @@ const findMilk = (components: readonly Component[]): Component | undefined =>
 const isMainProtein = (name: string): boolean =>
   isInGroup(name, PROTEIN_GROUPS) && !isInClass(name, ['processed meat']);
 
-/** Applies a modifier to a whole dish. Claims of less fat change only its milk, since the recipe behind them is unknown. */
+/** Applies a modifier to a whole dish. A claim of less fat changes only its milk, as the recipe is unknown. */
 export function addModifier(components: Component[], { id, parentId }: Modifier): Component[] {
   if (parentId === undefined) {
     const milk = id.includes('fat') ? findMilk(components) : undefined;
@@ -61,13 +65,10 @@ export function combineDishes(first: readonly Component[], second: readonly Comp
   return [...gramsByName].map(([name, portionGrams]) => ({ name, portionGrams }));
 }
 
-/** Marks as imitations the animal foods that `claim` ("vegan", "vegetarian", "dairy free") rules out. Their fat stays. */
+/** Marks as imitations the animal foods that `claim` ("vegan", "dairy free") rules out. Their fat stays. */
 export function makePlantBased(components: Component[], claim: string): Component[] {
-  const groups = claim.includes('dairy')
-    ? DAIRY_GROUPS
-    : /vegan|plant/.test(claim)
-      ? [...PROTEIN_GROUPS, ...DAIRY_GROUPS, 'egg' as const]
-      : PROTEIN_GROUPS;
+  const isVegan = /vegan|plant/.test(claim);
+  const groups = isVegan ? ANIMAL_GROUPS : claim.includes('dairy') ? DAIRY_GROUPS : PROTEIN_GROUPS;
   return components.map((part) =>
     isInGroup(part.name, groups) ? { ...part, name: `plant-based ${part.name}` } : part,
   );
@@ -98,20 +99,16 @@ export function addQualifier(
     const isGround = protein.name.startsWith('ground ') && guessIngredient(groundName)?.id === groundName;
     return renameComponent(components, protein, isGround ? groundName : name);
   }
-  const share = isInGroup(name, ['bakery', 'grain'])
-    ? 1
-    : isProtein
-      ? MAX_PROTEIN_SHARE
-      : isInGroup(name, ['sweet', 'snack'])
-        ? MAX_FLAVOR_SHARE
-        : MAX_TOPPING_SHARE;
-  const maxGrams = sumGrams(components) * share;
+  const maxShare = isProtein
+    ? MAX_PROTEIN_SHARE
+    : (MAX_SHARES_BY_GROUP.find(([groups]) => isInGroup(name, groups))?.[1] ?? MAX_TOPPING_SHARE);
+  const maxGrams = sumGrams(components) * maxShare;
   return [...components, { name, portionGrams: Math.min(portionGrams, maxGrams) }];
 }
 
 /**
- * Applies "with `accompaniment`" to a dish that has such an ingredient already: its milk, its dressing, or the same lean food.
- * Returns null if it comes on top, as butter does on pancakes that were made with butter.
+ * Applies "with `accompaniment`" to a dish that has such an ingredient already: its milk, its dressing, or the same
+ * food. Returns null if it comes on top, as butter does on pancakes that were made with butter.
  */
 export function mergeAccompaniment(components: Component[], accompaniment: Component): Component[] | null {
   const { name } = accompaniment;

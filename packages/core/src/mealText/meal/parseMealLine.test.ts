@@ -79,6 +79,7 @@ describe('amounts', () => {
     ['200g salmon', { salmon: 200 }],
     ['two eggs 100 g ham', { eggs: 100, ham: 100 }],
     ['coffee w/ milk', { milk: 30 }],
+    ['2 fried eggs and bacon', { 'fried eggs': 100, bacon: 30 }],
     ['eggs', { eggs: 100 }],
     ['2 slices of peanut butter toast', { 'peanut butter': 32, toast: 64 }],
     ['1 popcorn', { popcorn: 30 }],

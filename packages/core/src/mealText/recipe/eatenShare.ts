@@ -1,4 +1,4 @@
-import { type Component, isInClass, isInGroup, sumGrams } from '../component';
+import { type Component, guessIngredient, isInClass, isInGroup, sumGrams } from '../component';
 
 /** Edible share of foods that are weighed with bone or shell, after the refuse figures of USDA SR28. */
 const EDIBLE_SHARES: readonly (readonly [RegExp, number])[] = [
@@ -9,6 +9,13 @@ const EDIBLE_SHARES: readonly (readonly [RegExp, number])[] = [
   [/\b(?:bone[- ]in|on the bone|with bones?)\b/, 0.8],
 ];
 
+/** Tests whether "chicken" is a bird with its skin and bones, as in "1 (4 lb) chicken", and not plain meat. */
+export function isWholeChicken(name: string, count: number | null, line: string): boolean {
+  const isCounted = count !== null && !/\b(?:cans?|tins?|pack\w*|bags?|pouch\w*)\b/.test(line);
+  const isJointed = /\b(?:jointed|spatchcock|quartered|cut[- ]up|serving pieces|bone[- ]in)/.test(line);
+  return guessIngredient(name)?.name === 'chicken' && /chickens?$/.test(name) && (isCounted || isJointed);
+}
+
 /** Raw meat and fish lose water and some fat in cooking, and the lexicon's figures lie between raw and cooked. */
 const COOKING_YIELD = 0.85;
 
@@ -16,7 +23,8 @@ const COOKING_YIELD = 0.85;
 export function getEatenShare(name: string, line: string, isWeighed: boolean): number {
   if (!isInGroup(name, ['meat', 'poultry', 'fish']) || isInClass(name, ['processed meat'])) return 1;
   const hasRefuse = isWeighed && !/\b(?:boneless|boned|shelled|shucked|meat)\b/.test(line);
-  const edibleShare = (hasRefuse ? EDIBLE_SHARES.find(([pattern]) => pattern.test(line))?.[1] : undefined) ?? 1;
+  const edibleShare =
+    (hasRefuse ? EDIBLE_SHARES.find(([pattern]) => pattern.test(`${name} ${line}`))?.[1] : undefined) ?? 1;
   const keepsFat = /\b(?:cooked|rotisserie|leftover|smoked|canned|ground|minced?)\b/.test(name);
   return edibleShare * (keepsFat ? 1 : COOKING_YIELD);
 }

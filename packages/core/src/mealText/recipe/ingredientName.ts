@@ -45,16 +45,37 @@ function splitBrackets(text: string): { mainText: string; bracketText: string } 
 
 const splitSegments = (text: string): string[] => text.split(/[,;:]| - |\. /).map(trimName);
 
-/** Returns the first of several alternatives. In "chicken or vegetable stock" they share their last word. */
-function selectAlternative(name: string): string {
-  const [first = '', ...others] = name.split(/[ -](?:and\/)?or |(?<=[a-z]{3}) ?\/ ?(?=[a-z]{3})/);
-  const sharedWords = others[others.length - 1]?.split(' ').slice(1) ?? [];
-  const completedName = `${first} ${sharedWords[sharedWords.length - 1] ?? ''}`;
-  const completed = sharedWords.length > 0 ? guessIngredient(completedName) : null;
+const OR_PATTERN = /[ -](?:and\/)?or |(?<=[a-z]{3}) ?\/ ?(?=[a-z]{3})/;
+
+/**
+ * Returns the first of the alternatives in `name`. They may share their last words with a later one in `lineText`:
+ * "vegetable, canola or olive oil" names vegetable oil, not vegetables.
+ */
+function selectAlternative(name: string, lineText: string): string {
+  if (!OR_PATTERN.test(lineText)) return name;
+  const first = name.split(OR_PATTERN)[0]!;
   const firstIngredient = guessIngredient(first);
-  const isSharedHead =
-    completed?.isExactMatch && completed.id !== firstIngredient?.id && firstIngredient?.group !== 'fat';
-  if (isSharedHead) return completedName;
+  const alternatives = splitSegments(lineText).flatMap((segment) =>
+    segment.replace(COMMENT_PATTERN, '').split(OR_PATTERN),
+  );
+  for (const alternative of firstIngredient?.group === 'fat'
+    ? []
+    : alternatives.filter((text) => !first.includes(text))) {
+    const words = alternative.split(' ');
+    for (const sharedCount of [2, 1].filter((count) => count < words.length)) {
+      const completedName = `${first} ${words.slice(-sharedCount).join(' ')}`;
+      const completed = resolveIngredient(completedName);
+      const isParallel =
+        firstIngredient !== null &&
+        guessIngredient(words.slice(0, -sharedCount).join(' '))?.group === firstIngredient.group;
+      if (
+        completed &&
+        completed.id !== firstIngredient?.id &&
+        (completed.isExactMatch || (isParallel && !first.includes(' ')))
+      )
+        return completedName;
+    }
+  }
   return firstIngredient ? first : name;
 }
 
@@ -69,7 +90,7 @@ export function extractIngredientName(description: string): string {
   const foodText = trimName(segments.slice(0, foodIndex + 1).join(' '));
   const uncommentedText = foodText.replace(COMMENT_PATTERN, '');
   const name = removeNeutralWords(
-    selectAlternative(trimName(guessIngredient(uncommentedText) ? uncommentedText : foodText)),
+    selectAlternative(trimName(guessIngredient(uncommentedText) ? uncommentedText : foodText), mainText),
   );
 
   const comments = [...segments.slice(foodIndex + 1), ...bracketText.split(',')];
@@ -83,23 +104,30 @@ export function extractIngredientName(description: string): string {
 const DIGRESSION_PATTERN = /(?:^|[ -])(?:or|such as|like|e\.g|preferably|ideally|plus|for|from|if|use|used|see)\b.*/;
 const ADDITION_PREFIX_PATTERN = /^(?:and |then )*(?:(?:[a-z]+ ){0,2}(?:[a-z]+ed (?:in|with)) |with )?/;
 
+/** Tests for a note on preparation, such as "seeds removed" or "trimmed of fat". */
+function isPreparationNote(text: string): boolean {
+  const lastWord = text.slice(text.lastIndexOf(' ') + 1);
+  return (
+    /^(?:fat|seeds|juices?)?$/.test(lastWord) ||
+    (/(?:ed|ly|en|ing|off|on)$/.test(lastWord) && !guessIngredient(lastWord))
+  );
+}
+
 /** Lists the foods that a description names after the food `mainName`: the butter of "mushrooms, fried in butter". */
 export function listFurtherNames(description: string, mainName: string): string[] {
-  const segments = splitSegments(splitBrackets(description).mainText.replace(DIGRESSION_PATTERN, ''));
+  const { mainText } = splitBrackets(description);
+  const segments = splitSegments(mainText.replace(DIGRESSION_PATTERN, ''));
   const foodIndex = segments.findIndex((segment) => guessIngredient(segment) !== null);
+  const isFurtherFood = (name: string): boolean => {
+    const words = name.split(' ');
+    if (!guessIngredient(name)) return words.length <= 2 && words.every(hasUnknownWord);
+    const ingredient = resolveIngredient(name);
+    // In "almonds, walnuts or pecans" the walnuts are an alternative.
+    const isAlternative = OR_PATTERN.test(mainText) && ingredient?.group === guessIngredient(mainName)?.group;
+    return ingredient !== null && !isAlternative && !isInClass(name, [mainName]) && !isInClass(mainName, [name]);
+  };
   return segments
     .slice(foodIndex < 0 ? segments.length : foodIndex + 1)
     .map((segment) => trimName(segment.replace(ADDITION_PREFIX_PATTERN, '')))
-    .filter((name) => {
-      // A participle marks a note on preparation: "seeds removed", "fat trimmed".
-      if (name === '' || (/(?:ed|ly|en|ing|off|on)$/.test(name) && !guessIngredient(name.split(' ').pop()!)))
-        return false;
-      if (!guessIngredient(name)) return name.split(' ').length <= 2 && name.split(' ').every(hasUnknownWord);
-      return (
-        resolveIngredient(name) !== null &&
-        !/\b(?:fat|seeds|juices?)$/.test(name) &&
-        !isInClass(name, [mainName]) &&
-        !isInClass(mainName, [name])
-      );
-    });
+    .filter((name) => !isPreparationNote(name) && isFurtherFood(name));
 }

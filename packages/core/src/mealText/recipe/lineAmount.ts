@@ -12,9 +12,11 @@ export type LineAmount = {
   description: string;
 };
 
+const MIN_SINGLE_PORTION_COUNT = 6;
 const PACKAGE_UNIT_SOURCE =
   'can|tin|jar|bag|box|bottle|carton|container|pack|packet|package|pkg|tub|pot|block|bar|envelope|sachet|pouch|tube';
 const PACKAGE_UNIT_PATTERN = new RegExp(String.raw`\b(?:${PACKAGE_UNIT_SOURCE})(?:e?s)?\b\.?`, 'i');
+const LEADING_PACKAGE_PATTERN = new RegExp(String.raw`^([^a-z]*)(?:${PACKAGE_UNIT_SOURCE}|piece)(?:e?s)?\b`);
 const SIZE_SOURCE = 'heaped|heaping|level|rounded|generous|scant|good|big|large|medium|small|thin|thick|packed|full';
 const COUNTED_UNIT_SOURCE = `${PACKAGE_UNIT_SOURCE}|pinch|dash|handful|knob|splash|drizzle|dollop|glug|sprinkle|squeeze|bunch|sprig|head|clove|slice|stick|loaf|cup|tablespoon|teaspoon|tbsp|tsp`;
 const SIZED_UNIT_PATTERN = new RegExp(String.raw`\b(?:${SIZE_SOURCE}) (?=(?:${COUNTED_UNIT_SOURCE})(?:e?s)?\b)`, 'gi');
@@ -62,7 +64,7 @@ export function parseLineAmount(line: string): LineAmount {
   }
   description = (description + text.slice(startIndex)).toLowerCase();
   // The package word of "1 (14 oz) can tomatoes" follows no number, so it is no measurement.
-  description = description.replace(new RegExp(String.raw`^([^a-z]*)(?:${PACKAGE_UNIT_SOURCE}|piece)(?:e?s)?\b`), '$1');
+  description = description.replace(LEADING_PACKAGE_PATTERN, '$1');
 
   const measurements = allMeasurements.filter(({ unitId }) => !isLengthUnit(unitId));
   const isSizedOnly = !countMatch && measurements.length === 0 && allMeasurements[0]?.startIndex === 0;
@@ -107,7 +109,12 @@ export function getLineGrams(
   const pieceCount = count ?? first?.quantity;
   if (pieceCount === undefined) return null;
   const pieceGrams = getUnitGrams(count === null ? first!.unitId : findTrailingUnitId(text), ingredient);
-  if (!measured) return pieceGrams === null ? null : pieceCount * pieceGrams;
+  // "12 tart shells" are single portions, although one shell is for a whole pie.
+  const isSinglePortion = ingredient?.group === 'bakery' && pieceCount >= MIN_SINGLE_PORTION_COUNT;
+  if (!measured)
+    return pieceGrams === null
+      ? null
+      : pieceCount * Math.min(pieceGrams, isSinglePortion ? ingredient.portionGrams : Infinity);
 
   // A weight beside a count is either that of one piece or the total.
   const measuredGrams = getGrams(measured)!;

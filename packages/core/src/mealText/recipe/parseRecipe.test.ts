@@ -39,6 +39,11 @@ describe('ingredient lines', () => {
     ['▢ 500 g ground beef (93% lean)', 'ground beef, 93% lean', 500],
     ['100 g cheddar (or low-fat cheese)', 'cheddar', 100],
     ['100 g coconut or olive oil', 'coconut oil', 100],
+    ['100 g vegetable, canola or olive oil, or a mixture', 'vegetable oil', 100],
+    ['100 g vegetable or olive oil or a mixture', 'vegetable oil', 100],
+    ['100 g beef or pork sausages', 'beef sausages', 100],
+    ['2 (100 g) cans cooked chicken', 'cooked chicken', 200],
+    ['1 (2 kg) chicken', 'whole chicken', 1190],
     ['100 g butter or olive oil', 'butter', 100],
     ['100 g Kraft refrigerated macaroni', 'macaroni', 100],
   ])('reads %j', (line, name, grams) => {

@@ -5,7 +5,7 @@ import { type Component, guessIngredient, scaleComponents, sumGrams } from '../c
 import { findSpellingCandidate, type SpellingCorrection } from '../spelling';
 import { isMassUnit } from '../units';
 
-import { getAbsorbedOilGrams, getEatenShare, isFryingBath, mentionsDeepFrying } from './eatenShare';
+import { getAbsorbedOilGrams, getEatenShare, isFryingBath, isWholeChicken, mentionsDeepFrying } from './eatenShare';
 import { extractIngredientName, listFurtherNames } from './ingredientName';
 import { getLineGrams, hasAmount } from './lineAmount';
 import { listMethodFoodLines } from './methodFoods';
@@ -39,7 +39,8 @@ function listEntries({ line: typedLine, amount }: FoodLine, corrections: Spellin
   if (!hasAmount(amount)) {
     return listUnmeasuredNames(line).map((name) => ({ name: correctSpelling(name, corrections), line }));
   }
-  const name = correctSpelling(extractIngredientName(amount.description) || line, corrections);
+  const typedName = correctSpelling(extractIngredientName(amount.description) || line, corrections);
+  const name = isWholeChicken(typedName, amount.count, line) ? 'whole chicken' : typedName;
   const dish = resolveIngredient(name) ? null : findDishByName(name);
   const grams = getLineGrams(amount, dish ? null : guessIngredient(name));
   if (dish) {
