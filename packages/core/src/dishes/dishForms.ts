@@ -54,7 +54,7 @@ export const DISH_FORMS: readonly DishForm[] = [
   { names: 'soup', base: { 'vegetable broth': 220, onion: 20, butter: 4 }, maxFillingGrams: 90 },
   {
     names: 'stew, casserole',
-    base: { 'vegetable broth': 110, potato: 80, carrot: 50, onion: 30, 'vegetable oil': 7 },
+    base: { 'vegetable broth': 110, potato: 80, carrot: 50, onion: 30, 'vegetable oil': 5 },
     maxFillingGrams: 130,
   },
   { names: 'curry, masala', base: { onion: 70, tomato: 85, 'vegetable oil': 17, spices: 5 }, maxFillingGrams: 150 },

@@ -9,6 +9,7 @@ const ANIMAL_GROUPS: readonly FoodGroup[] = [...PROTEIN_GROUPS, ...DAIRY_GROUPS,
 const MEAT_SUBSTITUTES = ['tofu', 'tempeh', 'seitan', 'quorn', 'paneer', 'lentil', 'chickpea', 'jackfruit'];
 export const MILKS = ['milk', 'oat milk', 'soy milk', 'almond milk', 'rice milk'];
 const DRESSINGS = ['salad dressing', 'vinaigrette'];
+const PLAIN_DRESSINGS = ['vinegar', 'lemon', 'lemon juice', 'lime juice'];
 /** Upper limits on what a qualifier adds, as shares of the dish's weight. */
 const MAX_PROTEIN_SHARE = 0.4;
 const MAX_TOPPING_SHARE = 0.2;
@@ -117,8 +118,11 @@ export function mergeAccompaniment(components: Component[], accompaniment: Compo
   const milk = isMixedWithWater || isInClass(name, MILKS) ? findMilk(components) : undefined;
   // The milk in a batter is not the glass of milk beside it.
   if (milk && sumGrams([milk]) > sumGrams(components) / 2) return renameComponent(components, milk, name);
-  if (isInClass(name, DRESSINGS))
+  // Vinegar or lemon stands in for a salad's assumed vinaigrette, but not for a dressing that defines the dish.
+  const isPlainDressing = isInClass(name, PLAIN_DRESSINGS) && components.some((part) => part.name === 'vinaigrette');
+  if (isPlainDressing || isInClass(name, DRESSINGS)) {
     return [...components.filter((part) => !isInClass(part.name, DRESSINGS)), accompaniment];
+  }
 
   const isRestated =
     guessIngredient(name)?.modifierIds.length === 0 &&

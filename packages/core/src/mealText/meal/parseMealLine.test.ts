@@ -27,6 +27,8 @@ describe('dishes', () => {
     ['vegan cheeseburger', ['plant-based ground beef'], ['ground beef']],
     ['oat latte', ['oat milk'], ['whole milk']],
     ['porridge made with water', ['oats', 'water'], ['low-fat milk']],
+    ['prawn salad with lemon', ['lemon'], ['vinaigrette']],
+    ['caesar salad with lemon', ['caesar dressing'], []],
     ['salad with ranch', ['ranch'], ['vinaigrette']],
     ['creamy tomato soup', ['heavy cream'], []],
     ['deep fried pizza', ['frying oil'], []],
