@@ -54,6 +54,11 @@ describe('formula', () => {
     expect(assessAmounts({ onion: 50 }, [{ name: 'onion', weight: 0.1 }]).formulaScore).toBe(98);
   });
 
+  it('flags nothing in a plain low-fat meal', () => {
+    expect(assessAmounts({ 'grilled chicken': 140, rice: 160, 'steamed veg': 100 }).score).toBe(100);
+    expect(assessAmounts({ 'grilled chicken thighs': 140, rice: 160 }).band).not.toBe('safe');
+  });
+
   it('clamps at 0', () => {
     expect(assessAmounts({ butter: 20, cream: 50, bacon: 50, cheddar: 50, lard: 20 }).score).toBe(0);
   });

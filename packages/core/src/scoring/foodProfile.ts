@@ -1,5 +1,5 @@
 import { type Dish, findDish, findDishByName } from '../dishes';
-import { LOW_FAT_PER_100G, matchIngredient, resolveIngredient, type TriggerClass } from '../ingredients';
+import { matchIngredient, resolveIngredient, type TriggerClass } from '../ingredients';
 import { memoizeByText } from '../ingredients/memoize';
 import { scanTermSpans } from '../ingredients/parseName';
 import { normalizeWord, splitWords, tokenizeName } from '../ingredients/tokenize';

@@ -3,6 +3,7 @@ import { memoizeByText } from '../memoize';
 import {
   ALLERGEN_WORD_PATTERN,
   CHOICE_PATTERN,
+  CLAIM_PATTERN,
   CONTAINS_PATTERN,
   HEADING_PATTERN,
   STATEMENT_PATTERN,
@@ -27,13 +28,13 @@ function normalizeCharacters(rawText: string): string {
   if (PLAIN_TEXT_PATTERN.test(rawText) && !rawText.includes('  ')) return rawText.toLowerCase();
   return joinLines(
     rawText
-      .replace(/[_*†‡¹²³°^®™"“”§\u00ad\u200b\ufeff]/g, '')
+      .replace(/[_*†‡¹²³°^®™"“”§\u00ad\u200b\ufeff]|\b\+{1,3}(?![+\w])/g, '')
       .normalize('NFKC')
       .toLowerCase(),
   )
     .replace(/&(#?\w{2,6});/g, (_, name: string) => ENTITY_TEXT.get(name) ?? ' ')
     .replace(/[[{\]}•·●|、]/g, (symbol) => ('[{'.includes(symbol) ? '(' : ']}'.includes(symbol) ? ')' : ','))
-    .replace(/\s{2,}|\t/g, ' ');
+    .replace(/[^!-\uffff]+/g, ' ');
 }
 
 /** A rewrite is skipped unless the text includes one of its `keywords`; that test is far cheaper than its pattern. */
@@ -47,6 +48,11 @@ const REWRITES: Rewrite[] = [
   { keywords: [' - ', '–', '—'], pattern: / [-–—] /g, replacement: ',' },
   { keywords: [' less', 'than', '<'], pattern: TRACE_PATTERN, replacement: TRACE_MARKER },
   { keywords: [' or ', 'any of', 'proportion'], pattern: CHOICE_PATTERN, replacement: ' ' },
+  {
+    keywords: ['solids', 'content', 'contains no', 'product of', 'in addition'],
+    pattern: CLAIM_PATTERN,
+    replacement: '',
+  },
   { keywords: ['.'], pattern: /^(?:keep|store|refrigerate)\b[^.,]{0,60}\./, replacement: '' },
 ];
 

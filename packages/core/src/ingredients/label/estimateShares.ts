@@ -11,6 +11,7 @@ const MAX_MINOR_PORTION_GRAMS = 3;
 const LIMIT_DECAY = 0.85;
 /** Listed beside the food that they fortify or treat, and so no sign that the rest is minor. */
 const UNORDERED_IDS = ['vitamin', 'preservative', 'mineral', 'culture', 'enzyme'];
+const LIQUID_OIL_IDS = ['sunflower oil', 'vegetable oil', 'canola oil', 'safflower oil'];
 const SCALING_PASS_COUNT = 4;
 
 type UnstatedShare = { index: number; weight: number; min: number; max: number };
@@ -18,6 +19,17 @@ type UnstatedShare = { index: number; weight: number; min: number; max: number }
 function isMinorIngredient({ id, group, portionGrams }: ResolvedIngredient): boolean {
   const isUsedInBulk = portionGrams > MAX_MINOR_PORTION_GRAMS || id === 'seasoning' || id === 'sweetener';
   return (group === 'additive' || group === 'seasoning') && !isUsedInBulk;
+}
+
+/** Dried fruit, cooked rice and oat drinks have only a little oil: "water, oats, rapeseed oil". */
+function isMinorOil(items: readonly LabelItem[], index: number): boolean {
+  if (index > 2 || !LIQUID_OIL_IDS.includes(items[index]!.ingredient!.id)) return false;
+  const precedingIds = items
+    .slice(0, index)
+    .map(({ ingredient }) => ingredient?.id ?? '')
+    .sort()
+    .join('+');
+  return /^(?:(?:\w+berry|cherry|raisin|prune)(?:\+sugar)?|(?:oats|rice|brown rice)\+water)$/.test(precedingIds);
 }
 
 /** Converts stated percentages to shares of the product, 0 where none is stated. */
@@ -43,7 +55,7 @@ function listUnstatedShares(
   let isMinor = false;
   items.forEach(({ ingredient, isTrace }, index) => {
     // An unknown item is taken to be like the one before it.
-    if (ingredient) isMinor = index > 0 && isMinorIngredient(ingredient);
+    if (ingredient) isMinor = index > 0 && (isMinorIngredient(ingredient) || isMinorOil(items, index));
     if (statedShares[index]! > 0) {
       limit = statedShares[index]!;
       while (boundedCount < unstatedShares.length) unstatedShares[boundedCount++]!.min = limit;

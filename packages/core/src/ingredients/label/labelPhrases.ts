@@ -3,7 +3,7 @@
 export const HEADING_PATTERN =
   /\bingr[eé]diente?s?(?: list)?(?: ?[:;.-]|(?= [a-z]))(?! ?(?:in |are |from |of |not |to |that |may |and |derived|listed|highlighted|underlined|marked))/g;
 
-const SMALL_PERCENT = String.raw`(?:[0-2]?\.\d{1,2}|1/\d{1,2}(?:th)? of 1|[12]|two|one) ?(?:%|percent)`;
+const SMALL_PERCENT = String.raw`(?:[0-2]?\.\d{1,2}|1[/⁄]\d{1,2}(?:(?:th)? of 1)?|[12]|two|one) ?(?:%|percent)`;
 export const TRACE_PATTERN = new RegExp(
   String.raw`(?:\b(?:and |with |may )?contain(?:s|ing)?:? |\band |\bwith )?` +
     String.raw`(?:(?:less than|not? more than|<) ?${SMALL_PERCENT}(?: or less)?|\b${SMALL_PERCENT} (?:or|of|and) less)` +
@@ -27,23 +27,17 @@ const STATEMENT_OPENINGS = [
   '(?:contains )?traces? (?:amounts )?of(?! lime)',
   'allerg(?:y|ens?|ies)',
   'for allergens',
-  'contains no',
   'does not contain',
   'free from',
   '(?:not |un)?suitable for',
   '(?:made|produced|manufactured|processed|packed|packaged|prepared) (?:in|on|by|for) (?:an?|the|shared|equipment|facilit\\w+)',
   '(?:distributed|manufactured|imported|certified organic) (?:by|for)',
-  'product of',
   'origin(?: of|:)',
   'this (?:\\w+ )?(?:product|food|item)',
   'phenylketonurics?',
   'adds an? (?:trivial|negligible|dietarily|insignificant)',
   '(?:a )?dietarily insignificant',
   '(?:ingredients? )?not (?:found )?in regular',
-  '(?:(?:milk |dark |white |plain )?chocolate )?contains:? (?:cocoa solids|milk solids \\d|vegetable fats? in addition)',
-  '(?:minimum |min )(?:cocoa|milk) solids',
-  '(?:dry )?(?:cocoa|milk) solids:? ?[\\d.]+ ?% ?min\\w*',
-  '(?:total |minimum )?(?:milk|cocoa|cacao|fruit|juice|meat|sugar|fat) content',
   'not a significant source',
   'dietary advice',
   '(?:mix|ingredients|proportions?) may vary',
@@ -55,6 +49,20 @@ const STATEMENT_OPENINGS = [
 /** A statement runs to the end of its sentence or of its enclosing bracket. */
 export const STATEMENT_PATTERN = new RegExp(
   String.raw`\b(?:${STATEMENT_OPENINGS.join('|')})\b(?:[^.()]|\.\d|\([^.()]{0,200}\)){0,400}`,
+  'g',
+);
+const CLAIM_OPENINGS = [
+  'contains no',
+  'product of',
+  '(?:(?:milk |dark |white |plain )?chocolate )?contains:? (?:cocoa solids|milk solids \\d|vegetable fats? in addition)',
+  '(?:minimum |min )(?:cocoa|milk) solids',
+  '(?:dry )?(?:cocoa|milk) solids:? ?[\\d.]+ ?% ?min\\w*',
+  '(?:total |minimum )?(?:milk|cocoa|cacao|fruit|juice|meat|sugar|fat) content',
+  '[\\d.]{1,5} ?% (?:cocoa|milk) solids min\\w*',
+];
+/** A claim may stand inside the list, so it ends with its item. */
+export const CLAIM_PATTERN = new RegExp(
+  String.raw`\b(?:containing )?(?:${CLAIM_OPENINGS.join('|')})\b(?:[^.,;()]|\.\d){0,80}`,
   'g',
 );
 /** Opens a panel that follows the ingredient list on a package. */

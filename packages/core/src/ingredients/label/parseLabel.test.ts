@@ -34,10 +34,7 @@ describe('parseLabel', () => {
     ['Sugar, cocoa butter soy lecithin', ['sugar', 'cocoa butter', 'lecithin']],
     ['Oats, emulsifier: E471, soybean oi', ['oats', 'emulsifier', 'soybean oil']],
     ['Farine de blé, huile de tournesol, lait écrémé', ['wheat flour', 'sunflower oil', 'skim milk']],
-    [
-      'Filling: apples, sugar. Topping: [oats, butter {cream, salt}',
-      ['apple', 'sugar', 'oats', 'butter', 'cream', 'salt'],
-    ],
+    ['Filling: apples, sugar. Topping: [oats, butter {cream, salt}', ['apple', 'sugar', 'oats', 'butter', 'cream']],
     ['Oats, vegetable (corn, palm) oil', ['oats', 'vegetable oil']],
     ['Raisins, chocolate flavored coating', ['raisin', undefined]],
     ['Pasta (wheat, egg), tomato', ['pasta', 'egg', 'tomato']],
@@ -62,13 +59,20 @@ describe('parseLabel', () => {
     expect(shares[4]).toBeLessThan(2);
   });
 
-  it.each(['contains 2% or less of:', 'and less than 2% of', 'CONTAINS LESS THAN 2 PERCENT OF EACH OF THE FOLLOWING:'])(
-    'marks what follows %j as a trace',
-    (phrase) => {
-      const items = parseLabel(`Flour, water, ${phrase} soybean oil, salt`);
-      expect(items.map(({ isTrace }) => isTrace)).toEqual([false, false, true, true]);
-    },
-  );
+  it.each([
+    'contains 2% or less of:',
+    'and less than 2% of',
+    'contains less than ½% of',
+    'CONTAINS LESS THAN 2 PERCENT OF EACH OF THE FOLLOWING:',
+  ])('marks what follows %j as a trace', (phrase) => {
+    const items = parseLabel(`Flour, water, ${phrase} soybean oil, salt`);
+    expect(items.map(({ isTrace }) => isTrace)).toEqual([false, false, true, true]);
+  });
+
+  it('takes the oil on dried fruit to be a glaze', () => {
+    expect(getShare('Cranberries, sugar, sunflower oil', 'Sunflower oil')).toBeLessThan(2);
+    expect(getShare('Bananas, sugar, sunflower oil', 'Sunflower oil')).toBeGreaterThan(10);
+  });
 
   it('ends a trace list at its bracket', () => {
     expect(parseLabel('Bread (flour, 2% or less of salt), butter').at(-1)).toMatchObject({
@@ -92,6 +96,8 @@ describe('parseLabel', () => {
     'Oats, Rainforest Alliance certified cocoa, palm oil',
     'Oats, single origin cocoa, palm oil',
     'Oats, non-organic palm oil',
+    'Chocolate containing milk solids 25% minimum (sugar, cocoa), palm oil',
+    'Yogurt with 3% fat content, palm oil',
     'Oats, not hardened palm oil',
     'Palm oil, natural ingredients including sugar, salt',
     'Palm oil* coconut nectar* pea protein lemon extract',

@@ -29,7 +29,8 @@ const isOilSourceList = memoizeByText((text) =>
 );
 
 /** True for a compound that the lexicon describes better than the order of its parts does, such as cheese. */
-function isSelfContained({ group, triggerClass, id }: ResolvedIngredient): boolean {
+function isSelfContained({ group, triggerClass, id, parentIds }: ResolvedIngredient): boolean {
+  if (id === 'stock' || id === 'plant milk' || parentIds.includes('plant milk')) return true;
   if (group === 'cheese' || group === 'fat' || id.endsWith('mayonnaise')) return true;
   return triggerClass === 'chocolate' || triggerClass === 'fattyMeat' || (id !== 'ice cream' && id.endsWith('cream'));
 }
@@ -62,6 +63,7 @@ function flattenItem(
   addIngredient: IngredientSink,
 ): void {
   const { name, ingredient, isTrace } = item;
+  if (compoundId && (ingredient?.id === 'water' || ingredient?.id === 'salt')) return;
   const parts = listParts(item);
   if (parts.length === 0) return addIngredient(name, sharePercent, isTrace, compoundId);
 
@@ -84,7 +86,12 @@ function flattenItem(
     (!hasAdditivesOnly && (ingredient?.group === 'nut' || !parts.every((part) => isAllergenList(part.name))));
   if (name !== '' && (!hasComposition || (ingredient !== null && isSelfContained(ingredient)))) {
     addIngredient(name, sharePercent, isTrace, compoundId);
-    return flattenList(parts, 0, compoundId ?? ingredient?.id, addIngredient);
+    return flattenList(
+      parts,
+      0,
+      compoundId ?? (ingredient && isSelfContained(ingredient) ? ingredient.id : undefined),
+      addIngredient,
+    );
   }
   // "Roasted peanuts (peanuts, salt)" adds nothing to its parts; "bread (flour, water)" does.
   const isRestated =

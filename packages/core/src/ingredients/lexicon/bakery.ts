@@ -14,7 +14,7 @@ export const BAKERY: LexiconSection[] = [
       'bread roll': {
         fat: 3.9,
         aliases:
-          'roll, bun, bap, burger bun, hamburger bun, hot dog bun, hot dog roll, hamburger roll, kaiser roll, hoagie roll, sub roll, sandwich roll, sandwich bun, slider bun, submarine roll, dinner roll',
+          'roll, bun, bap, burger bun, hamburger bun, hot dog bun, hot dog roll, hamburger roll, kaiser roll, hoagie roll, sub roll, sandwich roll, sandwich bun, slider bun, submarine roll, dinner roll, sandwich thins',
       },
       bagel: { fat: 1.6, portion: 100, piece: 100 },
       'english muffin': { fat: 1.8, aliases: 'crumpet' },

@@ -31,7 +31,8 @@ export const DRINKS: LexiconSection[] = [
       'hot chocolate': { fat: 2.8, parents: 'chocolate, milk', aliases: 'hot cocoa' },
       'plant milk': {
         fat: 1.5,
-        aliases: 'plant based milk, non dairy milk, nondairy milk, dairy free milk, nut milk, cashew milk, hemp milk',
+        aliases:
+          'plant based milk, non dairy milk, nondairy milk, dairy free milk, nut milk, cashew milk, hemp milk, nutmilk',
       },
       'almond milk': { fat: 1.1, parents: 'plant milk, almond', aliases: 'almondmilk, almond drink' },
       'oat milk': { fat: 2, parents: 'plant milk, oats', aliases: 'oatmilk, oat drink' },

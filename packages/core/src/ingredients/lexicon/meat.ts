@@ -32,7 +32,8 @@ export const MEAT: LexiconSection[] = [
         fat: 6,
         parents: '',
         role: 'derivative',
-        aliases: 'kidney, tripe, giblets, gizzard, sweetbreads, beef heart, pork heart, chicken heart, blood, stomach',
+        aliases:
+          'kidney, tripe, giblets, gizzard, sweetbreads, beef heart, pork heart, chicken heart, blood, stomach, spleen',
       },
     },
   },
@@ -177,7 +178,7 @@ export const MEAT: LexiconSection[] = [
         portion: 120,
         piece: 170,
         aliases:
-          'breast of chicken, chicken fillet, chicken cutlet, chicken tenderloin, white meat chicken, chicken white meat, white chicken meat',
+          'breast of chicken, chicken fillet, chicken cutlet, chicken tenderloin, white meat chicken, chicken white meat, white chicken meat, grilled chicken, poached chicken, steamed chicken',
       },
       'chicken thigh': { fat: 14, piece: 110, aliases: 'dark meat chicken' },
       'chicken leg': { fat: 11, piece: 110, aliases: 'drumstick, chicken drumstick' },

@@ -74,7 +74,7 @@ export const SEAFOOD: LexiconSection[] = [
       oyster: { fat: 2 },
       squid: { fat: 1.4, piece: 80, aliases: 'cuttlefish, cephalopod' },
       octopus: { piece: 500 },
-      snail: { fat: 1.4, aliases: 'whelk, conch, abalone' },
+      snail: { fat: 1.4, aliases: 'whelk, conch, abalone, periwinkle' },
     },
   },
 ];

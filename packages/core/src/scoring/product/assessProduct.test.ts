@@ -65,6 +65,9 @@ describe('fat', () => {
     ['Chopped tomatoes', 'Tomatoes, tomato juice, citric acid', 0, 1],
     ['Test', 'Water, Cream (milk) 28%, onion', 7, 14],
     ['Test', 'Whole milk, vitamin D3', 3, 4],
+    ['Oat drink', 'Water, oats (10%), rapeseed oil, salt', 0.5, 3],
+    ['Test', 'Almondmilk (water, almonds), calcium carbonate, salt', 0.5, 3],
+    ['Nonfat yogurt', 'Skim milk, cream, cultures', 0, 3],
     ['Honey roast ham', 'Pork (98%), honey, salt', 2, 9],
   ])('estimates the fat of %s from %j', (name, text, minFat, maxFat) => {
     const { label, isFatEstimated } = assessLabel(text, { name });

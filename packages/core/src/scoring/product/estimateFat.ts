@@ -1,3 +1,4 @@
+import { LOW_FAT_PER_100G } from '../../ingredients';
 import { tokenizeName } from '../../ingredients/tokenize';
 import FAT_MODEL_WEIGHTS from './fatModelWeights.json';
 import { findProductKind } from './productKind';
@@ -62,5 +63,10 @@ export function estimateFatPer100g(productName: string, parts: readonly ProductP
   const maxFat = isPlainFood
     ? Math.max(mixtureFat, findProductKind(productName)?.fatPer100g ?? 0) * MAX_PLAIN_FOOD_FACTOR
     : 100;
-  return Math.min(100, maxFat, Math.max(minFat, Math.max(0, root) ** 2));
+  // A low-fat claim bounds plain milk and yogurt; it may not cover a topping.
+  const isLowFatDairy =
+    LOW_FAT_CLAIM_PATTERN.test(productName) &&
+    /^(?:milk|(?:greek )?yogurt|kefir)$/.test(findProductKind(productName)?.id ?? '') &&
+    !/ with /i.test(productName);
+  return Math.min(isLowFatDairy ? LOW_FAT_PER_100G : 100, maxFat, Math.max(minFat, Math.max(0, root) ** 2));
 }

@@ -19,7 +19,7 @@ const KIND_RANK_BY_GROUP: Partial<Record<FoodGroup, number>> = {
 };
 /** Kinds that take the name of another made food as their flavor: "Ice Cream, Cookie Dough". */
 const FLAVORED_KIND_PATTERN =
-  /ice cream$|yogurt|cereal|dressing|chips|soup|^tea$|seasoning|creamer|candy|spray|baked beans|granola/;
+  /ice cream$|yogurt|cereal|dressing|chips|soup|^tea$|seasoning|creamer|candy|spray|baked beans|granola|^stock$/;
 
 /** Made foods that a name mentions as a flavor more often than as the product. */
 const FLAVOR_IDS = [

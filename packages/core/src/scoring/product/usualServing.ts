@@ -60,7 +60,7 @@ function getKindServingGrams({ id, parentIds, group, portionGrams }: ResolvedIng
   if (classId) return SERVING_GRAMS_BY_CLASS.get(classId)!;
   const isWatery = WATERY_GROUPS.includes(group);
   if (id === 'chips' && fatPer100g > MAX_WATERY_FAT_PER_100G) return SNACK_GRAMS;
-  if (fatPer100g > HIGH_FAT_PER_100G && (isWatery || group === 'seasoning')) return SNACK_GRAMS;
+  if (fatPer100g > HIGH_FAT_PER_100G && isWatery) return SNACK_GRAMS;
   if (fatPer100g > MAX_WATERY_FAT_PER_100G && isWatery) return Math.min(portionGrams, DEFAULT_SERVING_GRAMS);
   return Math.max(MIN_SERVING_GRAMS, portionGrams);
 }
@@ -72,7 +72,8 @@ export function getUsualServingGrams(productName: string, parts: readonly Produc
   const canBeMeal = !namedKind || (getKindRank(namedKind) < 3 && fatPer100g <= HIGH_FAT_PER_100G);
   if (canBeMeal && isReadyMeal(parts)) return READY_MEAL_GRAMS;
 
-  const isNamed = namedKind !== null && getKindRank(namedKind) > 0;
+  const isNamed =
+    namedKind !== null && (getKindRank(namedKind) >= 1 || namedKind.group === parts[0]?.ingredient?.group);
   const kind = isNamed ? namedKind : (parts[0]?.ingredient ?? namedKind);
   if (!kind) return fatPer100g > HIGH_FAT_PER_100G ? BAR_GRAMS : DEFAULT_SERVING_GRAMS;
   if (kind.id === 'water' && fatPer100g > LOW_FAT_PER_100G && fatPer100g <= HIGH_FAT_PER_100G)
