@@ -44,6 +44,7 @@ export const patterns = {
     moderate: 'It is the likeliest cause of this pain, but chance or another food could still be behind it.',
   },
   together: {
+    summary: "Always logged together, so your diary can't tell them apart.",
     reason: "You have only logged these together, so your diary can't tell them apart. It may be just one of them.",
     nextStep: 'Meals that happen to have one of them without the rest will tell them apart.',
   },

@@ -1,7 +1,8 @@
 import { getTriggerNames, matchesTrigger } from '../ingredients';
 import { MAX_TRIGGER_NAME_LENGTH } from '../schemas';
+import { findProductKind } from '../scoring/product/productKind';
 import { TASK_BATCH_SIZE, type Task } from './task';
-import type { IndexedFood, IndexedMeal, MealCounts, MealSet } from './types';
+import type { DiaryMeal, IndexedFood, IndexedMeal, MealCounts, MealSet } from './types';
 
 export const MIN_PAINFUL_MEAL_COUNT = 2;
 
@@ -32,6 +33,12 @@ export function getFoodId(triggerName: string): string {
 
 export function getParentIds({ id }: IndexedFood): string[] {
   return getTriggerNames(id).filter((parentId) => parentId !== id);
+}
+
+/** Adds what a packaged food is to its ingredients: the label of a cheese lists only milk. */
+export function listMealFoods({ ingredients, title, label }: DiaryMeal): readonly { name: string }[] {
+  const kind = label && title ? findProductKind(title) : null;
+  return kind ? [kind, ...ingredients] : ingredients;
 }
 
 /** Prefers the diary's own word for a food ("prawns", "raisins") when it has just one and that word is a synonym. */
@@ -70,7 +77,7 @@ export function* indexFoods(meals: IndexedMeal[]): Task<Map<string, IndexedFood>
 
   const mealListsByIngredientName = new Map<string, IndexedMeal[][]>();
   for (const meal of meals) {
-    for (const { name } of meal.record.ingredients) {
+    for (const { name } of listMealFoods(meal.record)) {
       let mealLists = mealListsByIngredientName.get(name);
       if (!mealLists) {
         mealLists = getMealLists(name);

@@ -66,6 +66,15 @@ test('a cooking method is learned across foods', () => {
   expect(getLearnedWeights(diary)).toEqual([['fried food', 1]]);
 });
 
+test('a packaged food counts as its kind, which its label does not list', () => {
+  const label = { ingredientsText: 'Milk, salt' };
+  const diary = createDinnerDiary([
+    ...['Mature Cheddar', 'French Brie'].map((title) => [['milk', 'salt'], true, { title, label }]),
+    ...repeatRow(5, [['milk'], false]),
+  ]);
+  expect(getLearnedWeights(diary)).toEqual([['cheese', 1]]);
+});
+
 test('water and salt are never learned', () => {
   const diary = createDinnerDiary(repeatRow(2, [['Water', 'shrimp', 'sea salt'], true]));
   expect(getLearnedWeights(diary)).toEqual([['shrimp', 1]]);

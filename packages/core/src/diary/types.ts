@@ -7,6 +7,7 @@ export type DiaryMeal = {
   fatGrams?: number | null;
   ingredients: readonly IngredientInput[];
   title?: string;
+  label?: Meal['label'];
   createdAt?: string;
 };
 export type DiaryAttack = AttackOnset & { createdAt?: string };

@@ -8,8 +8,11 @@ export type FatTolerance = Record<'lower' | 'upper', MealCounts & { limitGrams: 
 const MIN_FAT_PROBABILITY = 0.8;
 const MIN_UPPER_PAINFUL_MEAL_COUNT = 2;
 const MIN_LOWER_MEAL_COUNT = 5;
-const MIN_PAIN_RATE_RATIO = 1.5;
+const MIN_PAIN_RATE_RATIO = 2;
+/** A low quantile of the threshold, since users read the lower limit as an amount that they can eat. */
+const LOWER_LIMIT_QUANTILE = 0.1;
 const LIMIT_STEP_GRAMS = 5;
+const MAX_LIMIT_GRAMS = 150;
 
 export function getFatProbability({ fatThresholds }: Evidence): number {
   return fatThresholds.reduce((total, { probability }) => total + probability, 0);
@@ -21,25 +24,30 @@ export function getFatThresholdGrams(evidence: Evidence, fraction: number): numb
   return evidence.fatThresholds.find(({ probability }) => (remainder -= probability) <= 0)?.thresholdGrams ?? Infinity;
 }
 
+/** Returns the two-proportion z statistic of the painful ratios. */
+function getContrast(lower: MealCounts, upper: MealCounts): number {
+  const pooledRatio = (lower.painfulMealCount + upper.painfulMealCount) / (lower.mealCount + upper.mealCount);
+  const variance = pooledRatio * (1 - pooledRatio) * (1 / lower.mealCount + 1 / upper.mealCount);
+  return (getPainfulRatio(upper) - getPainfulRatio(lower)) / Math.sqrt(variance);
+}
+
 /** Returns null unless both the model and the plain counts show that fattier meals hurt more often. */
 export function findFatTolerance(index: DiaryIndex, evidence: Evidence): FatTolerance | null {
   if (getFatProbability(evidence) < MIN_FAT_PROBABILITY) return null;
-  const countGroup = (
-    fraction: number,
-    isMember: (grams: number, limitGrams: number) => boolean,
-  ): FatTolerance['lower'] => {
-    const limitGrams =
-      Math.max(1, Math.round(getFatThresholdGrams(evidence, fraction) / LIMIT_STEP_GRAMS)) * LIMIT_STEP_GRAMS;
-    const meals = index.meals.filter(
-      ({ record: { fatGrams } }) => typeof fatGrams === 'number' && isMember(fatGrams, limitGrams),
-    );
-    return { limitGrams, ...countMeals(meals) };
-  };
-  const lower = countGroup(0.1, (grams, limitGrams) => grams < limitGrams);
-  const upper = countGroup(0.6, (grams, limitGrams) => grams > limitGrams);
-  const isSupported =
-    upper.painfulMealCount >= MIN_UPPER_PAINFUL_MEAL_COUNT &&
-    lower.mealCount >= MIN_LOWER_MEAL_COUNT &&
-    getPainfulRatio(upper) >= MIN_PAIN_RATE_RATIO * getPainfulRatio(lower);
-  return isSupported ? { lower, upper } : null;
+  const thresholdGrams = getFatThresholdGrams(evidence, LOWER_LIMIT_QUANTILE);
+  const lowerGrams = Math.max(1, Math.round(thresholdGrams / LIMIT_STEP_GRAMS)) * LIMIT_STEP_GRAMS;
+  const lowerMeals = index.meals.filter(({ record }) => (record.fatGrams ?? Infinity) < lowerGrams);
+  const lower = { limitGrams: lowerGrams, ...countMeals(lowerMeals) };
+  if (lower.mealCount < MIN_LOWER_MEAL_COUNT) return null;
+
+  let upper: FatTolerance['upper'] | null = null;
+  let upperMeals = index.meals;
+  for (let limitGrams = lowerGrams; limitGrams <= MAX_LIMIT_GRAMS; limitGrams += LIMIT_STEP_GRAMS) {
+    upperMeals = upperMeals.filter(({ record }) => (record.fatGrams ?? 0) > limitGrams);
+    const group = { limitGrams, ...countMeals(upperMeals) };
+    if (group.painfulMealCount < MIN_UPPER_PAINFUL_MEAL_COUNT) break;
+    const isSupported = getPainfulRatio(group) >= MIN_PAIN_RATE_RATIO * getPainfulRatio(lower);
+    if (isSupported && (!upper || getContrast(lower, group) > getContrast(lower, upper))) upper = group;
+  }
+  return upper && { lower, upper };
 }

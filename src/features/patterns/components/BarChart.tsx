@@ -26,7 +26,7 @@ const MAX_TICK_FONT_SCALE = 1.3;
 
 /** Returns a round, even axis maximum of at least `value`, so that the middle tick is a whole number. */
 function getAxisMaximum(value: number): number {
-  const step = 2 * 10 ** Math.max(0, Math.floor(Math.log10(value / 2)));
+  const step = 2 * 10 ** Math.max(0, Math.floor(Math.log10(value / 6)));
   return Math.ceil(value / step) * step;
 }
 

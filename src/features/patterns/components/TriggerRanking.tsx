@@ -13,7 +13,7 @@ import { LockedPreview } from './LockedPreview';
 import { RatioAxis } from './RatioBar';
 import { TriggerEvidence } from './TriggerEvidence';
 
-const PAGE_ROW_COUNT = 8;
+const PAGE_ROW_COUNT = 6;
 
 function DismissedTriggers(): ReactNode {
   const { t } = useTranslation();
@@ -74,7 +74,7 @@ export function TriggerRanking(): ReactNode {
               <TriggerEvidence {...{ evidenceGrade, painfulMealCount, mealCount }} />
               {painfulMealCount > 0 && (foods.length > 1 || gap) && (
                 <Text variant="small" color="muted">
-                  {foods.length > 1 || !gap ? t('patterns.together.reason') : formatEvidenceGap(gap, 'reason')}
+                  {[foods.length > 1 && t('patterns.together.summary'), gap && formatEvidenceGap(gap, 'reason')].filter(Boolean).join(' ')}
                 </Text>
               )}
             </Touchable>
