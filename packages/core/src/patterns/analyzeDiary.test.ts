@@ -146,8 +146,17 @@ describe('fat tolerance', () => {
   });
 
   test('puts the upper limit above the moderately fatty meals that never hurt', () => {
-    const rows = [...createRows(60, false, 2), ...createRows(30, false, 12), ...createRows(6, true, 30), ...createRows(9, false, 30)];
-    expect(analyzeDiary(createDinnerDiary(rows)).fatTolerance.upper).toEqual({ limitGrams: 20, painfulMealCount: 6, mealCount: 15 });
+    const rows = [
+      ...createRows(60, false, 2),
+      ...createRows(30, false, 12),
+      ...createRows(6, true, 30),
+      ...createRows(9, false, 30),
+    ];
+    expect(analyzeDiary(createDinnerDiary(rows)).fatTolerance.upper).toEqual({
+      limitGrams: 20,
+      painfulMealCount: 6,
+      mealCount: 15,
+    });
   });
 
   test('survives one mistyped amount', () => {

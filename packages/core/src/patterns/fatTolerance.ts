@@ -11,6 +11,8 @@ const MIN_LOWER_MEAL_COUNT = 5;
 const MIN_PAIN_RATE_RATIO = 2;
 /** A low quantile of the threshold, since users read the lower limit as an amount that they can eat. */
 const LOWER_LIMIT_QUANTILE = 0.1;
+/** The lowest upper limit with nearly the best contrast stands; a higher one would leave painful meals out. */
+const MIN_CONTRAST_SHARE = 0.85;
 const LIMIT_STEP_GRAMS = 5;
 const MAX_LIMIT_GRAMS = 150;
 
@@ -40,14 +42,15 @@ export function findFatTolerance(index: DiaryIndex, evidence: Evidence): FatTole
   const lower = { limitGrams: lowerGrams, ...countMeals(lowerMeals) };
   if (lower.mealCount < MIN_LOWER_MEAL_COUNT) return null;
 
-  let upper: FatTolerance['upper'] | null = null;
+  const upperGroups: FatTolerance['upper'][] = [];
   let upperMeals = index.meals;
   for (let limitGrams = lowerGrams; limitGrams <= MAX_LIMIT_GRAMS; limitGrams += LIMIT_STEP_GRAMS) {
     upperMeals = upperMeals.filter(({ record }) => (record.fatGrams ?? 0) > limitGrams);
     const group = { limitGrams, ...countMeals(upperMeals) };
     if (group.painfulMealCount < MIN_UPPER_PAINFUL_MEAL_COUNT) break;
-    const isSupported = getPainfulRatio(group) >= MIN_PAIN_RATE_RATIO * getPainfulRatio(lower);
-    if (isSupported && (!upper || getContrast(lower, group) > getContrast(lower, upper))) upper = group;
+    if (getPainfulRatio(group) >= MIN_PAIN_RATE_RATIO * getPainfulRatio(lower)) upperGroups.push(group);
   }
-  return upper && { lower, upper };
+  const maxContrast = Math.max(...upperGroups.map((group) => getContrast(lower, group)));
+  const upper = upperGroups.find((group) => getContrast(lower, group) >= MIN_CONTRAST_SHARE * maxContrast);
+  return upper ? { lower, upper } : null;
 }

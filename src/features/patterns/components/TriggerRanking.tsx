@@ -74,7 +74,9 @@ export function TriggerRanking(): ReactNode {
               <TriggerEvidence {...{ evidenceGrade, painfulMealCount, mealCount }} />
               {painfulMealCount > 0 && (foods.length > 1 || gap) && (
                 <Text variant="small" color="muted">
-                  {[foods.length > 1 && t('patterns.together.summary'), gap && formatEvidenceGap(gap, 'reason')].filter(Boolean).join(' ')}
+                  {[foods.length > 1 && t('patterns.together.summary'), gap && formatEvidenceGap(gap, 'reason')]
+                    .filter(Boolean)
+                    .join(' ')}
                 </Text>
               )}
             </Touchable>
