@@ -51,7 +51,8 @@ function findUnlistedTerm(tokens: readonly string[], index: number): Term {
     const id = E_NUMBER_RANGES.find(([limit]) => Number(token) < limit)?.[1] ?? 'additive';
     return { kind: 'food', entry: getLexicon().entriesById.get(id)! };
   }
-  return /^(?:\d|[a-z]$)/.test(token) ? DESCRIPTOR_TERM : UNKNOWN_TERM;
+  const isNumberOrLetter = token.length === 1 ? token <= 'z' : token < 'a';
+  return isNumberOrLetter ? DESCRIPTOR_TERM : UNKNOWN_TERM;
 }
 
 /**
@@ -60,6 +61,8 @@ function findUnlistedTerm(tokens: readonly string[], index: number): Term {
  */
 export function scanTermSpans(tokens: readonly string[]): TermSpan[] {
   const root = getPhraseTrie();
+  if (tokens.length === 1)
+    return [{ term: root.children!.get(tokens[0]!)?.term ?? findUnlistedTerm(tokens, 0), startIndex: 0, endIndex: 1 }];
   const bestSpans = new Array<TermSpan>(tokens.length);
   const suffixCosts = new Array<number>(tokens.length + 1).fill(0);
   for (let startIndex = tokens.length - 1; startIndex >= 0; startIndex--) {

@@ -57,6 +57,7 @@ export const getTriggerNames = memoizeByText((ingredientName): readonly string[]
   return [...new Set(names)].filter((name) => name !== '');
 });
 
+/** Names with one reading share one set of keys. */
 const getIngredientKeys: (ingredientName: string) => ReadonlySet<string> = memoizeByText((ingredientName) => {
   const { ingredient, foods } = matchIngredient(ingredientName);
   const isSynonym = ingredient && ingredient.id !== ingredientName && matchIngredient(ingredient.id).foods === foods;
@@ -104,4 +105,18 @@ export function matchesDishTrigger(title: string, triggerName: string): boolean 
   const trigger = resolveIngredient(triggerName);
   const isDish = !trigger || (trigger.group === 'dish' && !trigger.id.endsWith(' food'));
   return isDish && matchesTrigger(title, triggerName);
+}
+
+/** Returns a memoized function that lists which of `triggerNames` match an ingredient. */
+export function createTriggerMatcher(triggerNames: readonly string[]): (ingredientName: string) => readonly string[] {
+  const lexiconNames = triggerNames.filter((name) => getRequiredKeys(name));
+  const otherNames = triggerNames.filter((name) => !getRequiredKeys(name));
+  const matchesByKeys = new WeakMap<ReadonlySet<string>, string[]>();
+  return memoizeByText((ingredientName) => {
+    const isMatch = (triggerName: string): boolean => matchesTrigger(ingredientName, triggerName);
+    const keys = getIngredientKeys(ingredientName);
+    let matches = matchesByKeys.get(keys);
+    if (!matches) matchesByKeys.set(keys, (matches = lexiconNames.filter(isMatch)));
+    return otherNames.length > 0 ? matches.concat(otherNames.filter(isMatch)) : matches;
+  });
 }

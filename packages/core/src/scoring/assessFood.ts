@@ -47,9 +47,8 @@ function listFatCaps({ maxFatGrams, maxFatPer100g = 0 }: MeasuredFood): ScoreCap
 }
 
 function listTriggerCaps(ingredients: readonly AssessedIngredient[]): ScoreCap[] {
-  const trigger = ingredients
-    .flatMap(({ matchedTriggers }) => matchedTriggers)
-    .find(({ weight }) => weight >= STRONG_TRIGGER_WEIGHT);
+  const trigger = ingredients.find(({ matchedTriggers }) => (matchedTriggers[0]?.weight ?? 0) >= STRONG_TRIGGER_WEIGHT)
+    ?.matchedTriggers[0];
   return trigger ? [{ kind: 'personalTrigger', maxScore: MAX_CAUTION_SCORE, name: trigger.name }] : [];
 }
 

@@ -1,5 +1,4 @@
-import { memoizeByText } from '../ingredients/memoize';
-import { matchesDishTrigger, matchesTrigger } from '../ingredients/triggerMatching';
+import { createTriggerMatcher, matchesDishTrigger } from '../ingredients/triggerMatching';
 import type { TriggerWeight } from '../schemas';
 import type { AssessedIngredient } from './assessment';
 import { type MeasuredIngredient, roundToTenth } from './measurement';
@@ -17,9 +16,7 @@ function getTriggerMatcher(triggers: readonly TriggerWeight[]): TriggerMatcher {
   if (lastMatcher?.key !== key) {
     lastMatcher = {
       key,
-      listMatchedNames: memoizeByText((name) =>
-        triggerNames.filter((triggerName) => matchesTrigger(name, triggerName)),
-      ),
+      listMatchedNames: createTriggerMatcher(triggerNames),
     };
   }
   return lastMatcher;

@@ -42,12 +42,16 @@ type Rewrite = { keywords: string[]; pattern: RegExp; replacement: string };
 
 const REWRITES: Rewrite[] = [
   { keywords: ['%'], pattern: /(\d),(\d{1,2} ?%)/g, replacement: '$1.$2' },
-  { keywords: ['.'], pattern: /\b(no|vit|min|st|approx|spp?|subsp|[lbs])\.(?= ?\w)/g, replacement: '$1 ' },
+  {
+    keywords: ['no.', 'vit.', 'min.', 'st.', 'approx.', 'p.', 'l.', 'b.', 's.'],
+    pattern: /\b(?=[a-z]{1,6}\.)(no|vit|min|st|approx|spp?|subsp|[lbs])\.(?= ?\w)/g,
+    replacement: '$1 ',
+  },
   { keywords: ['glycer'], pattern: /\bmono ?-?,? ?(?:and|&) ?-?di/g, replacement: 'mono- and di' },
   { keywords: ['/', '\\'], pattern: / ?(?:and|&) ?[/\\] ?or\b/g, replacement: ' or' },
   { keywords: [' - ', '–', '—'], pattern: / [-–—] /g, replacement: ',' },
   { keywords: [' less', 'than', '<'], pattern: TRACE_PATTERN, replacement: TRACE_MARKER },
-  { keywords: [' or ', 'any of', 'proportion'], pattern: CHOICE_PATTERN, replacement: ' ' },
+  { keywords: [' or more', ' or all', 'any of', 'proportion'], pattern: CHOICE_PATTERN, replacement: ' ' },
   {
     keywords: ['solids', 'content', 'contains no', 'product of', 'in addition'],
     pattern: CLAIM_PATTERN,

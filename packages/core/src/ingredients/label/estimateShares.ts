@@ -92,6 +92,7 @@ export function estimateShares(items: readonly LabelItem[], totalPercent: number
       total += shares[index] = share > max ? max : share;
     }
     correction = unstatedPercent / (total || 1);
+    if (Math.abs(correction - 1) < 1e-9) break;
     scale *= correction;
   }
   if (correction < 1) unstatedShares.forEach(({ index }) => (shares[index]! *= correction));

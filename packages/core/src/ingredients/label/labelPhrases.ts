@@ -48,7 +48,7 @@ const STATEMENT_OPENINGS = [
 ];
 /** A statement runs to the end of its sentence or of its enclosing bracket. */
 export const STATEMENT_PATTERN = new RegExp(
-  String.raw`\b(?:${STATEMENT_OPENINGS.join('|')})\b(?:[^.()]|\.\d|\([^.()]{0,200}\)){0,400}`,
+  String.raw`\b(?=[a-z])(?:${STATEMENT_OPENINGS.join('|')})\b(?:[^.()]|\.\d|\([^.()]{0,200}\)){0,400}`,
   'g',
 );
 const CLAIM_OPENINGS = [
@@ -67,4 +67,4 @@ export const CLAIM_PATTERN = new RegExp(
 );
 /** Opens a panel that follows the ingredient list on a package. */
 export const TRAILING_PANEL_PATTERN =
-  /\b(?:nutrition(?:al)? (?:facts|information|values|declaration)|\. nutrition\b|(?:total|saturated) fat|calories|valeurs? nutriti|glucides|mati[eè]res grasses \(g|kcal|daily value|amount per|typical values|serving size|storage\b|store (?:in|at|cool)|keep (?:refrigerated|frozen|in a|cool)|refrigerate after|best before|use by|(?:cooking|heating) instructions|directions\b|net w(?:eigh)?t|once opened|www\.)/;
+  /\b(?=[a-z.])(?:nutrition(?:al)? (?:facts|information|values|declaration)|\. nutrition\b|(?:total|saturated) fat|calories|valeurs? nutriti|glucides|mati[eè]res grasses \(g|kcal|daily value|amount per|typical values|serving size|storage\b|store (?:in|at|cool)|keep (?:refrigerated|frozen|in a|cool)|refrigerate after|best before|use by|(?:cooking|heating) instructions|directions\b|net w(?:eigh)?t|once opened|www\.)/;

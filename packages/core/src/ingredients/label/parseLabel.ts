@@ -130,7 +130,7 @@ export function parseLabel(text: string): LabelIngredient[] {
       }
     },
   );
-  return Array.from(ingredientsByKey.values(), (ingredient) => {
+  return [...ingredientsByKey.values()].map((ingredient) => {
     const name = formatLabelName(ingredient.name);
     const partName =
       ingredient.compoundId && ingredient.sharePercent === 0

@@ -94,7 +94,7 @@ function correctName(text: string): string {
   return isSameFood && original.confidence !== 'partial' ? text : correctedText;
 }
 
-const listItemNames = memoizeByText((rawText): readonly string[] => {
+function listItemNames(rawText: string): string[] {
   const text = rawText.replace(
     /^(?:[^a-z0-9\u00c0-\uffff]|(?:and|or|with|made (?:with|from|of)|including|containing|consists? of|of|in) )+/,
     '',
@@ -110,7 +110,11 @@ const listItemNames = memoizeByText((rawText): readonly string[] => {
   )
     .map((name) => name.slice(0, MAX_INGREDIENT_NAME_LENGTH).trim())
     .filter((name) => !/^[a-z]{0,2}$/.test(name) && !isRemark(name));
-});
+}
+
+const listNamedFoods = memoizeByText((text) =>
+  listItemNames(text).map((name) => ({ name, ingredient: resolveLabelIngredient(name) })),
+);
 
 function isBareOilSource(name: string): boolean {
   return !/s$/.test(name) && isOilSource(tokenizeName(name));
@@ -141,16 +145,16 @@ export function splitLabelItems(nodes: LabelNode[]): LabelItem[] {
   const items: LabelItem[] = [];
   mergeOilChoices(nodes).forEach(({ text, percent, isTrace, children: childNodes }) => {
     const children = childNodes.length > 0 ? splitLabelItems(childNodes) : [];
-    const names = listItemNames(text);
-    if (names.length === 0 && children.length > 0)
+    const foods = listNamedFoods(text);
+    if (foods.length === 0 && children.length > 0)
       items.push({ name: '', ingredient: null, percent, isTrace, children });
-    for (let index = 0; index < names.length; index++) {
+    for (let index = 0; index < foods.length; index++) {
       items.push({
-        name: names[index]!,
-        ingredient: resolveLabelIngredient(names[index]!),
+        name: foods[index]!.name,
+        ingredient: foods[index]!.ingredient,
         percent: index === 0 ? percent : undefined,
         isTrace,
-        children: index === names.length - 1 ? children : [],
+        children: index === foods.length - 1 ? children : [],
       });
     }
   });
