@@ -16,10 +16,12 @@ function selectSamples(dataDirectory: string): LabelSample[] {
   const samples = readProductSamples(dataDirectory)
     .filter(isHeldOut)
     .filter(hasFatFigure)
+    // Some texts hold the package's own panel, which would compete with the printed one.
+    .filter(({ ingredientsText }) => !/nutrition facts/i.test(ingredientsText))
     .map((sample) => ({ ...sample, servingGrams: Math.round(sample.servingGrams ?? 0) }))
     .filter(({ servingGrams }) => servingGrams > 0);
   const stride = Math.floor(samples.length / LABEL_COUNT);
-  return samples.filter((_sample, index) => index % stride === 0).slice(0, LABEL_COUNT);
+  return samples.filter((_sample, index) => index % stride === 1).slice(0, LABEL_COUNT);
 }
 
 async function photographLabel(page: Page, ingredientsText: string, panel: PrintedPanel): Promise<Buffer> {

@@ -95,7 +95,7 @@ export const scan = {
       incomplete: 'We know too little about this product, so we need its label.',
     },
     hints: {
-      ingredients: 'Get close to the ingredient list',
+      ingredients: 'Get close to the ingredients',
       nutrition: 'Fit in the whole nutrition table',
     },
     reading: 'Reading the label on your phone…',

@@ -30,7 +30,7 @@ describe('a US panel', () => {
 
   test.each([
     ['Serving size 2/3 cup (559)', 55],
-    ['Serving size 1 cup (2400)', 240],
+    ['Serving size 1 cup (240)', undefined],
     ['Serving size\n1 bar (49g)', 49],
     ['Serving Size 1 oz (28g/about 15 chips)', 28],
     ['Serving size 8 fl oz (240mL)', 240],

@@ -15,8 +15,8 @@ const KILOCALORIES_PER_FAT_GRAM = 9;
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const WEIGHT = String.raw`(?<![\d.,/])(${NUMBER}) ?(?:g|ml)\b`;
-/** A weight in brackets always has a unit, so a final 9 or 0 there is a misread g. */
-const BRACKETED_WEIGHT = String.raw`[({\[](?:about |approx\.? )?(${NUMBER}) ?(?:g|ml|9|(?<=\d\d)0)(?: ?[)}\]]|(?<=[gl]) ?/)`;
+/** A weight in brackets always has a unit, so a final 9 there is a misread g. A final 0 is ambiguous. */
+const BRACKETED_WEIGHT = String.raw`[({\[](?:about |approx\.? )?(${NUMBER}) ?(?:g|ml|9)(?: ?[)}\]]|(?<=[gl]) ?/)`;
 const SERVING_PATTERNS = [
   String.raw`serv(?:ing|\.)? size\W*[^\n(]{0,40}?\s*${BRACKETED_WEIGHT}`,
   String.raw`serv(?:ing|\.)? size\W*(?:about )?${WEIGHT}`,
