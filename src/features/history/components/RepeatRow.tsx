@@ -1,9 +1,10 @@
 import { createTimestamp } from '@gallwise/core';
 import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { Button, Column, ListRow, Row, Text, useToast } from '@/components/kit';
+import { Column, IconButton, ListRow, Row, Text, useToast } from '@/components/kit';
 import { ScoreBadge } from '@/components/meal';
 import { useAssessment } from '@/hooks/useAssessment';
 import { useAnalysis } from '@/stores/hooks';
@@ -21,6 +22,7 @@ export function RepeatRow({ series, hint }: { series: MealSeries; hint: string }
   const showToast = useToast();
   const logRepeat = useLogRepeat();
   const getMealLink = useAnalysis((state) => state.getMealLink);
+  // The id is fixed, so a double tap saves one meal.
   const draft = useMemo(() => createRepeatDraft(meal, createUuid()), [meal]);
   const assessment = useAssessment(draft.food);
   const { score = null, band = null } = assessment?.status === 'scored' ? assessment : {};
@@ -50,12 +52,10 @@ export function RepeatRow({ series, hint }: { series: MealSeries; hint: string }
           )}
         </ListRow>
       </Column>
-      <Button
-        variant="secondary"
-        isCompact
-        label={t('history.repeat.log')}
+      <IconButton
+ icon={Plus}
         accessibilityLabel={t('history.repeat.logLabel', { title: meal.title })}
-        onPress={logMeal}
+        onPress={() => void logMeal()}
         testID="log-repeat"
       />
     </Row>
