@@ -117,6 +117,14 @@ test('search, filters and scrolling reach the whole of a long diary', async ({ p
     await page.mouse.wheel(0, 50_000);
     await expect(getRows(page, 'meal', 'Crème brûlée')).toBeInViewport({ timeout: 500 });
   }).toPass({ timeout: 60_000 });
+
+  await getRows(page, 'meal', 'Crème brûlée').click();
+  await expect(page.getByTestId('score')).toBeVisible();
+  await expect(page.getByTestId('history-screen').getByTestId('meal-row'), 'a hidden list mounts no rows').toHaveCount(
+    0,
+  );
+  await clickButton(page, 'Back');
+  await expect(getRows(page, 'meal', 'Crème brûlée')).toBeInViewport();
 });
 
 test('editing a meal survives a failed write, keeps a change from another device and updates its link', async ({

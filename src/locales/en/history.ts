@@ -70,7 +70,6 @@ export const history = {
   },
   repeat: {
     title: 'Eat again',
-    loading: 'Checking your diary…',
     ordersLabel: 'Order',
     orders: { frequent: 'Frequent', recent: 'Recent' },
     hint: "Tap + to log a meal now, or its name to change the time or portion. Scores are today's.",

@@ -1,17 +1,8 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Column,
-  EmptyState,
-  ListGroup,
-  LoadingState,
-  Screen,
-  ScreenHeader,
-  SegmentedControl,
-  Text,
-} from '@/components/kit';
+import { AssessmentPending } from '@/components/assessment';
+import { Button, Column, EmptyState, ListGroup, Screen, ScreenHeader, SegmentedControl, Text } from '@/components/kit';
 import { DisclaimerFooter } from '@/components/meal';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useVisibleRecords } from '@/hooks/useVisibleRecords';
@@ -37,7 +28,7 @@ export function EatAgainScreen({ navigation }: ScreenProps<'EatAgain'>): ReactNo
   }
 
   function renderContent(): ReactNode {
-    if (!isReady) return <LoadingState message={t('history.repeat.loading')} />;
+    if (!isReady) return <AssessmentPending />;
     if (allSeries.length === 0) {
       return (
         <EmptyState icon={Repeat} title={t('history.repeat.empty.title')} message={t('history.repeat.empty.message')}>

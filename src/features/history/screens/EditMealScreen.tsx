@@ -5,13 +5,12 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { AssessmentView } from '@/components/assessment';
+import { AssessmentPending, AssessmentView } from '@/components/assessment';
 import {
   Button,
   Column,
   DateTimeField,
   FormTextField,
-  LoadingState,
   Notice,
   Screen,
   ScreenHeader,
@@ -89,7 +88,7 @@ function MealEditor({ original }: { original: Meal }): ReactNode {
         {assessment ? (
           <AssessmentView food={food.field.value} assessment={assessment} onFoodChange={food.field.onChange} />
         ) : (
-          <LoadingState message={t('assessment.checkingHistory')} />
+          <AssessmentPending />
         )}
       </Column>
     </Screen>

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { AssessmentView, EatenAtSheet } from '@/components/assessment';
+import { AssessmentPending, AssessmentView, EatenAtSheet } from '@/components/assessment';
 import { EntryActions } from '@/components/EntryActions';
-import { Button, Column, LoadingState, Row, Screen, ScreenHeader, Text, useToast } from '@/components/kit';
+import { Button, Column, Row, Screen, ScreenHeader, Text, useToast } from '@/components/kit';
 import { MealPhoto } from '@/components/meal';
 import { MissingEntryScreen } from '@/components/MissingEntryScreen';
 import { useAssessment } from '@/hooks/useAssessment';
@@ -85,11 +85,7 @@ function MealDetail({ meal }: { meal: Meal }): ReactNode {
         </Row>
         <MealOutcome meal={meal} currentTimeMs={currentTimeMs} />
         <ScoreChange meal={meal} assessment={assessment} />
-        {assessment ? (
-          <AssessmentView food={food} assessment={assessment} />
-        ) : (
-          <LoadingState message={t('assessment.checkingHistory')} />
-        )}
+        {assessment ? <AssessmentView food={food} assessment={assessment} /> : <AssessmentPending />}
       </Column>
       {isAskingTime && <EatenAtSheet onConfirm={logMeal} onClose={() => setIsAskingTime(false)} />}
     </Screen>
