@@ -26,5 +26,5 @@ export function usePlanRefresh(): { checkStatus: CheckStatus; refreshPlan: () =>
     });
     return () => subscription.remove();
   }, [refreshAccount, refreshPlan]);
-  return { isStale, refreshPlan };
+  return { checkStatus, refreshPlan };
 }
