@@ -5,6 +5,8 @@ import type { FoodGroup, LexiconEntry, ResolvedIngredient } from './types';
 export const LOW_FAT_PER_100G = 3;
 export const HIGH_FAT_PER_100G = 17.5;
 const FATTY_MEAT_MIN_FAT_PER_100G = 10;
+/** Oil or butter that coats a food weighs at most this part of it. */
+const MAX_ADDED_FAT_RATIO = 0.25;
 const ANIMAL_GROUPS: readonly FoodGroup[] = ['cheese', 'dairy', 'egg', 'fish', 'meat', 'poultry'];
 
 export type ModifiedFood = LexiconEntry & { modifierIds: string[] };
@@ -88,7 +90,10 @@ export function combineFoods(
   let triggerClass = head.triggerClass;
   for (const component of components) {
     if (component.fatPer100g <= head.fatPer100g) continue;
-    const grams = Math.min(component.portionGrams, head.portionGrams);
+    const grams = Math.min(
+      component.portionGrams,
+      head.portionGrams * (component.group === 'fat' ? MAX_ADDED_FAT_RATIO : 1),
+    );
     totalGrams += grams;
     weightedFat += component.fatPer100g * grams;
     triggerClass ??= component.triggerClass;

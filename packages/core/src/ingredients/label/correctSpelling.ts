@@ -56,7 +56,7 @@ const findCorrection = memoizeByText((word): string | null => {
     const transposed = word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2);
     if (word.length > MIN_PART_LENGTH && words.has(normalizeWord(transposed))) return transposed;
   }
-  if (word.length < MIN_EDIT_WORD_LENGTH || word.endsWith('ed')) return null;
+  if (word.length < MIN_EDIT_WORD_LENGTH || /ed$|[^a-z]/.test(word)) return null;
   const [prefix, suffix] = [stem.slice(0, 3), stem.slice(-2)];
   const candidates = [-1, 0, 1]
     .flatMap((lengthChange) => wordsByShape.get(`${word.charAt(0)}${stem.length + lengthChange}`) ?? [])

@@ -85,10 +85,15 @@ function isRemark(text: string): boolean {
   );
 }
 
-/** Applies a spelling correction only if it changes what the name is understood as. */
-function correctName(text: string): string {
+/** Translates a name with unknown words, or corrects its spelling if that changes what it is understood as. */
+function repairName(text: string): string {
+  const original = matchIngredient(text);
+  if (original.unknownWordCount === 0) return text;
+  const translation = translateLabelItem(text);
+  if (translation !== null || (original.ingredient?.group === 'additive' && original.confidence === 'certain'))
+    return translation ?? text;
   const correctedText = correctSpelling(text);
-  const [original, corrected] = [matchIngredient(text), matchIngredient(correctedText)];
+  const corrected = matchIngredient(correctedText);
   const isSameFood =
     original.ingredient?.name === corrected.ingredient?.name && original.foods.length === corrected.foods.length;
   return isSameFood && original.confidence !== 'partial' ? text : correctedText;
@@ -96,7 +101,7 @@ function correctName(text: string): string {
 
 function listItemNames(rawText: string): string[] {
   const text = rawText.replace(
-    /^(?:[^a-z0-9\u00c0-\uffff]|(?:and|or|with|made (?:with|from|of)|including|containing|consists? of|of|in) )+/,
+    /^(?:[^a-z0-9\u00c0-\uffff]|(?:and|or|with|made (?:with|from|of)|including|includes(?: the)?|containing|consists? of|of|in) )+/,
     '',
   );
   if (
@@ -105,9 +110,7 @@ function listItemNames(rawText: string): string[] {
   ) {
     return isRemark(text) ? [] : [text];
   }
-  return splitAtBoundaries(
-    matchIngredient(text).unknownWordCount === 0 ? text : (translateLabelItem(text) ?? correctName(text)),
-  )
+  return splitAtBoundaries(repairName(text))
     .map((name) => name.slice(0, MAX_INGREDIENT_NAME_LENGTH).trim())
     .filter((name) => !/^[a-z]{0,2}$/.test(name) && !isRemark(name));
 }

@@ -16,7 +16,7 @@ export const BAKERY: LexiconSection[] = [
         aliases:
           'roll, bun, bap, burger bun, hamburger bun, hot dog bun, hot dog roll, hamburger roll, kaiser roll, hoagie roll, sub roll, sandwich roll, sandwich bun, slider bun, submarine roll, dinner roll, sandwich thins',
       },
-      bagel: { fat: 1.6, portion: 100, piece: 100 },
+      bagel: { fat: 1.6, portion: 100, piece: 100, aliases: 'everything bagel' },
       'english muffin': { fat: 1.8, aliases: 'crumpet' },
       pita: { fat: 1.2, aliases: 'lavash, injera' },
       flatbread: { fat: 5, aliases: 'flat bread' },

@@ -7,7 +7,7 @@ export const DRINKS: LexiconSection[] = [
       water: 'ice, aqua, springwater, seltzer, club soda, soda water, brine, mineral water',
       'coconut water': { fat: 0.2 },
       juice: { fat: 0.1, aliases: 'nectar, juice cocktail' },
-      'orange juice': { fat: 0.2, parents: 'orange, juice' },
+      'orange juice': { fat: 0.2, parents: 'orange, juice', aliases: 'oj' },
       'apple juice': { fat: 0.1, parents: 'apple, juice', aliases: 'apple cider' },
       smoothie: { fat: 1 },
       'soft drink': {

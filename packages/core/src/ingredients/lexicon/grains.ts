@@ -27,6 +27,7 @@ export const GRAINS: LexiconSection[] = [
       },
       starch: { fat: 0.1, portion: 6, role: 'derivative', aliases: 'arrowroot, sago' },
       cornstarch: { fat: 0.1, portion: 6, parents: 'starch', aliases: 'corn starch, cornflour' },
+      'baking mix': { fat: 15.4, cup: 120, parents: 'wheat', aliases: 'bisquick' },
       tapioca: { fat: 0, portion: 20, cup: 152 },
       semolina: { fat: 1.1, cup: 167, parents: 'wheat', aliases: 'farina, cream of wheat, rava, sooji' },
       bran: { fat: 4.3, portion: 15, cup: 58, aliases: 'wheatbran' },

@@ -44,7 +44,7 @@ export const MEAT: LexiconSection[] = [
       'ground beef': {
         fat: 17,
         cup: 225,
-        aliases: 'beef mince, minced beef, ground chuck, hamburger meat, steak mince, mince beef',
+        aliases: 'beef mince, minced beef, ground chuck, hamburger meat, steak mince, mince beef, ground round',
       },
       'beef patty': { fat: 18, piece: 100, aliases: 'burger patty, hamburger patty' },
       steak: {
@@ -147,7 +147,7 @@ export const MEAT: LexiconSection[] = [
         portion: 30,
         piece: 10,
         parents: 'sausage',
-        aliases: 'salame, soppressata, sopressata, saucisson',
+        aliases: 'salame, soppressata, sopressata, saucisson, peperami',
       },
       pepperoni: { fat: 46.3, portion: 28, piece: 2, parents: 'sausage' },
       frankfurter: { fat: 26, piece: 50, parents: 'sausage', aliases: 'hot dog, hotdog, frank, wiener' },

@@ -25,7 +25,7 @@ export const NUTS_AND_SEEDS: LexiconSection[] = [
       'pine nut': { fat: 68.4, portion: 12, piece: 0.2, aliases: 'pine kernel, pinenut, pignoli' },
       chestnut: { fat: 2.2, piece: 8 },
       'nut butter': { cup: 256 },
-      'peanut butter': { fat: 51.1, portion: 32, cup: 258, parents: 'peanut, nut butter' },
+      'peanut butter': { fat: 51.1, portion: 32, cup: 258, parents: 'peanut, nut butter', aliases: 'pb' },
       'almond butter': { fat: 55.5, portion: 32, cup: 250, parents: 'almond, nut butter' },
       'cashew butter': { fat: 49.4, portion: 32, cup: 256, parents: 'cashew, nut butter' },
       'hazelnut butter': { fat: 60.8, portion: 32, cup: 256, parents: 'hazelnut, nut butter' },

@@ -65,6 +65,7 @@ export const SAUCES: LexiconSection[] = [
         parents: 'spicy food',
         aliases: 'korma sauce, masala sauce, tikka masala sauce, butter chicken sauce, simmer sauce, mole, mole sauce',
       },
+      'buffalo sauce': { fat: 25, parents: 'hot sauce, butter', aliases: 'wing sauce' },
       'peanut sauce': { fat: 20, portion: 45, parents: 'peanut', aliases: 'satay sauce' },
       gravy: { fat: 4, portion: 70 },
       dip: { fat: 25, aliases: 'taramasalata' },

@@ -40,7 +40,7 @@ export const VEGETABLES: LexiconSection[] = [
         cup: 150,
         piece: 175,
         aliases:
-          'spud, russet, yukon gold, maris piper, fingerling, jacket potato, king edward, jersey royal, desiree, red bliss',
+          'spud, russet, yukon gold, maris piper, fingerling, jacket potato, king edward, jersey royal, desiree, red bliss, tatties',
       },
       'sweet potato': { fat: 0.1, portion: 150, piece: 150, aliases: 'kumara, batata' },
       yam: { portion: 150, aliases: 'taro, ube, cocoyam' },

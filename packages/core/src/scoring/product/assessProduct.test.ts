@@ -98,6 +98,7 @@ describe('fat', () => {
     ['Cream of Tomato Soup', 'Tomatoes, water, cream', 250],
     ['Cheese & Onion Crisps', 'Potatoes, sunflower oil, cheese powder', 30],
     ['Ice Cream, Cookie Dough', 'Cream, milk, sugar', 90],
+    ['Honey', 'Corn syrup, coconut oil, sugar', 30],
     ['Almond Bar', 'Almonds, dates', 45],
     ['Acme Supper', 'Cooked rice, chicken, cream, onion', 300],
   ])('assumes a usual portion of %s', (name, text, servingGrams) => {

@@ -72,8 +72,12 @@ export function getUsualServingGrams(productName: string, parts: readonly Produc
   const canBeMeal = !namedKind || (getKindRank(namedKind) < 3 && fatPer100g <= HIGH_FAT_PER_100G);
   if (canBeMeal && isReadyMeal(parts)) return READY_MEAL_GRAMS;
 
+  // A fatty product named "Honey" is a candy, and not honey.
+  const isContradicted = namedKind !== null && namedKind.fatPer100g < 1 && fatPer100g > 2 * LOW_FAT_PER_100G;
   const isNamed =
-    namedKind !== null && (getKindRank(namedKind) >= 1 || namedKind.group === parts[0]?.ingredient?.group);
+    namedKind !== null &&
+    !isContradicted &&
+    (getKindRank(namedKind) >= 1 || namedKind.group === parts[0]?.ingredient?.group);
   const kind = isNamed ? namedKind : (parts[0]?.ingredient ?? namedKind);
   if (!kind) return fatPer100g > HIGH_FAT_PER_100G ? BAR_GRAMS : DEFAULT_SERVING_GRAMS;
   if (kind.id === 'water' && fatPer100g > LOW_FAT_PER_100G && fatPer100g <= HIGH_FAT_PER_100G)
