@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { FREE_QUOTA_LIMITS } from '@gallwise/core';
 import type { Page } from '@playwright/test';
+import { DEMO_PRODUCTS } from '../dev/demoProducts';
 import { callFunction, createTestAccount } from '../dev/scripts/testAccounts';
 import { createSeededAccount } from '../dev/scripts/seedRecords';
 import { submitCredentials } from './support/account';
@@ -8,6 +10,7 @@ import { configureStore, listStoredPhotoKeys } from './support/backend';
 import { startWithRecords } from './support/diary';
 import { expect, test } from './support/fixtures';
 import { buyPremium } from './support/premium';
+import { typeBarcode } from './support/scan';
 
 const JPEG = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -154,4 +157,26 @@ test('without the server, the last known entitlement holds until it expires', as
   await page.clock.setSystemTime(Date.now() + 370 * DAY_MS);
   await reopenSubscription(page);
   await expect(page.getByTestId('plan-card')).toContainText(/Free.*Premium ended on/);
+});
+
+test('a refund that the phone has not seen yet leaves the Paywall open', async ({ page }) => {
+  const account = await startWithRecords(page);
+  for (let index = 0; index < FREE_QUOTA_LIMITS.barcodeScans; index++) {
+    await callFunction(account, 'lookupBarcode', {
+      code: DEMO_PRODUCTS[0].barcode,
+      requestId: randomUUID(),
+      timeZone: getMiddayTimeZone(),
+    });
+  }
+  await openPaywall(page);
+  await buyPremium(page);
+  await configureStore(account, { subscription: { status: 'refunded' } });
+  await callFunction(account, 'refreshEntitlement', {});
+
+  await page.getByTestId('header-back').click();
+  await page.getByTestId('tab-home').click();
+  await typeBarcode(page, DEMO_PRODUCTS[1].barcode);
+  await expect(page.getByTestId('paywall-reason')).toContainText("this month's 30 barcode scans");
+  await page.getByTestId('paywall-restore').click();
+  await expect(page.getByTestId('billing-notice')).toContainText('No active subscription');
 });
