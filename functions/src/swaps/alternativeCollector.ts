@@ -4,6 +4,8 @@ import { hashBarcode } from '../catalog/shardFormat';
 /** Products kept per kind, market, fat range and claim, until `maxCharacterCount` forces a smaller number. */
 const INITIAL_BUCKET_CAPACITY = 32;
 const DEFAULT_MAX_CHARACTER_COUNT = 50_000_000;
+/** A leaner product that makes no claim is lean by nature, or has a wrong figure. */
+const MIN_UNCLAIMED_FAT_PER_100G = 1;
 const MAX_INGREDIENTS_TEXT_LENGTH = 1500;
 
 type Entry = { hash: number; json: string };
@@ -39,13 +41,13 @@ export function createAlternativeCollector(maxCharacterCount = DEFAULT_MAX_CHARA
     add(product) {
       const { barcode, name, ingredientsText, fatPer100g } = product;
       if (fatPer100g === undefined || !ingredientsText || ingredientsText.length > MAX_INGREDIENTS_TEXT_LENGTH) return;
+      // Finding the kind takes most of the time, and this skips it for about a third of a catalog.
+      const hasClaim = hasLowerFatClaim(name);
+      if (fatPer100g < MIN_UNCLAIMED_FAT_PER_100G && !hasClaim) return;
       const kind = getShelfKind(product);
       if (kind === null || fatPer100g > getMaxAlternativeFat(kind)) return;
 
-      const entries = getBucket(
-        kind,
-        `${getMarket(barcode)} ${Math.round(Math.sqrt(fatPer100g))} ${hasLowerFatClaim(name)}`,
-      );
+      const entries = getBucket(kind, `${getMarket(barcode)} ${Math.round(Math.sqrt(fatPer100g))} ${hasClaim}`);
       const hash = hashBarcode(barcode);
       const index = entries.filter((entry) => entry.hash <= hash).length;
       if (index >= capacity) return;

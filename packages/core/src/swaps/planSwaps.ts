@@ -11,8 +11,9 @@ import { isWorthwhile, keepsScore, type SwapContext } from './swapChecks';
 import { listSwapTargets, type SwapTarget } from './swapTargets';
 import { PORTION_SWAPS } from './table/fallbacks';
 
-/** Every subset of the swaps is scored, so the work doubles with each one. */
 const MAX_SWAP_COUNT = 10;
+/** Every subset of the swaps is scored, so the work doubles with each one. This limits the total for a long list. */
+const MAX_SCORED_INGREDIENT_COUNT = 40_000;
 /** An ingredient that is not flagged gets its rule's first option from this much fat per portion. */
 const MIN_UNFLAGGED_FAT_GRAMS = 2.5;
 /** Foods that a written recipe lists, and a photo or a dish name does not. */
@@ -59,7 +60,7 @@ export function planSwaps(
   // A trigger such as "curry" matches the title, which no swap of an ingredient changes.
   const context: SwapContext = {
     food,
-    triggers: triggers.filter(({ name }) => food.label ?? !matchesDishTrigger(food.title, name)),
+    triggers: triggers.filter(({ name }) => food.label !== undefined || !matchesDishTrigger(food.title, name)),
     avoidedNames: [...triggers.map(({ name }) => name), ...listExcludedFoods(food)],
   };
   const presentTriggers = triggers.filter((trigger) =>
@@ -79,8 +80,12 @@ export function planSwaps(
     return false;
   }
 
+  const maxSwapCount = Math.min(
+    MAX_SWAP_COUNT,
+    Math.floor(Math.log2(MAX_SCORED_INGREDIENT_COUNT / food.ingredients.length)),
+  );
   for (const target of listSwapTargets(food, context.triggers)) {
-    if (swaps.length === MAX_SWAP_COUNT) break;
+    if (swaps.length >= maxSwapCount) break;
     if (!target.isFlagged && target.fatGrams < MIN_UNFLAGGED_FAT_GRAMS) continue;
     if (addSwap(target, findRule(target)) || target.indexes === null || !target.isFlagged) continue;
     if (createProposalRules(target, proposals).some((rule) => addSwap(target, rule))) continue;

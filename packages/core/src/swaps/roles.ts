@@ -47,6 +47,7 @@ export type Role =
   | keyof typeof TITLE_WORDS
   | 'frostedCake'
   | 'cakeMix'
+  | 'sweetPastry'
   /** A savory dish and a dessert, whose ingredients cannot be told apart. */
   | 'mixedCourses'
   | 'filledSandwich'
@@ -65,6 +66,8 @@ export type Role =
   | 'snack'
   /** The ingredient's name says that it is already cooked. */
   | 'precooked'
+  /** The dish is mainly made of the ingredient, as onion rings are of onion. */
+  | 'major'
   /** The ingredient is a small part of the dish: a garnish, a flavoring or a binder. */
   | 'minor'
   /** The ingredient adds at least a tablespoon of fat to a portion. */
@@ -77,6 +80,7 @@ const DESSERT_ROLES: readonly Role[] = ['sweet', 'cake', 'cookie', 'crumble'];
 
 const MIN_DESSERT_SUGAR_GRAMS = 12;
 const MIN_ALONE_SHARE = 0.93;
+const MIN_MAJOR_SHARE = 0.28;
 const MAX_MINOR_SHARE = 0.12;
 const MAX_MINOR_GRAMS = 40;
 const MIN_HEAVY_FAT_GRAMS = 13;
@@ -148,7 +152,8 @@ function listSweetRoles(
     !isCooked && sumFoods('milk') + sumGroups('drink') >= 0.4 * totalGrams && sumGroups('bakery') === 0 && 'drink',
     bakingRole === 'cake' && sumFoods('powdered sugar') > 0.8 * sumFoods('butter') && 'frostedCake',
     hasCakeMix && 'cakeMix',
-    bakingRole === null && sumFoods('cookie', 'graham cracker') > 0 && 'crumbBase',
+    bakingRole === 'pastry' && 'sweetPastry',
+    bakingRole === null && sumFoods('cookie', 'graham cracker', 'pretzel') > 0 && 'crumbBase',
     bakingRole === null && isCooked && sumFoods('mascarpone', 'chocolate', 'egg white') === 0 && 'custard',
   ];
 }
@@ -165,7 +170,8 @@ function listSavoryRoles({ totalGrams, sumFoods, sumGroups }: Composition, bakin
     sumFoods('pizza dough') > 0 && 'pizza',
     sumFoods('curry powder', 'curry paste', 'curry sauce', 'ghee') > 0 && 'curry',
     sumFoods('tortilla', 'corn tortilla', 'taco shell', 'tortilla chips', 'salsa') > 0 && 'mexican',
-    breadGrams - sumFoods('tortilla') >= 0.15 * totalGrams && 'sandwich',
+    breadGrams - sumFoods('tortilla') >= Math.max(0.15 * totalGrams, sumGroups('vegetable') - sumFoods('avocado')) &&
+      'sandwich',
     sumFoods('lettuce', 'arugula', 'cucumber') >= 0.2 * totalGrams && 'salad',
     sumFoods('vinegar') > 0 && sumFoods('salad greens', 'kale', 'cucumber') > 0 && sumFoods('stock') === 0 && 'salad',
     sumFoods('soy sauce', 'fish sauce', 'oyster sauce') > 0 && sumFoods('stock') < 0.2 * totalGrams && 'stirFry',
@@ -235,6 +241,7 @@ export function createRoleFinder(
     if (grams >= MIN_ALONE_SHARE * solidGrams) roles.add('alone');
     if (isPair || roles.has('alone')) roles.add('snack');
     if (/\b(?:cooked|leftover|shredded|pulled|deli)\b/i.test(name)) roles.add('precooked');
+    if (grams >= MIN_MAJOR_SHARE * composition.totalGrams) roles.add('major');
     if (grams <= Math.min(MAX_MINOR_GRAMS, MAX_MINOR_SHARE * composition.totalGrams)) roles.add('minor');
     if (fatGrams >= MIN_HEAVY_FAT_GRAMS) roles.add('heavy');
     return roles;

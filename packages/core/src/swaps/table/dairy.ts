@@ -13,6 +13,10 @@ const EVAPORATED_MILK: SwapOption = {
   use: { 'fat-free evaporated milk': 1, cornstarch: 0.03 },
   hint: 'Whisk 2 teaspoons of cornstarch into each cup while it is cold. Heat it gently, as a hard boil can split it.',
 };
+const SWEET_TOFU: SwapOption = {
+  use: { 'silken tofu': 1 },
+  hint: 'Blend it very smooth with a little sugar and vanilla.',
+};
 const FRUIT_PUREE: SwapOption = {
   use: { 'berry purée': 0.7 },
   hint: 'Crush berries with a little sugar and spoon them over.',
@@ -103,6 +107,19 @@ export const DAIRY_RULES: readonly SwapRule[] = [
   },
   {
     foods: ['cream'],
+    roles: ['cake', 'cheesecake', 'sweetPastry'],
+    reason: 'Thick yogurt keeps a bake moist and makes a creamy filling, with almost no fat.',
+    orderingHint: 'Ask for it without cream.',
+    options: [
+      {
+        use: { 'fat-free Greek yogurt': 1 },
+        hint: 'In a dough, batter or sauce, thin it with a little milk. As a filling or topping, sweeten it and use it unwhipped.',
+      },
+      SWEET_TOFU,
+    ],
+  },
+  {
+    foods: ['cream'],
     roles: ['sweet'],
     reason: 'Thick yogurt is as cool and creamy, with almost no fat.',
     orderingHint: 'Ask for it without cream.',
@@ -111,7 +128,7 @@ export const DAIRY_RULES: readonly SwapRule[] = [
         use: { 'fat-free Greek yogurt': 1 },
         hint: 'It will not whip or boil, so sweeten it and fold it in cold. Where the cream is heated, use half as much milk.',
       },
-      { use: { 'silken tofu': 1 }, hint: 'Blend it very smooth with a little sugar and vanilla, then chill it.' },
+      SWEET_TOFU,
     ],
   },
   {

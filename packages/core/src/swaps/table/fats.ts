@@ -22,7 +22,7 @@ export const FAT_RULES: readonly SwapRule[] = [
   { foods: ['cooking spray'], options: [STOCK] },
   {
     foods: ['sesame oil', 'chili oil', 'truffle oil', 'walnut oil'],
-    excludedRoles: ['sweet'],
+    excludedRoles: ['sweet', 'heavy'],
     reason: 'This oil is here for its taste, and a little goes a long way.',
     options: [
       { keep: 'drops', hint: 'Add it at the very end, off the heat, where you will taste it most.' },
@@ -269,6 +269,7 @@ export const FAT_RULES: readonly SwapRule[] = [
   {
     foods: ['oil'],
     roles: ['salad'],
+    excludedRoles: ['roast'],
     reason: 'The oil in a dressing often has more fat than the rest of the plate.',
     orderingHint: 'Ask for the dressing on the side, or for lemon or vinegar.',
     options: [
@@ -283,6 +284,7 @@ export const FAT_RULES: readonly SwapRule[] = [
   {
     groups: ['fat'],
     roles: ['roast', 'grill'],
+    excludedRoles: ['stew', 'soup', 'pasta'],
     reason: 'A thin film browns food as well as a generous pour.',
     orderingHint: 'Ask for it with no extra oil or butter.',
     options: [
@@ -331,7 +333,7 @@ export const FAT_RULES: readonly SwapRule[] = [
   {
     groups: ['fat'],
     roles: ['pasta'],
-    excludedRoles: ['soup', 'heavy'],
+    excludedRoles: ['soup'],
     reason: 'Starchy pasta water makes a sauce glossy, so it needs little fat.',
     orderingHint: 'Choose a tomato-based sauce, with no oil or butter to finish.',
     options: [

@@ -4,11 +4,12 @@ import { CHEESE_RULES, EGG_RULES } from './cheeseAndEggs';
 import { DAIRY_RULES } from './dairy';
 import { DISH_RULES } from './dishes';
 import { FAT_RULES } from './fats';
-import { MEAT_RULES, SEAFOOD_RULES } from './meat';
+import { MEAT_RULES } from './meat';
 import { METHOD_RULES } from './methods';
 import { NUT_RULES, SWEET_RULES } from './nutsAndSweets';
 import { PERSONAL_TRIGGER_RULES } from './personalTriggers';
 import { SAUCE_RULES } from './sauces';
+import { SEAFOOD_RULES } from './seafood';
 
 /** The order matters: the first rule that matches an ingredient applies, so special cases come first. */
 export const SWAP_RULES: readonly SwapRule[] = [

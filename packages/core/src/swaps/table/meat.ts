@@ -1,32 +1,7 @@
-import { PLAIN_FOOD, type SwapOption, type SwapRule } from '../rule';
+import { PLAIN_FOOD, type SwapRule } from '../rule';
+import { BREAST, CHICKEN, GROUND_TURKEY, LENTILS, MUSHROOMS, STEWED_CHICKEN, WHITE_FISH } from './leanProteins';
 
 const LEAN_ORDER = 'Ask for the same dish with chicken breast, shrimp or vegetables.';
-const BREAST = 'skinless chicken breast';
-const CHICKEN: SwapOption = {
-  use: { [BREAST]: 1 },
-  hint: 'It cooks quickly, so take it off the heat as soon as it is cooked through.',
-};
-const STEWED_CHICKEN: SwapOption = {
-  use: { [BREAST]: 1 },
-  hint: 'Add it for the last 20 minutes only, so that it cooks through without drying.',
-};
-const GROUND_TURKEY: SwapOption = {
-  use: { 'extra-lean ground turkey': 1 },
-  hint: 'Look for breast meat. Season it well, and mix in grated zucchini or chopped mushrooms to keep it moist.',
-};
-const LENTILS: SwapOption = {
-  use: { 'cooked lentils': 1 },
-  hint: 'Use green or brown ones. Mash half of them if the mixture has to hold a shape.',
-};
-const MUSHROOMS: SwapOption = {
-  use: { mushrooms: 1 },
-  hint: 'Brown them well in a dry pan, with smoked paprika and salt.',
-};
-const WHITE_FISH: SwapOption = {
-  use: { cod: 1 },
-  hint: 'Any firm white fish works. It cooks faster, so stop as soon as it flakes.',
-};
-
 const LEAN_STEAK_RULE: SwapRule = {
   reason: 'The fat in beef depends on the cut, and trimmed sirloin is among the leanest.',
   orderingHint: 'Choose a small, lean cut with no butter, or chicken breast.',
@@ -299,65 +274,5 @@ export const MEAT_RULES: readonly SwapRule[] = [
     reason: 'Skinless breast has much less fat than dark meat or skin.',
     orderingHint: 'Ask for breast meat, and leave any skin.',
     options: [CHICKEN, WHITE_FISH, MUSHROOMS],
-  },
-];
-
-export const SEAFOOD_RULES: readonly SwapRule[] = [
-  {
-    foods: ['anchovy', 'roe'],
-    reason: 'It is here for its salty taste, so a little is enough.',
-    options: [
-      { keep: 'half', hint: 'Drain it and pat it dry first.' },
-      { use: { capers: 1 }, hint: 'Chop them finely for the same salty depth.' },
-    ],
-  },
-  {
-    foods: ['tuna', 'sardine'],
-    reason: 'Tuna in water has almost no fat. Oily fish and fish in oil have several times as much.',
-    options: [{ use: { 'tuna in water': 1 }, hint: 'Drain it and moisten it with a squeeze of lemon.' }, CHICKEN],
-  },
-  {
-    foods: ['smoked salmon'],
-    reason: 'Salmon is an oily fish, and the gallbladder responds to any kind of fat.',
-    options: [
-      { keep: 'half', hint: 'Cut it into ribbons so that it goes further.' },
-      { use: { 'sliced turkey breast': 1 }, hint: 'Choose a smoked one for a similar taste.' },
-    ],
-  },
-  {
-    foods: ['oily fish'],
-    roles: ['rawFish'],
-    reason: 'Salmon and eel are oily fish, and the gallbladder responds to any kind of fat.',
-    orderingHint: 'Choose lean tuna, shrimp or white fish.',
-    options: [
-      { use: { 'fresh tuna': 1 }, hint: 'Choose the lean red cut, sold for eating raw.' },
-      { use: { 'cooked shrimp': 1 }, hint: 'Split them lengthwise so that they lie flat.' },
-    ],
-  },
-  {
-    foods: ['oily fish', 'catfish'],
-    reason: 'The fat in oily fish is a healthy kind, but the gallbladder squeezes for it all the same.',
-    orderingHint: 'Choose grilled or steamed white fish.',
-    options: [WHITE_FISH, { keep: 'smallPiece', hint: 'Leave the skin and the grey layer under it.' }, CHICKEN],
-  },
-  {
-    foods: ['shellfish', 'surimi'],
-    options: [
-      { use: { cod: 1 }, hint: 'Cut any firm white fish into chunks, and cook it gently until it flakes.' },
-      {
-        use: { 'turkey breast': 1 },
-        hint: 'Cut it into small pieces and give it a few minutes longer, until cooked through.',
-      },
-      MUSHROOMS,
-    ],
-  },
-  {
-    groups: ['fish'],
-    options: [
-      WHITE_FISH,
-      { use: { 'turkey breast': 1 }, hint: 'Slice it thinly and cook it right through.' },
-      CHICKEN,
-      MUSHROOMS,
-    ],
   },
 ];

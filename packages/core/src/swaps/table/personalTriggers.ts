@@ -11,6 +11,7 @@ const VEGETABLES: SwapOption[] = [
 
 /** Low-fat foods, which are replaced only when they are among the user's triggers. */
 export const PERSONAL_TRIGGER_RULES: readonly SwapRule[] = [
+  { foods: ['onion'], roles: ['major'], options: [] },
   {
     foods: ['onion', 'leek'],
     orderingHint: 'Ask for it without onion.',
@@ -100,7 +101,7 @@ export const PERSONAL_TRIGGER_RULES: readonly SwapRule[] = [
   {
     foods: ['coffee'],
     roles: ['drink', 'alone'],
-    options: [{ use: { tea: 1 }, hint: 'Rooibos is full-bodied and takes milk well.' }],
+    options: [{ use: { 'herbal tea': 1 }, hint: 'Rooibos is full-bodied and takes milk well.' }],
   },
   {
     foods: ['alcohol', 'soft drink'],
