@@ -2,7 +2,7 @@ import { createFoodFromProduct, getFatLimitedPortionGrams, type Product, type Sc
 import Scale from 'lucide-react-native/icons/scale';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow, Section } from '@/components/kit';
+import { ListGroup, ListRow, Section, Text } from '@/components/kit';
 import { ScoreBadge } from '@/components/meal';
 import { useAssessment } from '@/hooks/useAssessment';
 import { useOpenMealResult } from '@/hooks/useOpenMealResult';
@@ -48,6 +48,9 @@ export function ProductOptions({ original, alternatives = [] }: ProductOptionsPr
               <AlternativeRow key={product.barcode} product={product} />
             ))}
           </ListGroup>
+          <Text variant="caption" color="muted">
+            {t('result.catalogCredit')}
+          </Text>
         </Section>
       )}
       {limitGrams <= MAX_SHOWN_LIMIT_GRAMS && (

@@ -5,13 +5,19 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { Card, Column, Icon, Row, Text } from '@/components/kit';
 import { capitalizeFirstLetter } from '@/locales/formatters';
 import { createStyles } from '@/theme';
 
-function SwapSide({ name, amount, isActive }: { name: string; amount?: string; isActive: boolean }): ReactNode {
+/** Above this, two columns would break words. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
+
+type SwapSideProps = { name: string; amount?: string; isActive: boolean; style: ViewStyle };
+
+function SwapSide({ name, amount, isActive, style }: SwapSideProps): ReactNode {
   return (
-    <Column gap="none" style={useStyles().side}>
+    <Column gap="none" style={style}>
       <Text variant={isActive ? 'bodyStrong' : 'body'} color={isActive ? 'default' : 'muted'}>
         {capitalizeFirstLetter(name)}
       </Text>
@@ -48,12 +54,18 @@ type SwapCardProps = {
 export function SwapCard({ swap, amounts, isOn = true, children }: SwapCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
   return (
     <Card gap="sm" testID="swap">
-      <Row gap="sm" align="flex-start">
-        <SwapSide name={swap.from} amount={amounts?.from} isActive={!isOn} />
+      <Row gap="sm" align="flex-start" wrap={isStacked}>
+        <SwapSide
+          style={isStacked ? styles.stackedOriginal : styles.original}
+          name={swap.from}
+          amount={amounts?.from}
+          isActive={!isOn}
+        />
         <Icon icon={ArrowRight} color="muted" />
-        <SwapSide name={swap.to} amount={amounts?.to} isActive={isOn} />
+        <SwapSide style={styles.substitute} name={swap.to} amount={amounts?.to} isActive={isOn} />
       </Row>
       {children}
       <Text variant="small" color="muted">
@@ -72,6 +84,8 @@ export function SwapCard({ swap, amounts, isOn = true, children }: SwapCardProps
 }
 
 const useStyles = createStyles(({ colors, radius, spacing }) => ({
-  side: { flex: 1 },
+  original: { flex: 5 },
+  stackedOriginal: { width: '100%' },
+  substitute: { flex: 7 },
   hints: { padding: spacing.md, borderRadius: radius.field, backgroundColor: colors.surfaceMuted },
 }));

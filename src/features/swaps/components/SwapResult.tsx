@@ -10,6 +10,7 @@ import { useAssessment } from '@/hooks/useAssessment';
 import { useQuota } from '@/hooks/usePlan';
 import type { MealDraft } from '@/navigation/routes';
 import { useDiary } from '@/stores/hooks';
+import { createStyles } from '@/theme';
 import { useRecipes } from '../hooks/useRecipes';
 import type { Suggestions } from '../hooks/useSuggestions';
 import { createSwappedFood, listRecipeLines } from '../recipeText';
@@ -29,6 +30,7 @@ export function SwapResult({ draft, original, swaps, alternatives }: SwapResultP
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
+  const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const { usedCount, limit } = useQuota('modifications');
   const saveRecord = useDiary((state) => state.saveRecord);
@@ -71,15 +73,18 @@ export function SwapResult({ draft, original, swaps, alternatives }: SwapResultP
   const isPinned = !isProduct && height / fontScale >= MIN_PINNING_HEIGHT;
   const comparison = <ScoreComparison before={original} after={assessment} />;
   const actions = (
-    <Column gap="xxs">
+    <Column gap="sm">
       {hasSaveFailed && <Notice kind="error" message={t('common.saveFailed')} />}
-      <Button
-        variant={savedRecipe || isProduct ? 'secondary' : 'primary'}
-        label={t(savedRecipe ? 'swaps.view' : 'swaps.save')}
-        isDisabled={isDisabled}
-        onPress={savedRecipe ? () => navigation.navigate('SavedRecipe', { recipeId: savedRecipe.id }) : saveRecipe}
-      />
-      <LogVersionButton food={food} variant="ghost" isCompact isDisabled={isDisabled} />
+      <Row gap="sm" wrap>
+        <LogVersionButton fill food={food} variant="secondary" isDisabled={isDisabled} />
+        <Button
+          fill
+          variant={savedRecipe || isProduct ? 'secondary' : 'primary'}
+          label={t(savedRecipe ? 'swaps.view' : 'swaps.save')}
+          isDisabled={isDisabled}
+          onPress={savedRecipe ? () => navigation.navigate('SavedRecipe', { recipeId: savedRecipe.id }) : saveRecipe}
+        />
+      </Row>
     </Column>
   );
   const swapList = (
@@ -108,7 +113,7 @@ export function SwapResult({ draft, original, swaps, alternatives }: SwapResultP
     >
       <Column>
         <Row gap="sm" justify="space-between" wrap>
-          <Text variant="bodyStrong" role="heading">
+          <Text variant="bodyStrong" role="heading" style={styles.title}>
             {draft.food.title}
           </Text>
           {limit !== null && <Pill label={t('swaps.used', { usedCount, limit })} testID="swap-count" />}
@@ -139,3 +144,5 @@ export function SwapResult({ draft, original, swaps, alternatives }: SwapResultP
     </Screen>
   );
 }
+
+const useStyles = createStyles(() => ({ title: { flexGrow: 1, flexBasis: 170 } }));

@@ -1,3 +1,4 @@
+import { createTimestamp } from '@gallwise/core';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -53,7 +54,7 @@ function QuotaState({ onRetry }: { onRetry: () => void }): ReactNode {
   }, [isPremium, wasFree]);
 
   const sentences = [
-    resetsAt && t('swaps.quota.resets', { date: formatMonthAndDay(resetsAt) }),
+    resetsAt && t('swaps.quota.resets', { date: formatMonthAndDay(createTimestamp(Date.parse(resetsAt))) }),
     t('swaps.quota.message'),
   ];
   return (

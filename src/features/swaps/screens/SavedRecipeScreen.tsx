@@ -14,6 +14,7 @@ import {
   Screen,
   ScreenHeader,
   Section,
+  Stepper,
   Text,
   useConfirmation,
   useToast,
@@ -29,6 +30,8 @@ import { RenameSheet } from '../components/RenameSheet';
 import { SwapCard } from '../components/SwapCard';
 import { TriggerNotice } from '../components/TriggerNotice';
 import { formatRecipeText, listRecipeLines } from '../recipeText';
+
+const SERVING_COUNTS = [1, 2, 3, 4, 5, 6, 8, 10, 12, 16, 24];
 
 export function SavedRecipeScreen({ route }: ScreenProps<'SavedRecipe'>): ReactNode {
   const { t } = useTranslation();
@@ -53,7 +56,7 @@ function RecipeScore({ assessment, savedScore }: { assessment: Assessment; saved
           <Text variant="bodyStrong">{t(BAND_APPEARANCES[scored?.band ?? 'unscored'].labelKey)}</Text>
           {scored && (
             <Text variant="small" color="muted">
-              {t('assessment.fat.estimated', { grams: formatGrams(scored.fatGrams ?? 0) })}
+              {t('swaps.recipes.fatPerPortion', { grams: formatGrams(scored.fatGrams ?? 0) })}
             </Text>
           )}
         </Column>
@@ -75,10 +78,13 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
   const deleteWithUndo = useUndoableDeletion();
   const showToast = useToast();
   const assessment = useAssessment(recipe.food);
+  const [servingCount, setServingCount] = useState(1);
   const [isRenaming, setIsRenaming] = useState(false);
 
   function shareRecipe(): void {
-    documents.shareText(formatRecipeText(recipe)).catch(() => showToast({ message: t('swaps.recipes.shareFailed') }));
+    documents
+      .shareText(formatRecipeText(recipe, servingCount))
+      .catch(() => showToast({ message: t('swaps.recipes.shareFailed') }));
   }
 
   async function deleteRecipe(): Promise<void> {
@@ -132,7 +138,17 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
       </Column>
       <Section title={t('swaps.recipes.ingredients')}>
         <Card gap="sm" testID="recipe-ingredients">
-          {listRecipeLines(recipe.food).map(({ name, grams }) => (
+          <Row justify="space-between" wrap>
+            <Text variant="bodyStrong">{t('assessment.fat.portions')}</Text>
+            <Stepper
+              accessibilityLabel={t('assessment.fat.portionsName')}
+              steps={SERVING_COUNTS}
+              value={servingCount}
+              valueText={String(servingCount)}
+              onChange={setServingCount}
+            />
+          </Row>
+          {listRecipeLines(recipe.food, servingCount).map(({ name, grams }) => (
             <Row key={name} align="flex-start">
               <Column fill>
                 <Text>{name}</Text>
