@@ -43,7 +43,7 @@ export function findFallbackRule(target: SwapTarget): SwapRule | undefined {
   const { ingredient, roles, grams, fatGrams, isFlagged, triggerName } = target;
   const isBaked = BAKING_ROLES.some((role) => roles.has(role));
   if (triggerName !== undefined) {
-    const isStructural = (isBaked || roles.has('sweet')) && ingredient?.group !== 'nut';
+    const isStructural = (isBaked || roles.has('sweet') || roles.has('mixedCourses')) && ingredient?.group !== 'nut';
     return roles.has('minor') && !isStructural ? OMISSION_RULE : undefined;
   }
   // A bake does not work with half of its oats, cocoa or cake mix.

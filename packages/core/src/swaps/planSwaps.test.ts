@@ -108,6 +108,22 @@ describe('personal triggers', () => {
     expect(findSwap(food, 'cream', createTriggers('Dairy')).to).toBe('Oat milk and cornstarch');
   });
 
+  test('no hint recommends a trigger, but one may advise against it', () => {
+    const food = createFood('Curry', { lamb: 150, cream: 50 });
+    expect(findSwap(food, 'lamb').orderingHint).toMatch(/shrimp/);
+    expect(findSwap(food, 'lamb', createTriggers('Prawns')).orderingHint).toBeUndefined();
+    expect(findSwap(food, 'cream', createTriggers('Cream')).orderingHint).toBe('Ask for it without cream.');
+    const sandwich = createFood('Sandwich', { bread: 70, cheddar: 50 });
+    expect(findSwap(sandwich, 'cheddar', createTriggers('Mustard')).hint).toBe(
+      'Use less than half as much, sliced thinly or grated.',
+    );
+  });
+
+  test('the food that a dish consists of is not swapped for a seasoning substitute', () => {
+    const food = createFood('Onion rings', { onion: 65, flour: 30, 'frying oil': 20 });
+    expect(findSwap(food, 'onion', createTriggers('Onion'))).toBeUndefined();
+  });
+
   test('egg whites are not offered against an egg trigger', () => {
     const food = createFood('Omelette', { eggs: 150, milk: 20, onion: 20 });
     expect(findSwap(food, 'eggs').to).toMatch(/egg whites/);

@@ -6,6 +6,7 @@ import { applySwaps } from './applySwaps';
 import { createSwap } from './createSwap';
 import { listExcludedFoods } from './diet';
 import { findFallbackRule, findRule } from './findRule';
+import { pruneHints } from './hints';
 import type { SwapRule } from './rule';
 import { isWorthwhile, keepsScore, type SwapContext } from './swapChecks';
 import { listSwapTargets, type SwapTarget } from './swapTargets';
@@ -16,8 +17,6 @@ const MAX_SWAP_COUNT = 10;
 const MAX_SCORED_INGREDIENT_COUNT = 40_000;
 /** An ingredient that is not flagged gets its rule's first option from this much fat per portion. */
 const MIN_UNFLAGGED_FAT_GRAMS = 2.5;
-/** Foods that a written recipe lists, and a photo or a dish name does not. */
-const PANTRY_IDS = ['salt', 'black pepper', 'baking powder', 'baking soda', 'vanilla'];
 
 /** A substitute from outside the table, for the same weight of the ingredient named `from`. */
 export type SwapProposal = { from: string; to: string; reason: string; hint: string };
@@ -33,15 +32,6 @@ function createProposalRules({ input }: SwapTarget, proposals: readonly SwapProp
   return proposals
     .filter(({ from, to }) => from === input.name && resolveIngredient(to)?.isExactMatch)
     .map(({ to, reason, hint }) => ({ reason, options: [{ use: { [to]: 1 }, hint }] }));
-}
-
-/** Keeps each ordering hint once, and none for a recipe that the user is going to cook. */
-function pruneOrderingHints(food: Food, swaps: readonly SuggestedSwap[]): SuggestedSwap[] {
-  const isRecipe = food.ingredients.some(({ name }) => PANTRY_IDS.includes(resolveIngredient(name)?.id ?? ''));
-  return swaps.map((swap, index) => {
-    const { orderingHint, ...otherFields } = swap;
-    return isRecipe || swaps.findIndex((other) => other.orderingHint === orderingHint) < index ? otherFields : swap;
-  });
 }
 
 function hasRiskyFat(assessment: Assessment): boolean {
@@ -101,5 +91,5 @@ export function planSwaps(
   }
   const result = assessWith();
   const isImproved = result.status === 'scored' && result.score > original.score;
-  return { swaps: isImproved ? pruneOrderingHints(food, swaps) : [], unmatchedNames };
+  return { swaps: isImproved ? pruneHints(context, swaps) : [], unmatchedNames };
 }

@@ -27,6 +27,7 @@ const TITLE_WORDS = {
     'burger|hamburger|cheeseburger|slider|toastie|panini|melt|grilled cheese|croque|reuben|cuban|garlic bread|quesadilla',
   mexican: 'taco|burrito|quesadilla|enchilada|fajita|nacho|tostada|chilaquile',
   rawFish: 'sushi|sashimi|nigiri|maki|poke|ceviche|tartare|philadelphia roll',
+  onionDish: 'onion (?:ring|bhaji|soup|tart)|blooming onion',
   pizza: 'pizza|calzone',
   mash: 'mash|mashed|shepherds pie|cottage pie|fish pie|baked potato|jacket potato|colcannon|tattie',
   curry: `curry|korma|masala|makhani|butter chicken|madras|vindaloo|jalfrezi|bhuna|balti|dhansak|rogan josh|saag|dal|
@@ -66,8 +67,6 @@ export type Role =
   | 'snack'
   /** The ingredient's name says that it is already cooked. */
   | 'precooked'
-  /** The dish is mainly made of the ingredient, as onion rings are of onion. */
-  | 'major'
   /** The ingredient is a small part of the dish: a garnish, a flavoring or a binder. */
   | 'minor'
   /** The ingredient adds at least a tablespoon of fat to a portion. */
@@ -80,7 +79,6 @@ const DESSERT_ROLES: readonly Role[] = ['sweet', 'cake', 'cookie', 'crumble'];
 
 const MIN_DESSERT_SUGAR_GRAMS = 12;
 const MIN_ALONE_SHARE = 0.93;
-const MIN_MAJOR_SHARE = 0.28;
 const MAX_MINOR_SHARE = 0.12;
 const MAX_MINOR_GRAMS = 40;
 const MIN_HEAVY_FAT_GRAMS = 13;
@@ -241,7 +239,6 @@ export function createRoleFinder(
     if (grams >= MIN_ALONE_SHARE * solidGrams) roles.add('alone');
     if (isPair || roles.has('alone')) roles.add('snack');
     if (/\b(?:cooked|leftover|shredded|pulled|deli)\b/i.test(name)) roles.add('precooked');
-    if (grams >= MIN_MAJOR_SHARE * composition.totalGrams) roles.add('major');
     if (grams <= Math.min(MAX_MINOR_GRAMS, MAX_MINOR_SHARE * composition.totalGrams)) roles.add('minor');
     if (fatGrams >= MIN_HEAVY_FAT_GRAMS) roles.add('heavy');
     return roles;

@@ -71,9 +71,9 @@ export function SwapCard({ swap, amounts, isOn = true, children }: SwapCardProps
       <Text variant="small" color="muted">
         {swap.reason}
       </Text>
-      {swap.hint ? (
+      {swap.hint || swap.orderingHint ? (
         <Column gap="sm" style={styles.hints}>
-          <HintLine icon={ChefHat} label={t('swaps.hint')} text={swap.hint} />
+          {swap.hint ? <HintLine icon={ChefHat} label={t('swaps.hint')} text={swap.hint} /> : null}
           {swap.orderingHint ? (
             <HintLine icon={Store} label={t('swaps.orderingHint')} text={swap.orderingHint} />
           ) : null}

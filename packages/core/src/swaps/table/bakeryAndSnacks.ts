@@ -131,7 +131,7 @@ export const SNACK_RULES: readonly SwapRule[] = [
     options: [
       {
         use: { 'baked corn tortillas': 1 },
-        hint: 'Cut them into wedges and bake at 190 °C (375 °F) for about 12 minutes.',
+        hint: 'Cut them into wedges and bake at 190°C (375°F) for about 12 minutes.',
       },
       PRETZELS,
     ],

@@ -21,7 +21,7 @@ export const DISH_RULES: readonly SwapRule[] = [
       {
         use: { 'baked potato': 1.2 },
         add: { 'cooking spray': 1.5 },
-        hint: 'Cut it into wedges, spray them and bake at 220 °C (425 °F) for about 35 minutes.',
+        hint: 'Cut it into wedges, spray them and bake at 220°C (425°F) for about 35 minutes.',
       },
       { use: { 'baked potato': 1.2 }, hint: 'Bake it whole, and eat it without butter.' },
       BOILED_RICE,
@@ -60,7 +60,7 @@ export const DISH_RULES: readonly SwapRule[] = [
         method: 'Baked falafel',
         use: { chickpeas: 1 },
         add: { 'cooking spray': 2 },
-        hint: 'Shape flat patties, spray them and bake at 200 °C (400 °F) for about 25 minutes.',
+        hint: 'Shape flat patties, spray them and bake at 200°C (400°F) for about 25 minutes.',
       },
       GRILLED_CHICKEN,
     ],

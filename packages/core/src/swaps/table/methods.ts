@@ -3,7 +3,7 @@ import { PLAIN_FOOD, type SwapOption, type SwapRule } from '../rule';
 const FRYING_REASON = 'Food soaks up oil as it fries. Dry heat browns it with a fraction of the fat.';
 const DRY_BAKING: SwapOption = {
   method: 'Baked without oil',
-  hint: 'Bake on baking paper at 200 °C (400 °F) until cooked through. Use dry crumbs in place of any batter.',
+  hint: 'Bake on baking paper at 200°C (400°F) until cooked through. Use dry crumbs in place of any batter.',
 };
 const FRYING_MODIFIERS = ['fried', 'battered', 'crispy', 'pan-fried'];
 
@@ -18,7 +18,7 @@ export const METHOD_RULES: readonly SwapRule[] = [
       {
         method: 'Oven-baked, with oil spray',
         add: { 'cooking spray': 5 },
-        hint: 'Coat in breadcrumbs rather than batter. Parboil the potatoes, spray everything and bake at 220 °C (425 °F) until crisp and cooked through.',
+        hint: 'Coat in breadcrumbs rather than batter. Parboil the potatoes, spray everything and bake at 220°C (425°F) until crisp and cooked through.',
       },
       DRY_BAKING,
     ],
@@ -32,7 +32,7 @@ export const METHOD_RULES: readonly SwapRule[] = [
       {
         method: 'Baked, with oil spray',
         add: { 'cooking spray': 2 },
-        hint: 'Shape, pipe or spoon it onto a lined tray or into a muffin pan, spray, and bake at 200 °C (400 °F) until golden.',
+        hint: 'Shape, pipe or spoon it onto a lined tray or into a muffin pan, spray, and bake at 200°C (400°F) until golden.',
       },
       DRY_BAKING,
     ],
@@ -46,7 +46,7 @@ export const METHOD_RULES: readonly SwapRule[] = [
       {
         method: 'Baked or air-fried',
         add: { 'cooking spray': 3 },
-        hint: 'Spray both sides and cook at 200 °C (400 °F), turning once, until golden and cooked through.',
+        hint: 'Spray both sides and cook at 200°C (400°F), turning once, until golden and cooked through.',
       },
       DRY_BAKING,
     ],
@@ -60,7 +60,7 @@ export const METHOD_RULES: readonly SwapRule[] = [
       {
         method: 'Baked or air-fried',
         add: { 'cooking spray': 3 },
-        hint: 'Keep the coating dry, as wet batter runs off. Spray it and cook on a rack at 220 °C (425 °F) until cooked through.',
+        hint: 'Keep the coating dry, as wet batter runs off. Spray it and cook on a rack at 220°C (425°F) until cooked through.',
       },
       {
         method: 'Baked without oil',
@@ -77,7 +77,7 @@ export const METHOD_RULES: readonly SwapRule[] = [
       {
         method: 'Baked or air-fried',
         add: { 'cooking spray': 3 },
-        hint: 'Dry the potatoes well, spray them and cook in one layer at 220 °C (425 °F), turning once.',
+        hint: 'Dry the potatoes well, spray them and cook in one layer at 220°C (425°F), turning once.',
       },
       { method: 'Baked without oil', hint: 'Parboil, shake to roughen the edges and bake on baking paper.' },
     ],
@@ -107,7 +107,7 @@ export const METHOD_RULES: readonly SwapRule[] = [
       {
         method: 'Grilled, baked or air-fried',
         add: { 'cooking spray': 2 },
-        hint: 'Spray lightly and cook in one layer at 200 °C (400 °F), turning once, until cooked through.',
+        hint: 'Spray lightly and cook in one layer at 200°C (400°F), turning once, until cooked through.',
       },
       DRY_BAKING,
     ],
@@ -139,7 +139,7 @@ export const METHOD_RULES: readonly SwapRule[] = [
     options: [
       {
         use: { [`baked ${PLAIN_FOOD}`]: 1 },
-        hint: 'Spread it out on baking paper and bake or air-fry at 200 °C (400 °F) until the edges brown.',
+        hint: 'Spread it out on baking paper and bake or air-fry at 200°C (400°F) until the edges brown.',
       },
     ],
   },

@@ -11,7 +11,7 @@ const VEGETABLES: SwapOption[] = [
 
 /** Low-fat foods, which are replaced only when they are among the user's triggers. */
 export const PERSONAL_TRIGGER_RULES: readonly SwapRule[] = [
-  { foods: ['onion'], roles: ['major'], options: [] },
+  { foods: ['onion'], roles: ['onionDish'], options: [] },
   {
     foods: ['onion', 'leek'],
     orderingHint: 'Ask for it without onion.',
