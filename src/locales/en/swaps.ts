@@ -54,7 +54,6 @@ export const swaps = {
   recipes: {
     title: 'Saved recipes',
     detailTitle: 'Saved recipe',
-    loading: 'Loading your recipes…',
     search: 'Search recipes',
     noMatch: 'No recipe has that name or ingredient.',
     showMore: 'Show more',

@@ -1,5 +1,7 @@
 import { HIGH_FAT_PER_100G, LOW_FAT_PER_100G, resolveIngredient, type ResolvedIngredient } from '../ingredients';
 import { memoizeByText } from '../ingredients/memoize';
+import { scanTermSpans } from '../ingredients/parseName';
+import { tokenizeName } from '../ingredients/tokenize';
 import { isInClasses } from './isInClasses';
 import { BAKING_ROLES } from './roles';
 import type { SwapRule } from './rule';
@@ -24,11 +26,18 @@ const listRulesForFood = memoizeByText((canonicalName) => {
   return ingredient ? SWAP_RULES.filter((rule) => isRuleForFood(rule, ingredient)) : [];
 });
 
+function getRuleFoodName(name: string, ingredient: ResolvedIngredient): string {
+  // The lexicon reads "nacho cheese" as nachos.
+  const lastTerm = ingredient.group === 'dish' ? scanTermSpans(tokenizeName(name)).at(-1)?.term : undefined;
+  const isCheese = lastTerm?.kind === 'food' && lastTerm.entry.id === 'cheese' && ingredient.componentIds.length === 0;
+  return isCheese ? 'cheese' : ingredient.name.replace(PLANT_BASED_PREFIX, '');
+}
+
 /** Returns the table's rule for the target's food in its roles. */
-export function findRule({ ingredient, roles, hasHiddenFat, triggerName }: SwapTarget): SwapRule | undefined {
+export function findRule({ input, ingredient, roles, hasHiddenFat, triggerName }: SwapTarget): SwapRule | undefined {
   // In a dessert, a savory reading of a compound name is a misreading: "toffee chips".
   if (!ingredient || (ingredient.group === 'dish' && !ingredient.isExactMatch && roles.has('sweet'))) return undefined;
-  const rule = listRulesForFood(ingredient.name.replace(PLANT_BASED_PREFIX, '')).find(
+  const rule = listRulesForFood(getRuleFoodName(input.name, ingredient)).find(
     (candidate) =>
       (candidate.roles?.some((role) => roles.has(role)) ?? true) &&
       !candidate.excludedRoles?.some((role) => roles.has(role)),

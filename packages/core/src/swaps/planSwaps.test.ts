@@ -33,6 +33,8 @@ describe('the substitute follows the role', () => {
     ['Beef stew', { 'short ribs': 150, carrot: 80 }, 'short ribs', 'Lean beef round'],
     ['Korean barbecue', { 'short ribs': 150, rice: 80 }, 'short ribs', 'Lean sirloin'],
     ['Noodles', { noodles: 200, tahini: 20, 'soy sauce': 10 }, 'tahini', 'A third as much'],
+    ['Tacos', { 'corn tortillas': 80, salsa: 30, 'quesadilla cheese': 80 }, 'quesadilla cheese', 'Reduced-fat cheese'],
+    ['Apple bread', { flour: 25, sugar: 25, apple: 25, egg: 6, oil: 14 }, 'oil', 'A third as much, plus applesauce'],
     ['Snack', { almonds: 40 }, 'almonds', 'Pretzels'],
     ['Steak and cake', { steak: 200, ...CAKE }, 'butter', 'Half as much'],
   ])('%s %j: %s becomes "%s"', (title, grams, from, expected) => {

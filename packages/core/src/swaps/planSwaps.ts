@@ -13,8 +13,10 @@ import { listSwapTargets, type SwapTarget } from './swapTargets';
 import { PORTION_SWAPS } from './table/fallbacks';
 
 const MAX_SWAP_COUNT = 10;
-/** Every subset of the swaps is scored, so the work doubles with each one. This limits the total for a long list. */
-const MAX_SCORED_INGREDIENT_COUNT = 40_000;
+const MAX_TARGET_COUNT = 20;
+/** Every subset of the swaps is scored, so the cost, counted in trigger comparisons, doubles with each swap. */
+const MAX_TOTAL_COST = 600_000;
+const INGREDIENT_COST = 10;
 /** An ingredient that is not flagged gets its rule's first option from this much fat per portion. */
 const MIN_UNFLAGGED_FAT_GRAMS = 2.5;
 
@@ -70,13 +72,13 @@ export function planSwaps(
     return false;
   }
 
-  const maxSwapCount = Math.min(
-    MAX_SWAP_COUNT,
-    Math.floor(Math.log2(MAX_SCORED_INGREDIENT_COUNT / food.ingredients.length)),
+  const assessmentCost = food.ingredients.length * (INGREDIENT_COST + presentTriggers.length);
+  const maxSwapCount = Math.min(MAX_SWAP_COUNT, Math.floor(Math.log2(MAX_TOTAL_COST / assessmentCost)));
+  const targets = listSwapTargets(food, context.triggers).filter(
+    ({ isFlagged, fatGrams }) => isFlagged || fatGrams >= MIN_UNFLAGGED_FAT_GRAMS,
   );
-  for (const target of listSwapTargets(food, context.triggers)) {
+  for (const target of targets.slice(0, MAX_TARGET_COUNT)) {
     if (swaps.length >= maxSwapCount) break;
-    if (!target.isFlagged && target.fatGrams < MIN_UNFLAGGED_FAT_GRAMS) continue;
     if (addSwap(target, findRule(target)) || target.indexes === null || !target.isFlagged) continue;
     if (createProposalRules(target, proposals).some((rule) => addSwap(target, rule))) continue;
     unmatchedNames.push(target.input.name);

@@ -130,7 +130,8 @@ function classifyFlourMixture(
   if (sumFoods('yeast') > 0) return 'yeastDough';
 
   const eggGrams = sumGroups('egg');
-  const liquidGrams = eggGrams + sumGroups('dairy', 'drink') + sumFoods('banana', 'pumpkin', 'carrot', 'zucchini');
+  const liquidGrams =
+    eggGrams + sumGroups('dairy', 'drink') + sumFoods('banana', 'apple', 'pumpkin', 'carrot', 'zucchini');
   const dryGrams = flourGrams + sumFoods('oats');
   const hasMuchSugar = sumGroups('sweet') >= 0.3 * dryGrams;
   if (liquidGrams >= 0.55 * dryGrams && isSweet && hasMuchSugar) return 'cake';

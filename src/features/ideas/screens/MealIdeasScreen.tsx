@@ -1,19 +1,8 @@
 import { getMealOccasion, listMealIdeas, MEAL_OCCASIONS } from '@gallwise/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Chip,
-  ListGroup,
-  ListRow,
-  LoadingState,
-  Notice,
-  Row,
-  Screen,
-  ScreenHeader,
-  Section,
-  Text,
-} from '@/components/kit';
+import { AssessmentPending } from '@/components/assessment';
+import { Button, Chip, ListGroup, ListRow, Notice, Row, Screen, ScreenHeader, Section, Text } from '@/components/kit';
 import { DisclaimerFooter, ScoreBadge } from '@/components/meal';
 import { useOpenMealResult } from '@/hooks/useOpenMealResult';
 import { formatGrams } from '@/locales/formatters';
@@ -114,7 +103,7 @@ export function MealIdeasScreen(): ReactNode {
           <DisclaimerFooter />
         </>
       ) : (
-        <LoadingState message={t('assessment.checkingHistory')} />
+        <AssessmentPending />
       )}
     </Screen>
   );

@@ -2,17 +2,8 @@ import type { SavedRecipe } from '@gallwise/core';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  EmptyState,
-  ListGroup,
-  ListRow,
-  LoadingState,
-  Screen,
-  ScreenHeader,
-  Text,
-  TextField,
-} from '@/components/kit';
+import { AssessmentPending } from '@/components/assessment';
+import { Button, EmptyState, ListGroup, ListRow, Screen, ScreenHeader, Text, TextField } from '@/components/kit';
 import { DisclaimerFooter, ScoreBadge } from '@/components/meal';
 import { useAssessment } from '@/hooks/useAssessment';
 import { formatGrams } from '@/locales/formatters';
@@ -60,7 +51,7 @@ export function SavedRecipesScreen({ navigation }: ScreenProps<'SavedRecipes'>):
 
   return (
     <Screen testID="saved-recipes-screen" header={<ScreenHeader title={t('swaps.recipes.title')} />}>
-      {!isReady && <LoadingState message={t('swaps.recipes.loading')} />}
+      {!isReady && <AssessmentPending />}
       {isReady && recipes.length === 0 && (
         <EmptyState icon={BookOpen} title={t('swaps.recipes.empty.title')} message={t('swaps.recipes.empty.message')}>
           <Button label={t('swaps.recipes.empty.action')} onPress={() => navigation.navigate('TypeMeal')} />

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AssessmentPending } from '@/components/assessment';
 import { LoadingState, Screen, ScreenHeader } from '@/components/kit';
 import { DisclaimerFooter } from '@/components/meal';
 import { useAssessment } from '@/hooks/useAssessment';
@@ -32,7 +33,8 @@ function SwapAttempt({ draft, onRetry }: { draft: MealDraft; onRetry: () => void
   }
   return (
     <Screen testID="swap-screen" header={<ScreenHeader title={t('swaps.title')} />}>
-      {request.status === 'loading' && <LoadingState message={t('swaps.loading')} />}
+      {request.status === 'loading' &&
+        (assessment ? <LoadingState message={t('swaps.loading')} /> : <AssessmentPending />)}
       {request.status === 'failed' && <SwapFailureState code={request.code} onRetry={onRetry} />}
       {request.status === 'ready' && <NoSwapsState isProduct={draft.food.label !== undefined} />}
       {request.status !== 'loading' && original?.label && (

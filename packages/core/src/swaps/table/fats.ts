@@ -284,7 +284,7 @@ export const FAT_RULES: readonly SwapRule[] = [
   {
     groups: ['fat'],
     roles: ['roast', 'grill'],
-    excludedRoles: ['stew', 'soup', 'pasta'],
+    excludedRoles: ['stew', 'soup', 'pasta', 'heavy'],
     reason: 'A thin film browns food as well as a generous pour.',
     orderingHint: 'Ask for it with no extra oil or butter.',
     options: [
@@ -310,6 +310,7 @@ export const FAT_RULES: readonly SwapRule[] = [
   {
     groups: ['fat'],
     roles: ['stirFry'],
+    excludedRoles: ['heavy'],
     reason: 'In a hot pan, steam can do most of the work of the oil.',
     orderingHint: 'Ask for it cooked with very little oil, or choose a steamed dish and plain rice.',
     options: [
