@@ -13,7 +13,7 @@ function createNativeProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['<rootDir>/src/testing/mockNativeModules.ts'],
     // Several dependencies publish only ES modules under the `react-native` export condition.
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [

@@ -4,7 +4,6 @@ import { screens } from '@/navigation/screens';
 import { navigateTo, renderApp, TEST_PROFILE } from '@/testing/renderApp';
 import { createSampleDiary } from '../dev/sampleDiary/createSampleDiary';
 
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 configure({ asyncUtilTimeout: 30_000 });
 
 const { meals, attacks } = createSampleDiary({ dayCount: 30, endTimeMs: Date.now() });

@@ -40,6 +40,12 @@ export async function renderApp(records) {
   const App = createApp({
     auth: { subscribe: subscribe(records && USER), getIdToken: async () => 'token' },
     crashReporter: { reportError: (error) => console.error(error) },
+    createBilling: () => ({
+      store: 'apple',
+      resumePurchases: async () => undefined,
+      getOffers: async () => [{ planId: 'monthly', displayPrice: '£4.99', price: 4.99 }],
+      getEntitlement: async () => ({ premium: false, checkedAt: createdAt }),
+    }),
     DateTimePicker: NativeDateTimePicker,
     functionsUrl: 'https://functions.gallwise.test',
     network: { subscribe: subscribe(true) },
