@@ -43,7 +43,7 @@ export async function renderApp(records) {
     createBilling: () => ({
       store: 'apple',
       resumePurchases: async () => undefined,
-      getOffers: async () => [{ planId: 'monthly', displayPrice: '£4.99', price: 4.99 }],
+      getOffers: async () => [{ planId: 'premium_monthly', displayPrice: '£4.99', price: 4.99 }],
       getEntitlement: async () => ({ premium: false, checkedAt: createdAt }),
     }),
     DateTimePicker: NativeDateTimePicker,
