@@ -10,12 +10,19 @@ export type PortionCounts = {
   portionsPerWhole?: number;
 };
 
+type DishOptions = PortionCounts & {
+  /** True if the diner chooses the meat, so that one named after "with" replaces the usual one. */
+  hasProteinChoice?: boolean;
+  /** What a restaurant or shop adds to a dish that is lean only when made at home. */
+  restaurantGrams?: GramsByIngredient;
+};
+
 /** One row of a data file. Weights are as served, in one usual portion. */
-export type DishDefinition = PortionCounts & { name: string; synonyms?: readonly string[]; grams: GramsByIngredient };
+export type DishDefinition = DishOptions & { name: string; synonyms?: readonly string[]; grams: GramsByIngredient };
 
 export type DishIngredient = { name: string; portionGrams: number };
 
-export type Dish = PortionCounts & {
+export type Dish = DishOptions & {
   name: string;
   synonyms: readonly string[];
   ingredients: readonly DishIngredient[];

@@ -5,6 +5,8 @@ export type DishForm = {
   /** Comma-separated words for the form. */
   names: string;
   base: GramsByIngredient;
+  /** What a restaurant or shop adds to `base`. */
+  restaurantGrams?: GramsByIngredient;
   /** Upper limit on the grams of each filling. */
   maxFillingGrams: number;
   /** True if "with" introduces a filling ("sandwich with ham"), not a side ("curry with rice"). */
@@ -17,6 +19,7 @@ export const DISH_FORMS: readonly DishForm[] = [
   {
     names: 'sandwich, sarnie, butty, sando',
     base: { bread: 72, butter: 5 },
+    restaurantGrams: { mayonnaise: 12 },
     maxFillingGrams: 75,
     isFilledByWith: true,
   },

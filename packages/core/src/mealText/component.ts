@@ -3,6 +3,8 @@ import { type FoodGroup, matchIngredient, type ResolvedIngredient } from '../ing
 /** An ingredient while it is being parsed. The weight is absent when neither the text nor the lexicon gives one. */
 export type Component = { name: string; portionGrams?: number };
 
+export const PROTEIN_GROUPS: readonly FoodGroup[] = ['fish', 'meat', 'poultry'];
+
 /** Returns the lexicon's best reading of `name`, also when the name has unknown words. */
 export function guessIngredient(name: string): ResolvedIngredient | null {
   return matchIngredient(name).ingredient;

@@ -1,11 +1,18 @@
 import { NUMBER_WORDS } from './quantity';
 
+export type Venue = {
+  /** True if meat and fish are fried there unless the text says otherwise. */
+  isFried?: boolean;
+  /** The dish that a bare filling or topping stands for there: "subway turkey", "dominos pepperoni". */
+  defaultDishName?: string;
+};
+
 /** A word of a meal description that is neither a food nor part of a food's name. */
 export type Keyword =
   | { kind: 'count'; value: number }
   | { kind: 'size'; factor: number }
   | { kind: 'unit'; unitId: string }
-  | { kind: 'venue'; isFried: boolean }
+  | ({ kind: 'venue' } & Venue)
   | { kind: 'and' | 'article' | 'combo' | 'extra' | 'filler' | 'negation' | 'or' | 'whole' | 'with' };
 
 /** Each keyword with its comma-separated spellings. */
@@ -26,7 +33,7 @@ export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
     'tiny, mini, sliver, bit of, little bit of, a little, touch of, fun size, not much, not too much, not a lot of',
   ],
   [{ kind: 'size', factor: 0.75 }, 'small, smallish, little, kids, junior, starter size'],
-  [{ kind: 'size', factor: 1 }, 'medium, regular, normal, standard, average, tall'],
+  [{ kind: 'size', factor: 1 }, 'medium, regular, normal, standard, average, tall, half rack of, half a rack of'],
   [{ kind: 'size', factor: 1.3 }, 'grande, generous, heaped'],
   [{ kind: 'size', factor: 1.4 }, 'big, large, lg, lrg'],
   [{ kind: 'size', factor: 1.7 }, 'huge, giant, massive, jumbo, extra large, xl, venti, king size, supersize'],
@@ -38,7 +45,7 @@ export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
   ],
   [{ kind: 'unit', unitId: 'piece' }, 'chunk of, wedge of, hunk of, bits of'],
   [{ kind: 'unit', unitId: 'slice' }, 'round of, rasher of'],
-  [{ kind: 'whole' }, 'a whole, the whole, entire, full rack of'],
+  [{ kind: 'whole' }, 'a whole, the whole, entire, rack of, full rack of'],
   [{ kind: 'article' }, 'a, an'],
   [{ kind: 'extra' }, 'extra, added, add, more'],
   [{ kind: 'combo' }, 'meal, combo, meal deal, value meal, box meal, basket'],
@@ -56,8 +63,9 @@ export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
     ordered, just, only, some, the, of, it, is, was, can i, about, around, approx, approximately, roughly, maybe,
     please, today, tonight, yesterday, last night, this morning, for breakfast, for brunch, for lunch, for dinner,
     for tea, for supper, for dessert, for pudding, for a snack, as a snack, to start, to drink, for dipping, afterwards,
-    after, on the side, on top, inside, homemade, home made, home cooked,  store bought, shop bought,
-    microwave, mums, moms, grandmas, size, sized, x, from, at, very, really, nice`,
+    after, on the side, on top, inside, homemade, home made, home cooked, store bought, shop bought,
+    microwave, mums, moms, grandmas, size, sized, x, from, at, very, really, nice, air fryer, airfryer,
+    in the air fryer, slow cooker, crockpot, instant pot, in the oven, in brine, in spring water, style`,
   ],
   [
     { kind: 'venue', isFried: true },
@@ -65,11 +73,13 @@ export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
     burger king, bk, wendys, five guys, in n out, shake shack, whataburger, sonic, arbys, jack in the box, chippy,
     chip shop, chicken shop, fast food, takeaway, take away, takeout, take out, drive thru, panda express`,
   ],
+  [{ kind: 'venue', defaultDishName: 'sub' }, 'subway, jersey mikes, jimmy johns'],
+  [{ kind: 'venue', defaultDishName: 'pizza' }, 'dominos, pizza hut, papa johns, pizza express, little caesars'],
   [
-    { kind: 'venue', isFried: false },
-    `subway, greggs, pret, starbucks, costa, dunkin, tim hortons, krispy kreme, panera, taco bell, dominos, pizza hut,
-    papa johns, pizza express, little caesars, olive garden, nandos, wagamama, itsu, wetherspoons, ihop, dennys,
-    applebees, dairy queen, jersey mikes, jimmy johns, costco, tesco, sainsburys, asda, aldi, lidl, waitrose, walmart,
-    trader joes, restaurant, pub, cafe, canteen, cafeteria, diner, from chipotle, ready meal`,
+    { kind: 'venue' },
+    `greggs, pret, starbucks, costa, dunkin, tim hortons, krispy kreme, panera, taco bell, olive garden, nandos,
+    wagamama, itsu, wetherspoons, ihop, dennys, applebees, dairy queen, costco, tesco, sainsburys, asda, aldi, lidl,
+    waitrose, morrisons, m and s, walmart, trader joes, restaurant, pub, cafe, canteen, cafeteria, diner,
+    from chipotle, ready meal`,
   ],
 ];

@@ -7,7 +7,8 @@ const RECIPE_WORDS = `size, sized, refrigerated, crusty, crustless, day old, day
   scalded, slab, slabs, branches, crowns, flowerets, bulk, butterflied, prebaked, unbaked, snipped, unflavored,
   unflavoured, prewashed, seasonal, farmhouse, gourmet, multicolored, rectangular, matchstick, matchsticks, batons,
   variety, fluffy, moist, juicy, tasty, delicious, zesty, fragrant, decorative, spreadable, neutral, discard, filleted,
-  brined, rods, parts, silken, readymade, ready made, if desired, as needed, as required, friendly, fodmap, tiny, cut up, cut-up, boston, kirby, bartlett, anjou, bosc, jersey, royal, hydration`;
+  brined, rods, parts, silken, readymade, ready made, if desired, as needed, as required, friendly, fodmap, tiny, cut up, cut-up, boston, kirby, bartlett, anjou, bosc, jersey, royal, hydration,
+  nest, nests, peri`;
 
 const BRANDS = `pillsbury, nestle, toll house, carnation, hellmann's, hellmanns, smucker's, knudsen, breakstone's, bush's,
   campbell's, swanson, kraft, pepperidge, old el paso, dole, barilla, karo, buitoni, sara lee, progresso, goya,

@@ -1,5 +1,5 @@
 import { createIngredientInput } from '../ingredients';
-import { type Food, MAX_INGREDIENT_COUNT, MAX_TITLE_LENGTH } from '../schemas';
+import { type Food, MAX_INGREDIENT_COUNT, MAX_PORTION_GRAMS, MAX_TITLE_LENGTH } from '../schemas';
 import type { Component } from './component';
 import { parseMealLine } from './meal/parseMealLine';
 import { splitLines } from './normalizeText';
@@ -7,12 +7,11 @@ import { isMeasuredLine } from './recipe/foodLine';
 import { hasAmount } from './recipe/lineAmount';
 import { outlineText, type TextOutline } from './recipe/outlineText';
 import { parseRecipe } from './recipe/parseRecipe';
-
-import { isTitleLine } from './recipe/title';
+import { selectServingCount } from './recipe/servings';
+import { findPageTitle, isTitleLine } from './recipe/title';
 import type { SpellingCorrection } from './spelling';
 
 export const MAX_MEAL_TEXT_LENGTH = 20_000;
-const MAX_PORTION_GRAMS = 100_000;
 /** Fewer weighed or measured foods are a meal for one, unless the text has other marks of a recipe. */
 const MIN_RECIPE_MEASURED_LINE_COUNT = 3;
 const MIN_EVIDENT_RECIPE_LINE_COUNT = 5;
@@ -40,7 +39,7 @@ type Reading = Pick<ParsedMealText, 'servings' | 'corrections'> & { title?: stri
 function isRecipe(outline: TextOutline, servingCount: number | undefined): boolean {
   const { foodLines, hasIngredientsHeading, methodLines } = outline;
   const measuredLineCount = foodLines.filter(isMeasuredLine).length;
-  const hasServingCount = outline.servingCount !== null || servingCount !== undefined;
+  const hasServingCount = outline.servingStatements.some(({ kind }) => kind !== 'suffix') || servingCount !== undefined;
   if (hasIngredientsHeading || measuredLineCount >= MIN_RECIPE_MEASURED_LINE_COUNT) return true;
   return (
     (hasServingCount && foodLines.some(({ amount }) => hasAmount(amount))) ||
@@ -51,7 +50,7 @@ function isRecipe(outline: TextOutline, servingCount: number | undefined): boole
 function readRecipe(outline: TextOutline, servingCount: number | undefined): Reading {
   const { foodLines, preambleLines, methodLines } = outline;
   const [firstLine, ...otherLines] = foodLines;
-  const statedCount = servingCount ?? outline.servingCount;
+  const statedCount = servingCount ?? selectServingCount(outline.servingStatements);
   const isEvidentRecipe =
     statedCount !== null ||
     outline.hasIngredientsHeading ||
@@ -63,7 +62,7 @@ function readRecipe(outline: TextOutline, servingCount: number | undefined): Rea
   const recipe = parseRecipe(hasTitleLine ? otherLines : foodLines, methodLines, isEvidentRecipe ? statedCount : 1);
   const source = servingCount !== undefined ? 'option' : statedCount === null ? 'assumed' : 'text';
   return {
-    title: hasTitleLine ? firstLine.line : preambleLines[0],
+    title: hasTitleLine ? firstLine.line : findPageTitle(preambleLines),
     components: recipe.components,
     servings: { count: recipe.servingCount, source },
     corrections: recipe.corrections,

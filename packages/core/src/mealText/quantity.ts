@@ -6,6 +6,8 @@ const NUMBER_SOURCE = String.raw`(?:\d{1,3} \d{1,2}\/\d{1,2}|\d{1,2}\/\d{1,2}|(?
 /** Matches a number or a range of two, as `splitLines` spells them. */
 export const QUANTITY_SOURCE = `${NUMBER_SOURCE}(?:(?: ?- ?| to | or )${NUMBER_SOURCE})?`;
 
+export const startsWithQuantity = (text: string): boolean => /^\.?[\d¼-¾⅐-⅞]/.test(text);
+
 export const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 
 export type Measurement = { quantity: number; unitId: string; startIndex: number; endIndex: number };

@@ -255,4 +255,16 @@ export const AMERICAN_DISHES: readonly DishDefinition[] = [
   },
   { name: 'seven layer dip', grams: { 'refried beans': 40, 'sour cream': 25, guacamole: 25, cheddar: 14, salsa: 20 } },
   { name: 'knish', grams: { potato: 90, flour: 40, 'vegetable oil': 14, onion: 12 } },
+  {
+    name: 'turkey chili',
+    restaurantGrams: { 'vegetable oil': 6 },
+    grams: {
+      'lean ground turkey': 100,
+      'kidney beans': 80,
+      tomato: 110,
+      onion: 30,
+      'vegetable oil': 2,
+      'chili powder': 3,
+    },
+  },
 ];

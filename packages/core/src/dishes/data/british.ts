@@ -174,4 +174,10 @@ export const BRITISH_DISHES: readonly DishDefinition[] = [
     grams: { bread: 60, ham: 25, butter: 14, scone: 70, 'clotted cream': 30, jam: 20, cake: 60 },
   },
   { name: 'vegan sausage roll', grams: { 'puff pastry': 55, 'plant-based sausage': 25 } },
+  {
+    name: 'suet dumplings',
+    synonyms: ['bread dumplings', 'flour dumplings', 'herb dumplings'],
+    pieceCount: 2,
+    grams: { flour: 45, suet: 16, water: 35 },
+  },
 ];

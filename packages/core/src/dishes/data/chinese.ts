@@ -232,4 +232,10 @@ export const CHINESE_DISHES: readonly DishDefinition[] = [
     grams: { 'mixed vegetables': 220, 'vegetable oil': 10, 'soy sauce': 18 },
   },
   { name: 'sweet chilli chicken', grams: { 'chicken breast': 130, 'sweet chili sauce': 35, 'vegetable oil': 6 } },
+  {
+    name: 'chicken and vegetable stir-fry',
+    synonyms: ['chicken and veg stir-fry'],
+    restaurantGrams: { 'vegetable oil': 10 },
+    grams: { 'chicken breast': 120, 'mixed vegetables': 160, 'vegetable oil': 7, 'soy sauce': 18 },
+  },
 ];

@@ -294,4 +294,16 @@ export const ITALIAN_DISHES: readonly DishDefinition[] = [
   },
   { name: 'panzanella', grams: { tomato: 130, bread: 55, cucumber: 40, 'olive oil': 18 } },
   { name: 'fritto misto', grams: { squid: 75, shrimp: 75, flour: 30, 'frying oil': 23 } },
+  {
+    name: 'turkey bolognese',
+    synonyms: ['turkey spag bol', 'turkey spaghetti bolognese', 'turkey mince bolognese'],
+    restaurantGrams: { 'olive oil': 6, parmesan: 8 },
+    grams: { pasta: 200, 'lean ground turkey': 90, tomato: 130, onion: 30, 'olive oil': 2 },
+  },
+  {
+    name: 'lentil bolognese',
+    synonyms: ['lentil ragu'],
+    restaurantGrams: { 'olive oil': 6, parmesan: 8 },
+    grams: { pasta: 200, lentils: 110, tomato: 130, onion: 30, 'olive oil': 4 },
+  },
 ];

@@ -39,6 +39,7 @@ export const JAPANESE_AND_KOREAN_DISHES: readonly DishDefinition[] = [
   {
     name: 'ramen',
     synonyms: ['shoyu ramen', 'miso ramen'],
+    hasProteinChoice: true,
     grams: { noodles: 190, 'chicken broth': 350, 'pork belly': 40, egg: 50, 'sesame oil': 5 },
   },
   {

@@ -5,6 +5,7 @@ export const LATIN_AMERICAN_DISHES: readonly DishDefinition[] = [
     name: 'tacos',
     synonyms: ['beef tacos', 'hard shell tacos', 'crunchy tacos', 'soft tacos'],
     pieceCount: 2,
+    hasProteinChoice: true,
     grams: { 'corn tortilla': 52, 'ground beef': 75, cheddar: 22, lettuce: 22, salsa: 24, 'vegetable oil': 5 },
   },
   {
@@ -27,7 +28,8 @@ export const LATIN_AMERICAN_DISHES: readonly DishDefinition[] = [
   },
   {
     name: 'burrito',
-    synonyms: ['beef burrito'],
+    synonyms: ['chipotle burrito', 'beef burrito'],
+    hasProteinChoice: true,
     grams: { 'flour tortilla': 100, 'ground beef': 90, rice: 85, 'pinto beans': 65, cheddar: 28, salsa: 32 },
   },
   {
@@ -37,7 +39,8 @@ export const LATIN_AMERICAN_DISHES: readonly DishDefinition[] = [
   },
   {
     name: 'burrito bowl',
-    synonyms: ['chipotle bowl', 'taco bowl'],
+    synonyms: ['chipotle burrito bowl', 'chipotle bowl', 'taco bowl'],
+    hasProteinChoice: true,
     grams: {
       rice: 150,
       'chicken thigh': 110,
@@ -60,12 +63,14 @@ export const LATIN_AMERICAN_DISHES: readonly DishDefinition[] = [
   {
     name: 'enchiladas',
     pieceCount: 2,
+    hasProteinChoice: true,
     grams: { 'corn tortilla': 56, chicken: 85, cheddar: 48, 'enchilada sauce': 95, 'vegetable oil': 9 },
   },
   {
     name: 'fajitas',
     synonyms: ['chicken fajitas'],
     pieceCount: 2,
+    hasProteinChoice: true,
     grams: {
       'flour tortilla': 88,
       'chicken breast': 125,
@@ -236,4 +241,10 @@ export const LATIN_AMERICAN_DISHES: readonly DishDefinition[] = [
     grams: { 'chicken broth': 260, 'chicken leg': 90, potato: 70, corn: 40, carrot: 35 },
   },
   { name: 'sopaipillas', pieceCount: 2, grams: { flour: 45, 'frying oil': 14, honey: 15 } },
+  {
+    name: 'grilled fish tacos',
+    pieceCount: 2,
+    restaurantGrams: { mayonnaise: 16 },
+    grams: { 'corn tortilla': 54, 'white fish': 110, 'vegetable oil': 3, cabbage: 38, salsa: 25 },
+  },
 ];

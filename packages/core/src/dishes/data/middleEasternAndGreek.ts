@@ -15,6 +15,7 @@ export const MIDDLE_EASTERN_AND_GREEK_DISHES: readonly DishDefinition[] = [
   {
     name: 'chicken shish',
     synonyms: [
+      'chicken kebab skewers',
       'shish taouk',
       'chicken kebab',
       'chicken skewers',
@@ -119,4 +120,10 @@ export const MIDDLE_EASTERN_AND_GREEK_DISHES: readonly DishDefinition[] = [
   { name: 'avgolemono', grams: { 'chicken broth': 235, 'chicken breast': 42, rice: 42, egg: 30, 'lemon juice': 14 } },
   { name: 'baklava', pieceCount: 2, grams: { phyllo: 24, walnuts: 22, butter: 13, honey: 22 } },
   { name: 'kunafa', synonyms: ['knafeh', 'kanafeh'], grams: { phyllo: 42, mozzarella: 48, butter: 19, sugar: 32 } },
+  {
+    name: 'vegetable couscous',
+    synonyms: ['couscous with roasted vegetables', 'couscous with roasted veg', 'roasted vegetable couscous'],
+    restaurantGrams: { 'olive oil': 8 },
+    grams: { couscous: 160, 'mixed vegetables': 140, 'olive oil': 6 },
+  },
 ];

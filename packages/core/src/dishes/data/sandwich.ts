@@ -110,4 +110,9 @@ export const SANDWICH_DISHES: readonly DishDefinition[] = [
     synonyms: ['sarnie', 'butty', 'packed lunch'],
     grams: { bread: 72, ham: 45, cheddar: 20, butter: 7, lettuce: 10 },
   },
+  {
+    name: 'grilled chicken wrap',
+    restaurantGrams: { mayonnaise: 14 },
+    grams: { 'flour tortilla': 65, 'chicken breast': 90, lettuce: 20, tomato: 30 },
+  },
 ];

@@ -106,6 +106,7 @@ export const SOUTH_ASIAN_DISHES: readonly DishDefinition[] = [
   {
     name: 'biryani',
     synonyms: ['chicken biryani', 'biriyani'],
+    hasProteinChoice: true,
     grams: { rice: 260, 'chicken thigh': 110, ghee: 18, onion: 40, yogurt: 28, spices: 5 },
   },
   {
@@ -287,4 +288,10 @@ export const SOUTH_ASIAN_DISHES: readonly DishDefinition[] = [
   },
   { name: 'rajma chawal', grams: { 'kidney beans': 150, rice: 170, tomato: 60, onion: 35, 'vegetable oil': 10 } },
   { name: 'dal chawal', synonyms: ['dal bhat'], grams: { lentils: 170, rice: 170, tomato: 30, onion: 25, ghee: 9 } },
+  {
+    name: 'plain dal',
+    synonyms: ['plain daal', 'plain dhal', 'boiled dal'],
+    restaurantGrams: { ghee: 7 },
+    grams: { lentils: 190, tomato: 35, onion: 28, ghee: 2, spices: 3 },
+  },
 ];

@@ -4,6 +4,7 @@ export const SOUTHEAST_ASIAN_DISHES: readonly DishDefinition[] = [
   {
     name: 'pad thai',
     synonyms: ['phad thai'],
+    hasProteinChoice: true,
     grams: {
       'rice noodles': 215,
       egg: 48,
@@ -17,26 +18,31 @@ export const SOUTHEAST_ASIAN_DISHES: readonly DishDefinition[] = [
   {
     name: 'pad see ew',
     synonyms: ['drunken noodles', 'pad kee mao'],
+    hasProteinChoice: true,
     grams: { 'rice noodles': 225, chicken: 80, egg: 38, broccoli: 55, 'vegetable oil': 21 },
   },
   {
     name: 'Thai green curry',
     synonyms: ['green curry', 'Thai curry'],
+    hasProteinChoice: true,
     grams: { chicken: 115, 'coconut milk': 160, eggplant: 45, 'curry paste': 18, 'vegetable oil': 6 },
   },
   {
     name: 'Thai red curry',
     synonyms: ['red curry', 'yellow curry', 'Thai yellow curry', 'coconut curry'],
+    hasProteinChoice: true,
     grams: { chicken: 115, 'coconut milk': 160, 'bell pepper': 45, 'curry paste': 18, 'vegetable oil': 6 },
   },
   {
     name: 'massaman curry',
     synonyms: ['massaman'],
+    hasProteinChoice: true,
     grams: { beef: 115, 'coconut milk': 150, potato: 70, peanuts: 14, 'curry paste': 18 },
   },
   {
     name: 'panang curry',
     synonyms: ['panang', 'penang curry'],
+    hasProteinChoice: true,
     grams: { chicken: 125, 'coconut milk': 150, peanuts: 10, 'curry paste': 18, 'vegetable oil': 6 },
   },
   {
@@ -79,6 +85,7 @@ export const SOUTHEAST_ASIAN_DISHES: readonly DishDefinition[] = [
   {
     name: 'pho',
     synonyms: ['beef pho', 'pho bo'],
+    hasProteinChoice: true,
     grams: { 'beef broth': 400, 'rice noodles': 190, 'flank steak': 70, 'bean sprouts': 38, basil: 4 },
   },
   {
@@ -111,6 +118,7 @@ export const SOUTHEAST_ASIAN_DISHES: readonly DishDefinition[] = [
   {
     name: 'laksa',
     synonyms: ['curry laksa'],
+    hasProteinChoice: true,
     grams: {
       'rice noodles': 180,
       'coconut milk': 140,

@@ -1,15 +1,13 @@
 import { type FoodGroup, matchIngredient } from '../../ingredients';
 import type { Modifier } from '../../ingredients/lexicon/modifiers';
-import { type Component, guessIngredient, isInClass, isInGroup, sumGrams } from '../component';
+import { type Component, guessIngredient, isInClass, isInGroup, PROTEIN_GROUPS, sumGrams } from '../component';
 import type { Phrase } from './scanPhrases';
 
-export const PROTEIN_GROUPS: readonly FoodGroup[] = ['fish', 'meat', 'poultry'];
 const DAIRY_GROUPS: readonly FoodGroup[] = ['cheese', 'dairy'];
 const ANIMAL_GROUPS: readonly FoodGroup[] = [...PROTEIN_GROUPS, ...DAIRY_GROUPS, 'egg'];
 const MEAT_SUBSTITUTES = ['tofu', 'tempeh', 'seitan', 'quorn', 'paneer', 'lentil', 'chickpea', 'jackfruit'];
 export const MILKS = ['milk', 'oat milk', 'soy milk', 'almond milk', 'rice milk'];
-const DRESSINGS = ['salad dressing', 'vinaigrette'];
-const PLAIN_DRESSINGS = ['vinegar', 'lemon', 'lemon juice', 'lime juice'];
+export const DRESSINGS = ['salad dressing', 'vinaigrette'];
 /** Upper limits on what a qualifier adds, as shares of the dish's weight. */
 const MAX_PROTEIN_SHARE = 0.4;
 const MAX_TOPPING_SHARE = 0.2;
@@ -38,13 +36,13 @@ const ROLE_TESTS = new Map<string, (name: string) => boolean>([
 
 export const isDishRole = (name: string): boolean => ROLE_TESTS.has(name);
 
-const renameComponent = (components: readonly Component[], target: Component, name: string): Component[] =>
+export const renameComponent = (components: readonly Component[], target: Component, name: string): Component[] =>
   components.map((component) => (component === target ? { ...component, name } : component));
 
-const findMilk = (components: readonly Component[]): Component | undefined =>
+export const findMilk = (components: readonly Component[]): Component | undefined =>
   components.find(({ name }) => isInClass(name, ['milk']));
 
-const isMainProtein = (name: string): boolean =>
+export const isMainProtein = (name: string): boolean =>
   isInGroup(name, PROTEIN_GROUPS) && !isInClass(name, ['processed meat']);
 
 /** Applies a modifier to a whole dish. A claim of less fat changes only its milk, as the recipe is unknown. */
@@ -105,31 +103,6 @@ export function addQualifier(
     : (MAX_SHARES_BY_GROUP.find(([groups]) => isInGroup(name, groups))?.[1] ?? MAX_TOPPING_SHARE);
   const maxGrams = sumGrams(components) * maxShare;
   return [...components, { name, portionGrams: Math.min(portionGrams, maxGrams) }];
-}
-
-/**
- * Applies "with `accompaniment`" to a dish that has such an ingredient already: its milk, its dressing, or the same
- * food. Returns null if it comes on top, as butter does on pancakes that were made with butter.
- */
-export function mergeAccompaniment(components: Component[], accompaniment: Component): Component[] | null {
-  const { name } = accompaniment;
-  const isMixedWithWater =
-    isInClass(name, ['water']) && components.some((part) => isInClass(part.name, ['oats', 'protein powder']));
-  const milk = isMixedWithWater || isInClass(name, MILKS) ? findMilk(components) : undefined;
-  // The milk in a batter is not the glass of milk beside it.
-  if (milk && sumGrams([milk]) > sumGrams(components) / 2) return renameComponent(components, milk, name);
-  // Vinegar or lemon stands in for a salad's assumed vinaigrette, but not for a dressing that defines the dish.
-  const isPlainDressing = isInClass(name, PLAIN_DRESSINGS) && components.some((part) => part.name === 'vinaigrette');
-  if (isPlainDressing || isInClass(name, DRESSINGS)) {
-    return [...components.filter((part) => !isInClass(part.name, DRESSINGS)), accompaniment];
-  }
-
-  const isRestated =
-    guessIngredient(name)?.modifierIds.length === 0 &&
-    guessIngredient(name)?.isExactMatch === true &&
-    !isInGroup(name, ['fat', 'dairy', 'egg', 'bakery', 'sweet']) &&
-    components.some((component) => isInClass(component.name, [name]));
-  return isRestated ? components : null;
 }
 
 /** Returns `components` without those that "no `negatedName`" rules out. */

@@ -63,7 +63,8 @@ function addPhrase(item: MealItem, phrase: Phrase, previous: Phrase | undefined)
       item.placeholder ??= phrase;
       break;
     case 'venue':
-      item.venue = item.placeholder = phrase;
+      item.venue = keyword;
+      item.placeholder = phrase;
       break;
     case 'filler':
       break;
@@ -100,6 +101,7 @@ export function groupItems(phrases: readonly Phrase[]): MealItem[] {
       items.push((item = createItem(relation ?? (phrase.keyword?.kind === 'extra' ? 'with' : 'and'))));
     }
     if (!relation) addPhrase(item, phrase, phrases[index - 1]);
+    else if (phrase.text === 'made with') item.isMadeWith = true;
   });
   return mergeSharedFillings(mergeFoodlessItems(items));
 }

@@ -1,3 +1,5 @@
+import type { Component } from '../component';
+import type { Venue } from '../keywords';
 import type { Phrase } from './scanPhrases';
 
 export type Amount = {
@@ -15,11 +17,20 @@ export type MealItem = {
   amount: Amount;
   /** The phrases that name the food. Keywords are not among them. */
   phrases: Phrase[];
-  venue?: Phrase;
+  venue?: Venue;
   /** A restaurant, brand or unit, which stands for an unknown food if the item names none: "a slice and a coke". */
   placeholder?: Phrase;
+  /** True after "made with": the food is an ingredient of the dish before it. */
+  isMadeWith?: boolean;
   isExtra?: boolean;
   isCombo?: boolean;
+};
+
+export type ComposedItem = {
+  components: Component[];
+  isDish: boolean;
+  /** The meat among `components` that the text did not name and that the diner can choose. */
+  assumedProtein?: Component;
 };
 
 /** Longest run of phrases that is read as one food. It keeps the work per item bounded. */

@@ -22,7 +22,7 @@ describe('dishes', () => {
     ['burger no mayo large fries', ['french fries'], ['mayonnaise']],
     ['prawn salad no dressing', ['prawn', 'lettuce'], ['vinaigrette']],
     ['lamb korma', ['lamb', 'heavy cream'], ['chicken breast']],
-    ['turkey chilli', ['ground turkey'], ['ground beef']],
+    ['turkey lasagna', ['ground turkey'], ['ground beef']],
     ['mushroom burger', ['ground beef', 'mushroom'], []],
     ['vegan cheeseburger', ['plant-based ground beef'], ['ground beef']],
     ['oat latte', ['oat milk'], ['whole milk']],
@@ -40,6 +40,19 @@ describe('dishes', () => {
     ['gluten free pizza', ['mozzarella'], ['gluten']],
     ['chicken, fried', ['fried chicken'], []],
     ['fish from the chippy', ['fried fish'], []],
+    ['popeyes chicken sandwich', ['fried chicken breast', 'mayonnaise'], []],
+    ['grilled chicken wrap and a coke from mcdonalds', ['chicken breast', 'mayonnaise'], []],
+    ['subway 6 inch turkey no mayo', ['turkey breast', 'bread roll'], ['mayonnaise']],
+    ['dominos pepperoni', ['pizza dough', 'mozzarella'], []],
+    ['burrito bowl with carnitas', ['pork shoulder'], ['chicken thigh']],
+    ['beef tacos with shrimp', ['ground beef', 'shrimp'], []],
+    ['tuna sandwich with light mayo', ['light mayo'], ['mayonnaise']],
+    ['bolognese with 5% mince', ['5% fat mince'], ['ground beef']],
+    ['mash made with skimmed milk', ['skimmed milk'], ['whole milk']],
+    ['omelette made with 3 eggs', ['eggs'], ['egg']],
+    ['egg bap', ['egg', 'bap'], []],
+    ['air fryer chicken breast', ['chicken breast'], []],
+    ['half a rack of bbq ribs', ['pork ribs'], []],
     ['big mac meal', ['ground beef', 'french fries'], []],
     ['Lunch: I had a ham sandwich at 1pm', ['ham', 'bread'], []],
   ])('reads %j', (text, presentNames, absentNames) => {
@@ -47,6 +60,19 @@ describe('dishes', () => {
     expect(names).toEqual(expect.arrayContaining(presentNames));
     expect(names.filter((name) => absentNames.includes(name))).toEqual([]);
     expect(listUnrecognizedNames(text)).toEqual([]);
+  });
+
+  it.each([
+    'grilled chicken with rice',
+    'grilled chicken wrap',
+    'turkey bolognese',
+    'turkey chilli with rice',
+    'couscous with vegetables',
+    'couscous with roasted veg',
+    'grilled fish tacos',
+    'turkey sandwich with mustard',
+  ])('calls the low-fat meal %j lower risk', (text) => {
+    expect(assessText(text).band).toBe('safe');
   });
 
   it('adds a fat that is named after "with", although the dish is made with it', () => {

@@ -1,18 +1,13 @@
-import { type Component, isInClass } from '../component';
+import type { Component } from '../component';
 import type { SpellingCorrection } from '../spelling';
-import { type ComposedItem, composeItem } from './composeItem';
-import { isDishRole, mergeAccompaniment, MILKS, removeNegated } from './editDish';
+import { applyAccompaniment, applyProteinChoice, removeRestatedFood } from './accompaniment';
+import { composeItem } from './composeItem';
+import { isDishRole, removeNegated } from './editDish';
 import { groupItems } from './groupItems';
-import { hasOwnAmount, isFoodPhrase, isUnknownPhrase, type MealItem } from './mealItem';
+import { type ComposedItem, hasOwnAmount, isFoodPhrase, isUnknownPhrase, type MealItem } from './mealItem';
 import { joinPhrases, listCorrections, scanPhrases } from './scanPhrases';
 
 export type ParsedLine = { components: Component[]; corrections: SpellingCorrection[] };
-
-/** Grams of milk that go with a food of each class, in place of a glass. */
-const MILK_GRAMS_BY_CLASS = [
-  { classNames: ['coffee', 'tea'], portionGrams: 30 },
-  { classNames: ['breakfast cereal', 'granola', 'muesli'], portionGrams: 150 },
-];
 
 /** Items that a negation searches in each direction. */
 const MAX_NEGATION_DISTANCE = 8;
@@ -40,24 +35,12 @@ function composeNegation(item: MealItem): ComposedItem {
     : { components: [{ name: `no ${name}`, portionGrams: 0 }], isDish: false };
 }
 
-/** Returns what is left to add of a food that was named after "with" and has no amount of its own. */
-function applyAccompaniment(main: ComposedItem, component: Component): Component[] {
-  const mergedComponents = main.isDish ? mergeAccompaniment(main.components, component) : null;
-  if (mergedComponents) {
-    main.components = mergedComponents;
-    return [];
-  }
-  const milkAmount =
-    isInClass(component.name, MILKS) &&
-    MILK_GRAMS_BY_CLASS.find(({ classNames }) => main.components.some(({ name }) => isInClass(name, classNames)));
-  return [milkAmount ? { name: component.name, portionGrams: milkAmount.portionGrams } : component];
-}
-
 /** Parses one line that describes what one person eats, such as "big cheeseburger, no mayo". */
 export function parseMealLine(line: string): ParsedLine {
   const phrases = scanPhrases(line);
   const items = groupItems(phrases);
   const composedItems: ComposedItem[] = [];
+  const lineVenue = items.find(({ venue }) => venue)?.venue;
   let main: ComposedItem | undefined;
   let isAfterWith = false;
 
@@ -66,12 +49,16 @@ export function parseMealLine(line: string): ParsedLine {
       composedItems.push(composeNegation(item));
       return;
     }
-    const composed = composeItem(item, items[index + 1]?.relation === 'with');
+    const composed = composeItem(item, items[index + 1]?.relation === 'with', lineVenue);
+    if (main && item.relation === 'with' && !hasOwnAmount(item)) applyProteinChoice(main, composed);
+    if (main?.isDish && item.isMadeWith && hasOwnAmount(item) && !item.isExtra) removeRestatedFood(main, composed);
     isAfterWith =
       item.relation === 'with' || (isAfterWith && !composed.isDish && items[index + 1]?.relation !== 'with');
     const accompanied = isAfterWith && !composed.isDish && !hasOwnAmount(item) ? main : undefined;
     if (accompanied) {
-      composed.components = composed.components.flatMap((component) => applyAccompaniment(accompanied, component));
+      composed.components = composed.components.flatMap((component) =>
+        applyAccompaniment(accompanied, component, item.isMadeWith === true),
+      );
     }
     if (!isAfterWith || composed.isDish) main = composed;
     composedItems.push(composed);

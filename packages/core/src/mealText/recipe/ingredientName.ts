@@ -1,7 +1,7 @@
 import { resolveIngredient } from '../../ingredients';
 import { createLazyGetter } from '../../ingredients/memoize';
 import { splitList, splitWords } from '../../ingredients/tokenize';
-import { guessIngredient, isInClass } from '../component';
+import { guessIngredient, isInClass, isInGroup, PROTEIN_GROUPS } from '../component';
 import { NEUTRAL_WORDS } from '../neutralWords';
 import { hasUnknownWord } from '../vocabulary';
 
@@ -11,13 +11,14 @@ const COMMENT_PATTERN =
 const ALTERNATIVE_PATTERN = /\b(?:or|substitute|instead|can use|if)\b/;
 /** Words outside the name that change a food's fat: "ground beef (93% lean)", "chicken thighs, skinless". */
 const FAT_QUALIFIER_PATTERN =
-  /\d{1,2} ?% ?(?:lean|fat)|\b(?:skinless|skin removed|skin off|skin[- ]on|(?:extra[- ])?lean|(?:low|reduced|non)[- ]?fat|fat[- ]free|in (?:olive )?oil|(?:deep[- ]|pan[- ])?fried|battered|breaded|buttered)\b/;
+  /\d{1,2} ?% ?(?:lean|fat)|\b(?:skinless|skinned|skin off|skin[- ]on|(?:extra[- ])?lean|(?:low|reduced|non)[- ]?fat|fat[- ]free|in (?:olive )?oil|(?:deep[- ]|pan[- ])?fried|battered|breaded|buttered)\b/;
+const SKIN_REMOVED_PATTERN = /\b(?:bones? and )?skin(?: and (?:bones?|fat))? (?:removed|discarded)/;
 
 const trimName = (text: string): string =>
   text
     .replace(/\s+/g, ' ')
-    .replace(/^(?:[\s.,;:/+"'x-]+(?= |$)|[\s.,;:/+"'-]+|(?:of|a|an|the|each|plus)\b)+/, '')
-    .replace(/[\s.,;:/+"!-]{1,9}$/, '');
+    .replace(/^(?:[\s.,;:/+|"'x-]+(?= |$)|[\s.,;:/+"'-]+|(?:of|a|an|the|each|plus)\b)+/, '')
+    .replace(/[\s.,;:/+|"!-]{1,9}$/, '');
 
 const getNeutralWordPattern = createLazyGetter(
   () => new RegExp(String.raw`\b(?:${splitList(NEUTRAL_WORDS).join('|')})(?![a-z'])-?`, 'g'),
@@ -55,25 +56,19 @@ function selectAlternative(name: string, lineText: string): string {
   if (!OR_PATTERN.test(lineText)) return name;
   const first = name.split(OR_PATTERN)[0]!;
   const firstIngredient = guessIngredient(first);
-  const alternatives = splitSegments(lineText).flatMap((segment) =>
-    segment.replace(COMMENT_PATTERN, '').split(OR_PATTERN),
-  );
-  for (const alternative of firstIngredient?.group === 'fat'
-    ? []
-    : alternatives.filter((text) => !first.includes(text))) {
+  if (firstIngredient?.group === 'fat') return first;
+  const alternatives = splitSegments(lineText)
+    .flatMap((segment) => segment.replace(COMMENT_PATTERN, '').split(OR_PATTERN))
+    .filter((text) => !first.includes(text) && !/\b(?:of|low|excess|visible|the) fat\b/.test(text));
+  for (const alternative of alternatives) {
     const words = alternative.split(' ');
     for (const sharedCount of [2, 1].filter((count) => count < words.length)) {
       const completedName = `${first} ${words.slice(-sharedCount).join(' ')}`;
       const completed = resolveIngredient(completedName);
-      const isParallel =
-        firstIngredient !== null &&
-        guessIngredient(words.slice(0, -sharedCount).join(' '))?.group === firstIngredient.group;
-      if (
-        completed &&
-        completed.id !== firstIngredient?.id &&
-        (completed.isExactMatch || (isParallel && !first.includes(' ')))
-      )
-        return completedName;
+      if (!completed || completed.id === firstIngredient?.id) continue;
+      const ownWordsGroup = guessIngredient(words.slice(0, -sharedCount).join(' '))?.group;
+      const isParallel = firstIngredient !== null && ownWordsGroup === firstIngredient.group && !first.includes(' ');
+      if (completed.isExactMatch || isParallel) return completedName;
     }
   }
   return firstIngredient ? first : name;
@@ -81,7 +76,7 @@ function selectAlternative(name: string, lineText: string): string {
 
 /** Reduces the lower-case description of a recipe line, with its amounts removed, to the name of its food. */
 export function extractIngredientName(description: string): string {
-  const { mainText, bracketText } = splitBrackets(description);
+  const { mainText, bracketText } = splitBrackets(description.replace(SKIN_REMOVED_PATTERN, 'skinless'));
   const segments = splitSegments(mainText);
   // The words before the first food belong to it: "boneless, skinless chicken".
   const foodIndex = segments.findIndex((segment) => guessIngredient(segment) !== null);
@@ -108,7 +103,8 @@ const ADDITION_PREFIX_PATTERN = /^(?:and |then )*(?:(?:[a-z]+ ){0,2}(?:[a-z]+ed 
 function isPreparationNote(text: string): boolean {
   const lastWord = text.slice(text.lastIndexOf(' ') + 1);
   return (
-    /^(?:fat|seeds|juices?)?$/.test(lastWord) ||
+    /^(?:fat|seeds|juices?|crisp|thin)?$/.test(lastWord) ||
+    /\b(?:until|into)\b/.test(text) ||
     (/(?:ed|ly|en|ing|off|on)$/.test(lastWord) && !guessIngredient(lastWord))
   );
 }
@@ -118,13 +114,18 @@ export function listFurtherNames(description: string, mainName: string): string[
   const { mainText } = splitBrackets(description);
   const segments = splitSegments(mainText.replace(DIGRESSION_PATTERN, ''));
   const foodIndex = segments.findIndex((segment) => guessIngredient(segment) !== null);
+  // The walnuts of "almonds, walnuts or pecans" and the peanut of "corn, peanut or olive oil" are alternatives.
+  const hasSharedEnding = guessIngredient(segments[foodIndex] ?? '')?.id !== guessIngredient(mainName)?.id;
+  const isAlternative = (name: string): boolean =>
+    OR_PATTERN.test(mainText) &&
+    (hasSharedEnding ||
+      guessIngredient(name)?.group === guessIngredient(mainName)?.group ||
+      (isInGroup(name, PROTEIN_GROUPS) && isInGroup(mainName, PROTEIN_GROUPS)));
   const isFurtherFood = (name: string): boolean => {
     const words = name.split(' ');
     if (!guessIngredient(name)) return words.length <= 2 && words.every(hasUnknownWord);
-    const ingredient = resolveIngredient(name);
-    // In "almonds, walnuts or pecans" the walnuts are an alternative.
-    const isAlternative = OR_PATTERN.test(mainText) && ingredient?.group === guessIngredient(mainName)?.group;
-    return ingredient !== null && !isAlternative && !isInClass(name, [mainName]) && !isInClass(mainName, [name]);
+    const isRestated = isInClass(name, [mainName]) || isInClass(mainName, [name]);
+    return resolveIngredient(name) !== null && !isAlternative(name) && !isRestated;
   };
   return segments
     .slice(foodIndex < 0 ? segments.length : foodIndex + 1)

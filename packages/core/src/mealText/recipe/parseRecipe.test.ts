@@ -45,6 +45,20 @@ describe('ingredient lines', () => {
     ['2 (100 g) cans cooked chicken', 'cooked chicken', 200],
     ['1 (2 kg) chicken', 'whole chicken', 1190],
     ['100 g butter or olive oil', 'butter', 100],
+    ['1lb 2oz butter', 'butter', 510],
+    ['500g/1lb 2oz butter', 'butter', 500],
+    ['125 g | 4.5 oz butter', 'butter', 125],
+    ['500 g 93/7 ground beef', '93% lean ground beef', 500],
+    ['Eggs - 3 (large)', 'eggs', 150],
+    ['Eggs - 2 nos', 'eggs', 100],
+    ['3 (1 ounce) chocolate squares', 'chocolate squares', 85],
+    ['48 wonton wrappers (12-oz package)', 'wonton wrappers', 340],
+    ['8 (6-inch) flour tortillas', 'flour tortillas', 225],
+    ['400 g can chickpeas, drained', 'chickpeas', 240],
+    ['1 kg lamb or pork, trimmed of fat', 'lamb', 850],
+    ['100 g chicken, beef or vegetable stock', 'chicken stock', 100],
+    ['100 g bacon, cooked until crisp', 'bacon', 100],
+    ['1 kg beef bones', 'beef bones', 300],
     ['100 g Kraft refrigerated macaroni', 'macaroni', 100],
   ])('reads %j', (line, name, grams) => {
     expect(parseLines(line)).toEqual({ [name]: expect.closeTo(grams, 0) });
@@ -86,6 +100,28 @@ describe('amounts eaten', () => {
   it('counts all the oil of a cake or a pan', () => {
     expect(parseLines('300 g flour', '250 g oil').oil).toBe(250);
     expect(parseLines('300 g rice', '30 g oil, for frying').oil).toBe(30);
+  });
+
+  it.each([
+    ['Brown the beef and drain off the fat.', 300],
+    ['Brown the beef, but do not drain the fat.', 400],
+  ])('follows the method %j', (method, grams) => {
+    expect(parseLines('400 g ground beef', method)).toEqual({ 'ground beef': grams });
+  });
+
+  it('counts half the oil of a discarded marinade, and all other oil', () => {
+    const lines = ['20 g sesame oil', 'For the marinade', '60 g olive oil'];
+    expect(parseLines(...lines, 'Remove the meat and discard the marinade.')).toEqual({
+      'sesame oil': 20,
+      'olive oil': 30,
+    });
+    expect(parseLines(...lines)['olive oil']).toBe(60);
+  });
+
+  it('removes the skin of a chicken that is boiled, but not of one that is brined', () => {
+    const lines = ['1 (2 kg) chicken', '3 litres water'];
+    expect(Object.keys(parseLines(...lines))).toEqual(['chicken', 'water']);
+    expect(Object.keys(parseLines(...lines, '150 g salt'))).toContain('whole chicken');
   });
 
   it('subtracts bones', () => {
@@ -130,6 +166,18 @@ describe('servings', () => {
     ['Servings:\n6', 6],
     ['Yield: 8 servings', 8],
     ['Feeds six', 6],
+    ['Yield: 6 to 8', 6],
+    ['Makes 12', 12],
+    ['Muffins - makes 12', 12],
+    ['Makes 1 loaf (10 slices)', 10],
+    ['Cuts into 10 slices', 10],
+    ['Makes 24 (12 servings)', 12],
+    ['Yield: about 2 1/2 dozen cookies', 24],
+    ['Makes 48\nServing size: 6 straws', 8],
+    ['Makes 2 pies\nServes 12', 12],
+    ['Servings Per Recipe: 8', 8],
+    ['Creamy leek pasta for 6', 6],
+    ['Related: lasagna that serves 20\nServes 2', 2],
     ['Makes 2 dozen cookies', 24],
     ['Prep 10 mins | Serves 3', 3],
   ])('reads %j', (line, count) => {
@@ -147,6 +195,10 @@ describe('servings', () => {
 
   it('assumes that a short list of weighed foods is for one person', () => {
     expect(parseMealText('400 g steak, 300 g fries, 500 ml beer').servings).toEqual({ count: 1, source: 'assumed' });
+  });
+
+  it('does not divide a meal by the portions that one person ate', () => {
+    expect(assessText('lasagna, 2 portions, 200 ml coke').fatGrams).toBeCloseTo(2 * assessText('lasagna').fatGrams, 0);
   });
 
   it('prefers the servingCount option', () => {
@@ -173,6 +225,25 @@ describe('layout', () => {
     ['subheadings', RECIPE_TEXT.replace('1,5', 'For the sauce\n1,5').replace('400g', '## Base:\n400g')],
     ['a method without a heading', `${RECIPE_TEXT}\n${method}`],
     ['amounts on lines of their own', RECIPE_TEXT.replace(/(g|dl|tbsp) /g, '$1\n')],
+    ['one line with a title and a method', `Leek pasta (serves 4): ${INGREDIENT_LINES.join('; ')}. Boil the pasta.`],
+    ['inline bullets', RECIPE_TEXT.replaceAll('\n', ' • ')],
+    ['no separators', RECIPE_TEXT.replace(/(?<=[a-z])\n(?=\d)/g, ' ')],
+    ['lost line breaks', RECIPE_TEXT.replace(/(?<=[a-z])\n(?=\d)/g, '')],
+    [
+      'list numbers without a space',
+      `Serves 4\n${INGREDIENT_LINES.map((line, index) => `${index + 1}.${line}`).join('\n')}`,
+    ],
+    ['names first on one line', 'Serves 4\npasta 400g, double cream 1,5 dl, butter 2 tbsp, leeks 2\nSalt, to taste'],
+    [
+      'amounts below their names',
+      'Serves 4\npasta\n400g\ndouble cream\n1,5 dl\nbutter\n2 tbsp\n2 leeks\nSalt, to taste',
+    ],
+    ['notes on lines of their own', RECIPE_TEXT.replace(', sliced', '\nthinly sliced')],
+    ['a nutrition panel without a heading', `${RECIPE_TEXT}\nkcal 620\nFat 25g\nSaturates 14g\nSodium 300mg`],
+    [
+      "a site's menu, buttons and reviews",
+      `Ingredients\nBeef\nPork\nLeek pasta\n5 from 23 votes\nIngredients 1x 2x\nNutrition\nUS Customary - Metric\n${RECIPE_TEXT}\nCook Mode\nReviews (9)\n2 cups cheddar`,
+    ],
     ['one line', `${INGREDIENT_LINES.join('; ')}; serves 4`],
     [
       'a whole page',

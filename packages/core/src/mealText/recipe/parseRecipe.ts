@@ -1,17 +1,12 @@
-import { findDishByName } from '../../dishes';
-import { resolveIngredient } from '../../ingredients';
-import { type Component, guessIngredient, scaleComponents, sumGrams } from '../component';
-
-import { findSpellingCandidate, type SpellingCorrection } from '../spelling';
-import { isMassUnit } from '../units';
-
-import { getAbsorbedOilGrams, getEatenShare, isFryingBath, isWholeChicken, mentionsDeepFrying } from './eatenShare';
-import { extractIngredientName, listFurtherNames } from './ingredientName';
-import { getLineGrams, hasAmount } from './lineAmount';
-import { listMethodFoodLines } from './methodFoods';
+import { type Component, sumGrams } from '../component';
+import type { SpellingCorrection } from '../spelling';
+import { removeDiscardedFat } from './discardedFat';
 import type { FoodLine } from './foodLine';
+import { hasAmount } from './lineAmount';
+import { listMethodFoodLines } from './methodFoods';
+import { listRecipeEntries } from './recipeEntry';
 import { estimateServingCount } from './servings';
-import { listUnmeasuredComponents, listUnmeasuredNames } from './unmeasuredLine';
+import { listUnmeasuredComponents } from './unmeasuredLine';
 
 export type ParsedRecipe = {
   /** One serving. */
@@ -21,38 +16,21 @@ export type ParsedRecipe = {
 };
 
 const PER_SERVING_PATTERN = /^[^(]*\bper (?:person|serving|portion)\b/;
+/** A recipe with this many amounts gives one for everything that is cooked. */
+const MIN_FULLY_MEASURED_LINE_COUNT = 6;
 
-function correctSpelling(name: string, corrections: SpellingCorrection[]): string {
-  if (resolveIngredient(name)) return name;
-  return name.replace(/[a-z\u00df-\u024f']+/g, (typed) => {
-    const candidate = /^[a-z]+$/.test(typed) ? findSpellingCandidate(typed) : null;
-    if (candidate) corrections.push({ typed, corrected: candidate.word, isApplied: candidate.isConfident });
-    return candidate?.isConfident ? candidate.word : typed;
-  });
+/** Puts the lines without an amount that end an otherwise measured list under an implied "Toppings" subheading. */
+function markTrailingToppings(foodLines: readonly FoodLine[]): readonly FoodLine[] {
+  const amountIndexes = foodLines.flatMap(({ amount }, index) => (hasAmount(amount) ? index : []));
+  if (amountIndexes.length < MIN_FULLY_MEASURED_LINE_COUNT) return foodLines;
+  return foodLines.map((foodLine, index) =>
+    index > amountIndexes.at(-1)! ? { ...foodLine, subheading: foodLine.subheading ?? 'toppings' } : foodLine,
+  );
 }
 
-/** A food of the recipe with its total weight, if its lower-case `line` states one. */
-type RecipeEntry = Component & { line: string };
-
-function listEntries({ line: typedLine, amount }: FoodLine, corrections: SpellingCorrection[]): RecipeEntry[] {
-  const line = typedLine.toLowerCase();
-  if (!hasAmount(amount)) {
-    return listUnmeasuredNames(line).map((name) => ({ name: correctSpelling(name, corrections), line }));
-  }
-  const typedName = correctSpelling(extractIngredientName(amount.description) || line, corrections);
-  const name = isWholeChicken(typedName, amount.count, line) ? 'whole chicken' : typedName;
-  const dish = resolveIngredient(name) ? null : findDishByName(name);
-  const grams = getLineGrams(amount, dish ? null : guessIngredient(name));
-  if (dish) {
-    const portionCount = grams === null ? (amount.count ?? 1) : grams / sumGrams(dish.ingredients);
-    return scaleComponents(dish.ingredients, portionCount).map((component) => ({ ...component, line }));
-  }
-  const isWeighed = amount.measurements.some(({ unitId }) => isMassUnit(unitId));
-  return [
-    { name, portionGrams: grams === null ? undefined : grams * getEatenShare(name, line, isWeighed), line },
-    ...listFurtherNames(amount.description, name).map((furtherName) => ({ name: furtherName, line })),
-  ];
-}
+/** Tests for a line that repeats other lines: "or make drop biscuits", "dough from above". */
+const isCrossReference = ({ line, amount }: FoodLine): boolean =>
+  !hasAmount(amount) && /^or |\bfrom above\b/i.test(line);
 
 /**
  * Parses the ingredient lines of a recipe into one serving. Its method adds what the list leaves out. Without a
@@ -64,23 +42,18 @@ export function parseRecipe(
   statedServingCount: number | null,
 ): ParsedRecipe {
   const corrections: SpellingCorrection[] = [];
-  const isFriedRecipe = methodLines.some((line) => /\bfr(?:y|ying|yer)\b/i.test(line));
-  const allEntries = [...foodLines, ...listMethodFoodLines(methodLines, foodLines)].flatMap((foodLine) =>
-    listEntries(foodLine, corrections),
-  );
-  const entries = allEntries.filter(
-    ({ name, portionGrams, line }) => !isFryingBath(name, portionGrams, line, isFriedRecipe),
-  );
-  if (entries.length < allEntries.length || methodLines.some(mentionsDeepFrying)) {
-    const bathGrams = sumGrams(allEntries) - sumGrams(entries);
-    entries.push({ name: 'frying oil', portionGrams: getAbsorbedOilGrams(entries, bathGrams), line: '' });
-  }
+  const allLines = [
+    ...markTrailingToppings(foodLines.filter((foodLine) => !isCrossReference(foodLine))),
+    ...listMethodFoodLines(methodLines, foodLines),
+  ];
+  const listedEntries = allLines.flatMap((foodLine) => listRecipeEntries(foodLine, corrections));
+  const entries = removeDiscardedFat(listedEntries, methodLines);
 
   const servingCount = statedServingCount ?? estimateServingCount(entries);
   const servingGrams = sumGrams(entries) / servingCount;
-  const components = entries.flatMap(({ name, portionGrams, line }) =>
+  const components = entries.flatMap(({ name, portionGrams, line, subheading }) =>
     portionGrams === undefined
-      ? listUnmeasuredComponents(name, line, { servingCount, servingGrams })
+      ? listUnmeasuredComponents({ name, line, subheading }, { servingCount, servingGrams })
       : { name, portionGrams: PER_SERVING_PATTERN.test(line) ? portionGrams : portionGrams / servingCount },
   );
   return { components, servingCount, corrections };

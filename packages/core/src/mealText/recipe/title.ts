@@ -48,3 +48,10 @@ export function isTitleLine(firstLine: FoodLine, otherLines: readonly FoodLine[]
   const minMainGrams = sumGrams(dish.ingredients) * MIN_MAIN_INGREDIENT_SHARE;
   return dish.ingredients.some(({ name, portionGrams }) => portionGrams >= minMainGrams && isListed(name));
 }
+
+/** Returns the first of `preambleLines` that reads like the name of a dish and not like a menu item or a sentence. */
+export function findPageTitle(preambleLines: readonly string[]): string | undefined {
+  const isDishName = (line: string): boolean =>
+    /^\S+(?: \S+){1,9}$/.test(line) && !/[.!?]$/.test(line) && Boolean(guessIngredient(line) ?? findDish(line));
+  return preambleLines.find(isDishName) ?? preambleLines[0];
+}

@@ -1,6 +1,6 @@
 import { findDishByName } from '../../dishes';
 import { resolveIngredient } from '../../ingredients';
-import { type Component, guessIngredient, isInGroup } from '../component';
+import { type Component, guessIngredient, isInGroup, PROTEIN_GROUPS } from '../component';
 import { hasUnknownWord } from '../vocabulary';
 import { extractIngredientName } from './ingredientName';
 
@@ -13,6 +13,7 @@ const SUGGESTION_PORTION_SHARE = 0.25;
 /** In a batch of cookies or slices, a topping weighs at most this share of one piece. */
 const MAX_BATCH_TOPPING_SHARE = 0.05;
 const MIN_BATCH_SERVING_COUNT = 8;
+const SUGGESTION_PATTERN = /optional|if desired|to taste|toppings|\bserv(?:e|ing)\b/;
 
 /** Lists the foods of a lower-case line without an amount, such as "to serve: sour cream, chives and lime". */
 export function listUnmeasuredNames(line: string): string[] {
@@ -28,8 +29,7 @@ export function listUnmeasuredNames(line: string): string[] {
 
 /** Returns one serving of a food whose lower-case `line` gives no amount. */
 export function listUnmeasuredComponents(
-  name: string,
-  line: string,
+  { name, line, subheading }: { name: string; line: string; subheading: string },
   { servingCount, servingGrams }: { servingCount: number; servingGrams: number },
 ): readonly Component[] {
   const dish = resolveIngredient(name) ? null : findDishByName(name);
@@ -39,15 +39,17 @@ export function listUnmeasuredComponents(
   const limitGrams = (maxGrams: number): Component[] => [
     { name, portionGrams: Math.min(usualGrams ?? Infinity, maxGrams) },
   ];
-  if (/\bgreas(?:e|ing)\b|for (?:the )?(?:pan|tin|dish|bowl)\b/.test(line)) return limitGrams(GREASING_GRAMS);
-  if (/\b(?:garnish|dust|sprinkl|decorat|brush)/.test(line)) return limitGrams(GARNISH_GRAMS);
+  if (/\bgreas(?:e|ing)\b|for (?:the )?(?:pan|tin|dish|bowl)\b|\bfew drops\b/.test(line))
+    return limitGrams(GREASING_GRAMS);
+  if (/\b(?:garnish|dust|sprinkl|decorat|brush)/.test(`${subheading} ${line}`)) return limitGrams(GARNISH_GRAMS);
   if (usualGrams === undefined) return [{ name }];
 
-  const isSuggestion = /optional|if desired|toppings|\bserv(?:e|ing)\b/.test(line);
-  if (!isSuggestion && (servingCount === 1 || isInGroup(name, ['meat', 'poultry', 'fish', 'dish'])))
-    return limitGrams(usualGrams);
-  const toppingGrams = usualGrams * (isSuggestion ? SUGGESTION_PORTION_SHARE : TOPPING_PORTION_SHARE);
-  const isBatchTopping =
-    servingCount >= MIN_BATCH_SERVING_COUNT && servingGrams > 0 && !/pastry|crust|dough/.test(name);
+  const isSuggestion = SUGGESTION_PATTERN.test(line);
+  const isMainFood = servingCount === 1 || isInGroup(name, [...PROTEIN_GROUPS, 'dish']);
+  if (isMainFood && !isSuggestion) return limitGrams(usualGrams);
+  const isPastry = /pastry|crust|dough/.test(name);
+  const isOptional = isSuggestion || (SUGGESTION_PATTERN.test(subheading) && !isPastry && !isInGroup(name, ['bakery']));
+  const toppingGrams = usualGrams * (isOptional ? SUGGESTION_PORTION_SHARE : TOPPING_PORTION_SHARE);
+  const isBatchTopping = servingCount >= MIN_BATCH_SERVING_COUNT && servingGrams > 0 && !isPastry;
   return limitGrams(isBatchTopping ? Math.min(toppingGrams, servingGrams * MAX_BATCH_TOPPING_SHARE) : toppingGrams);
 }
