@@ -1,7 +1,17 @@
 import type { Page } from '@playwright/test';
 
+/** Sets the font scale that `useWindowDimensions` reports, and waits for the render. */
+function reportFontScale(page: Page, fontScale: number) {
+  return page.evaluate((scale) => {
+    document.documentElement.style.setProperty('--font-scale', String(scale));
+    visualViewport.dispatchEvent(new Event('resize'));
+    return new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  }, fontScale);
+}
+
 /** Scales text as a phone does at `fontScale`, up to each element's `maxFontSizeMultiplier`. Returns the undo function. */
 export async function scaleText(page: Page, fontScale: number) {
+  await reportFontScale(page, fontScale);
   const styleElement = await page.evaluateHandle((scale) => {
     // react-native-web drops the prop, so it is read from the React element.
     function getMaxMultiplier(element) {
@@ -15,11 +25,12 @@ export async function scaleText(page: Page, fontScale: number) {
       element.dataset.textIndex = index;
       return `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${factor}) !important; line-height: calc(${lineHeight} * ${factor}) !important }`;
     });
-    // A browser always reports a font scale of 1, so this applies what `ListRow` does on a phone.
-    rules.push('[data-testid="row-decoration"] { display: none !important }');
     return document.head.appendChild(Object.assign(document.createElement('style'), { textContent: rules.join('\n') }));
   }, fontScale);
-  return () => styleElement.evaluate((element) => element.remove());
+  return async () => {
+    await styleElement.evaluate((element) => element.remove());
+    await reportFontScale(page, 1);
+  };
 }
 
 /** Returns the visible texts that extend past the screen's sides outside a horizontal list. */

@@ -6,6 +6,7 @@ import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserDocuments } from './browserDocuments';
 import { browserNetwork } from './browserNetwork';
 import { browserPhotoFiles } from './browserPhotoFiles';
+import './fontScale';
 import { tesseractRecognizer } from './tesseractRecognizer';
 
 // Hides inactive tabs, as on a phone. Browsers default to leaving them focusable behind the active one.

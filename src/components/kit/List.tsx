@@ -54,10 +54,9 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
-  const decoration = leading ?? (icon && <IconTile icon={icon} tone={tone} />);
   const content = (
     <>
-      {decoration && !isTextLarge ? <View testID="row-decoration">{decoration}</View> : null}
+      {isTextLarge ? null : (leading ?? (icon && <IconTile icon={icon} tone={tone} />))}
       <Column gap="xxs" fill>
         <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'default'}>
           {title}
