@@ -1,8 +1,14 @@
 import { startAsNewUser } from './support/account';
 import { auditScreen } from './support/auditScreen';
-import { fetchServerRecords, getFieldValue, getPastTimestamp, startWithRecords } from './support/diary';
+import {
+  createEndedAttack,
+  fetchServerRecords,
+  getFieldValue,
+  getPastTimestamp,
+  startWithRecords,
+} from './support/diary';
 import { expect, test } from './support/fixtures';
-import { checkTypedMeal } from './support/meals';
+import { checkTypedMeal, createTypedMeal } from './support/meals';
 import { setStorageFull } from './support/storage';
 
 test('a result shows each flag with its reason and source, and Discard saves nothing', async ({ page }) => {
@@ -73,4 +79,16 @@ test('unknown food gets no dial and no number, and can be saved for later', asyn
   await auditScreen(page, 'meal-result-insufficient');
   await result.getByRole('button', { name: 'Save for later' }).click();
   await expect(page.getByTestId('recent-meals')).toContainText('Saved for later');
+});
+
+test('a food that the evidence points to is named although pain followed under half of its meals', async ({ page }) => {
+  const dayCounts = Array.from({ length: 60 }, (_, index) => index + 2);
+  await startWithRecords(page, {
+    meals: dayCounts.map((dayCount) =>
+      createTypedMeal(dayCount % 5 === 0 ? 'rice, shrimp' : 'rice, cod', getPastTimestamp(dayCount)),
+    ),
+    attacks: [5, 15, 25, 35, 45].map((dayCount) => createEndedAttack(getPastTimestamp(dayCount, '22:00'))),
+  });
+  const result = await checkTypedMeal(page, '100g prawns');
+  await expect(result.getByTestId('suspect-notice')).toContainText('Pain followed 5 of 12 meals');
 });

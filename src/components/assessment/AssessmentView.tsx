@@ -6,6 +6,7 @@ import { DisclaimerFooter } from '../meal';
 import { IngredientList } from './IngredientList';
 import { ScoreBreakdown } from './ScoreBreakdown';
 import { ScoreSummary, type AssessmentProps } from './ScoreSummary';
+import { SuspectNotice } from './SuspectNotice';
 
 /** A score with its reasons. `children` appear above the disclaimer. */
 export function AssessmentView({ children, ...props }: AssessmentProps & { children?: ReactNode }): ReactNode {
@@ -14,6 +15,7 @@ export function AssessmentView({ children, ...props }: AssessmentProps & { child
   return (
     <Column gap="section">
       {isHistoryPartial && <Notice kind="warning" message={t('assessment.partialHistory')} />}
+      <SuspectNotice ingredients={props.assessment.ingredients} />
       <ScoreSummary {...props} />
       <IngredientList {...props} />
       {props.assessment.status === 'scored' && <ScoreBreakdown assessment={props.assessment} />}

@@ -3,6 +3,11 @@ export const assessment = {
   checkingHistory: 'Checking this against your diary…',
   partialHistory:
     "Your diary hasn't fully downloaded to this phone, so this score may miss a trigger from older meals.",
+  suspect: {
+    title: 'Your diary points to {{name}}',
+    message:
+      "Pain followed {{painfulMealCount}} of {{mealCount}} meals with it. The score doesn't count that until you add it to your triggers in Patterns.",
+  },
   insufficient: {
     title: 'Not enough information',
     unrecognized: "Gallwise didn't recognise: {{names}}. It won't guess a score.",
