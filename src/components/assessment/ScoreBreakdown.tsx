@@ -16,6 +16,8 @@ function formatCap(cap: ScoreCap, isFatEstimated: boolean): string {
       return i18n.t(`assessment.breakdown.caps.${isFatEstimated ? 'estimatedHighFatProduct' : cap.kind}`, {
         grams: formatGrams(cap.fatPer100g),
       });
+    case 'missingIngredients':
+      return i18n.t('assessment.breakdown.caps.missingIngredients');
     default:
       return i18n.t(`assessment.breakdown.caps.${cap.kind}`, { name: cap.name });
   }

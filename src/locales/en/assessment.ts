@@ -76,6 +76,7 @@ export const assessment = {
       estimatedHighFatProduct: 'May be a high-fat food: up to about {{grams}} per 100 g',
       personalTrigger: 'Contains your trigger: {{name}}',
       unrecognizedIngredient: 'Not recognised: {{name}}',
+      missingIngredients: "No ingredient list, so triggers couldn't be checked",
     },
     score: 'Score',
     method: 'More about the score',

@@ -28,10 +28,11 @@ export function applyModifiers(
   modifiers: readonly Modifier[],
   statedFat: number | null,
 ): ModifiedFood {
-  const { id, parentIds, group, triggerClass, portionGrams, cupGrams, pieceGrams } = entry;
+  const { id, parentIds, sourceIds, group, triggerClass, portionGrams, cupGrams, pieceGrams } = entry;
   const food: ModifiedFood = {
     id,
     parentIds,
+    sourceIds,
     group,
     triggerClass,
     portionGrams,
@@ -71,7 +72,7 @@ export function listPhraseFoods(phrase: NounPhrase, tokens: readonly string[]): 
   return [...phrase.foods].reverse().map((entry, index) => {
     const isImitation = phrase.isPlantBased && (ANIMAL_GROUPS.includes(entry.group) || entry.id === 'butter');
     const baseEntry: LexiconEntry = isImitation
-      ? { ...entry, id: `plant-based ${entry.id}`, parentIds: [], group: 'legume', triggerClass: null }
+      ? { ...entry, id: `plant-based ${entry.id}`, parentIds: [], sourceIds: [], group: 'legume', triggerClass: null }
       : entry;
     return index === 0
       ? applyModifiers(baseEntry, phrase.modifiers, parseStatedFat(tokens, baseEntry))
@@ -100,7 +101,7 @@ export function combineFoods(
   }
   return {
     id: head.id,
-    name: [...head.modifierIds, head.id].join(' '),
+    name: head.modifierIds.length > 0 ? `${head.modifierIds.join(' ')} ${head.id}` : head.id,
     parentIds: head.parentIds,
     group: head.group,
     triggerClass,

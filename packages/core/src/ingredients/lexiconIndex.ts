@@ -33,6 +33,7 @@ export const getLexicon = createLazyGetter((): Lexicon => {
       const entry: LexiconEntry = {
         id,
         parentIds: splitList(definition.parents).filter((parentId) => parentId !== id),
+        sourceIds: splitList(definition.sources),
         group: definition.group,
         triggerClass: definition.triggerClass ?? null,
         fatPer100g: definition.fat,

@@ -8,7 +8,7 @@ import {
 } from './fatContent';
 import { getLexicon } from './lexiconIndex';
 import { memoizeByText } from './memoize';
-import { type NounPhrase, parseNounPhrases } from './parseName';
+import { addSources, type NounPhrase, parseNounPhrases } from './parseName';
 import { tokenizeName } from './tokenize';
 import type { FoodGroup, ResolvedIngredient } from './types';
 
@@ -36,11 +36,19 @@ export type IngredientMatch = {
   unknownWordCount: number;
 };
 
+/** Records the egg of "lysozyme from egg" as a source of the derivative that ends `phrase`. */
+function attachOrigin({ foods }: NounPhrase, origin: NounPhrase): void {
+  const head = foods[foods.length - 1];
+  if (head?.role === 'derivative') foods[foods.length - 1] = addSources(head, origin.foods);
+}
+
 /** Drops negated phrases, and origins unless nothing else names a food ("made from oats"). */
-function selectPhrases(phrases: NounPhrase[]): NounPhrase[] {
+function selectPhrases(phrases: NounPhrase[], namesSource: boolean): NounPhrase[] {
   const selectedPhrases: NounPhrase[] = [];
   let hasFood = false;
   for (const phrase of phrases) {
+    if (namesSource && hasFood && phrase.relation === 'origin')
+      attachOrigin(selectedPhrases[selectedPhrases.length - 1]!, phrase);
     // In "no salt tomatoes" only the first food is negated.
     const isNegated = phrase.relation === 'negation';
     if (isNegated ? hasFood || phrase.foods.length < 2 : phrase.relation === 'origin' && hasFood) continue;
@@ -50,33 +58,43 @@ function selectPhrases(phrases: NounPhrase[]): NounPhrase[] {
   return selectedPhrases;
 }
 
-function matchPhrases(allPhrases: NounPhrase[], tokens: readonly string[]): IngredientMatch {
-  const phrases = selectPhrases(allPhrases);
+function matchPhrases(allPhrases: NounPhrase[], tokens: readonly string[], normalizedName: string): IngredientMatch {
+  const phrases = selectPhrases(allPhrases, tokens.includes('from'));
   const headPhrase = phrases.find(({ foods }) => foods.length > 0);
-  // A phrase without a food describes the head: "chicken, fried".
-  const detachedModifiers = phrases.flatMap(({ foods, modifiers }) => (foods.length === 0 ? modifiers : []));
-  const hasUnknownHead = phrases.some((phrase) => phrase.hasUnknownHead);
-  const unknownWordCount = phrases.reduce((total, phrase) => total + phrase.unknownWordCount, 0);
+  const detachedModifiers: NounPhrase['modifiers'] = [];
+  let hasUnknownHead = false;
+  let unknownWordCount = 0;
+  for (const phrase of phrases) {
+    // A phrase without a food describes the head: "chicken, fried".
+    if (phrase.foods.length === 0) detachedModifiers.push(...phrase.modifiers);
+    hasUnknownHead ||= phrase.hasUnknownHead;
+    unknownWordCount += phrase.unknownWordCount;
+  }
   if (!headPhrase) {
     return {
       ingredient: null,
       confidence: 'partial',
       foods: [],
-      normalizedName: tokens.join(' '),
+      normalizedName,
       unknownWordCount,
-      modifierParentIds: detachedModifiers.flatMap(({ parentId }) => parentId ?? []),
+      modifierParentIds: detachedModifiers.map(({ parentId }) => parentId).filter((id) => id !== undefined),
       isNegated: !hasUnknownHead && allPhrases.some(({ foods }) => foods.length > 0),
     };
   }
   headPhrase.modifiers.push(...detachedModifiers);
 
-  const mentionedFoods = phrases.flatMap((phrase) => listPhraseFoods(phrase, phrase === headPhrase ? tokens : []));
+  const mentionedFoods: ModifiedFood[] = [];
+  for (const phrase of phrases) mentionedFoods.push(...listPhraseFoods(phrase, phrase === headPhrase ? tokens : []));
   const firstFood = mentionedFoods[0]!;
   // "cheese, cheddar" is cheddar.
   const subclassId = mentionedFoods.find(({ parentIds }) => parentIds.includes(firstFood.id))?.id;
   const subclass = subclassId && getLexicon().entriesById.get(subclassId);
   const head = subclass ? applyModifiers(subclass, headPhrase.modifiers, parseStatedFat(tokens, subclass)) : firstFood;
-  const components = mentionedFoods.filter(({ id }) => id !== head.id && id !== firstFood.id);
+  const components = mentionedFoods.filter(
+    ({ id, sourceIds }, index) =>
+      (id !== head.id && id !== firstFood.id) ||
+      (index > 0 && id === firstFood.id && sourceIds !== firstFood.sourceIds),
+  );
 
   const hasDishSuffix = phrases.some((phrase) => phrase.hasDishSuffix) && head.group !== 'bakery';
   const hasUnknownWord = hasUnknownHead || hasDishSuffix || phrases.some((phrase) => phrase.hasUnknownQualifier);
@@ -89,12 +107,12 @@ function matchPhrases(allPhrases: NounPhrase[], tokens: readonly string[]): Ingr
     foods: [head, ...components],
     modifierParentIds: [],
     isNegated: false,
-    normalizedName: tokens.join(' '),
+    normalizedName,
     unknownWordCount,
   };
 }
 
-const plainMatchesById = new Map<string, IngredientMatch>();
+const plainMatchesByKey = new Map<string, IngredientMatch>();
 
 function matchTokens(tokens: readonly string[]): IngredientMatch {
   const phrases = parseNounPhrases(tokens);
@@ -103,12 +121,13 @@ function matchTokens(tokens: readonly string[]): IngredientMatch {
   const isQualified =
     phrase.modifiers.length + phrase.unknownWordCount > 0 || phrase.isPlantBased || phrase.hasDishSuffix;
   if (phrases.length > 1 || phrase.foods.length !== 1 || isQualified || normalizedName.includes('%')) {
-    return matchPhrases(phrases, tokens);
+    return matchPhrases(phrases, tokens, normalizedName);
   }
   // Most names are one food with descriptors, and all such names of a food share one reading.
-  const { id } = phrase.foods[0]!;
-  if (!plainMatchesById.has(id)) plainMatchesById.set(id, matchPhrases(phrases, tokens));
-  const { ingredient, foods, modifierParentIds } = plainMatchesById.get(id)!;
+  const { id, sourceIds } = phrase.foods[0]!;
+  const key = sourceIds.length > 0 ? `${id} from ${sourceIds.join()}` : id;
+  if (!plainMatchesByKey.has(key)) plainMatchesByKey.set(key, matchPhrases(phrases, tokens, normalizedName));
+  const { ingredient, foods, modifierParentIds } = plainMatchesByKey.get(key)!;
   return {
     ingredient,
     confidence: 'certain',
@@ -120,12 +139,16 @@ function matchTokens(tokens: readonly string[]): IngredientMatch {
   };
 }
 
-export const matchIngredient: (name: string) => IngredientMatch = memoizeByText((name) => {
-  // Spellings of one name share its match.
+/** Returns `name` in lower case, without the compound that it is part of. */
+export function getBaseName(name: string): string {
   const separatorIndex = name.indexOf(PART_OF_SEPARATOR);
-  const baseName = (separatorIndex < 0 ? name : name.slice(0, separatorIndex)).toLowerCase();
-  return baseName === name ? matchTokens(tokenizeName(name)) : matchIngredient(baseName);
-});
+  return (separatorIndex < 0 ? name : name.slice(0, separatorIndex)).toLowerCase();
+}
+
+/** Equals `matchIngredient` for a result of `getBaseName`, such as cleaned label text. */
+export const matchBaseName = memoizeByText((baseName) => matchTokens(tokenizeName(baseName)));
+
+export const matchIngredient = memoizeByText((name) => matchBaseName(getBaseName(name)));
 
 /** Returns the lexicon's reading of `name`, or null if unknown words could hide fat, as in "chicken zorba". */
 export function resolveIngredient(name: string): ResolvedIngredient | null {

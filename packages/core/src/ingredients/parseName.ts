@@ -18,6 +18,7 @@ export type NounPhrase = {
 };
 
 const SHARED_HEADS = ['oil', 'stock', 'broth', 'bouillon', 'extract', 'flavor'];
+const REFINED_IDS = ['oil', 'cooking spray', 'shortening', 'starch', 'vinegar', 'lecithin', 'culture'];
 const UNKNOWN_TERM: Term = { kind: 'unknown' };
 const DESCRIPTOR_TERM: Term = { kind: 'descriptor' };
 
@@ -46,7 +47,7 @@ const E_NUMBER_RANGES = [
 
 function findUnlistedTerm(tokens: readonly string[], index: number): Term {
   const token = tokens[index]!;
-  const previousToken = tokens[index - 1];
+  const previousToken = index > 0 ? tokens[index - 1] : '';
   if ((previousToken === 'e' || previousToken === 'ins') && /^\d{3,4}$/.test(token)) {
     const id = E_NUMBER_RANGES.find(([limit]) => Number(token) < limit)?.[1] ?? 'additive';
     return { kind: 'food', entry: getLexicon().entriesById.get(id)! };
@@ -64,7 +65,8 @@ export function scanTermSpans(tokens: readonly string[]): TermSpan[] {
   if (tokens.length === 1)
     return [{ term: root.children!.get(tokens[0]!)?.term ?? findUnlistedTerm(tokens, 0), startIndex: 0, endIndex: 1 }];
   const bestSpans = new Array<TermSpan>(tokens.length);
-  const suffixCosts = new Array<number>(tokens.length + 1).fill(0);
+  const suffixCosts = new Array<number>(tokens.length + 1);
+  suffixCosts[tokens.length] = 0;
   for (let startIndex = tokens.length - 1; startIndex >= 0; startIndex--) {
     let node = root.children!.get(tokens[startIndex]!);
     const span = { term: node?.term ?? findUnlistedTerm(tokens, startIndex), startIndex, endIndex: startIndex + 1 };
@@ -83,7 +85,7 @@ export function scanTermSpans(tokens: readonly string[]): TermSpan[] {
     suffixCosts[startIndex] = cost;
   }
   const spans: TermSpan[] = [];
-  for (let span = bestSpans[0]; span; span = bestSpans[span.endIndex]) spans.push(span);
+  for (let index = 0; index < tokens.length; index = bestSpans[index]!.endIndex) spans.push(bestSpans[index]!);
   return spans;
 }
 
@@ -147,15 +149,36 @@ function isGenericNameOf(entry: LexiconEntry, { group }: LexiconEntry): boolean 
   );
 }
 
+/** Stock, extract and protein retain the food that they are made from; refined oil, starch and sugar do not. */
+function retainsSource(derivative: LexiconEntry, source: LexiconEntry): boolean {
+  // Onion flavoring is made from onions, while bacon flavoring imitates bacon.
+  if (derivative.id === 'flavoring') return source.group === 'vegetable';
+  return derivative.group !== 'sweet' && !REFINED_IDS.includes(derivative.id);
+}
+
+export function addSources(derivative: LexiconEntry, foods: readonly LexiconEntry[]): LexiconEntry {
+  const sourceIds = [...derivative.sourceIds];
+  for (const food of foods) {
+    const isPlainAdditive = food.group === 'additive' && food.parentIds.length === 0;
+    if (!isPlainAdditive && retainsSource(derivative, food)) sourceIds.push(food.id);
+    sourceIds.push(...food.sourceIds);
+  }
+  return sourceIds.length > 0 ? { ...derivative, sourceIds: [...new Set(sourceIds)] } : derivative;
+}
+
 function addFood(phrase: NounPhrase, entry: LexiconEntry): void {
-  const previous = phrase.foods[phrase.foods.length - 1];
+  const { foods } = phrase;
   phrase.hasUnknownQualifier ||= phrase.hasUnknownHead;
   phrase.hasUnknownHead = false;
-  if (previous && (isGenericNameOf(entry, previous) || previous === entry || previous.parentIds.includes(entry.id)))
+  if (foods.length === 0) {
+    phrase.foods = [entry];
     return;
-  if (entry.role === 'derivative') phrase.foods = [];
-  else if (previous && entry.parentIds.includes(previous.id)) phrase.foods.pop();
-  phrase.foods.push(entry);
+  }
+  const previous = foods[foods.length - 1]!;
+  if (isGenericNameOf(entry, previous) || previous.id === entry.id || previous.parentIds.includes(entry.id)) return;
+  if (entry.role === 'derivative') phrase.foods = [addSources(entry, foods)];
+  else if (entry.parentIds.includes(previous.id)) foods[foods.length - 1] = entry;
+  else foods.push(entry);
 }
 
 /** Groups the words of an ingredient name into noun phrases. */

@@ -2,6 +2,7 @@ import { PLURAL_ONLY_WORDS, SPELLING_VARIANTS } from './lexicon/spellingVariants
 import { createLazyGetter, memoizeByText } from './memoize';
 
 const TOKEN_PATTERN = /[a-z\u00df-\u1fff\u3040-\ud7ff]+|\d+(?:\.\d+)?%?|[,;:()&+/]/g;
+const PLAIN_WORDS_PATTERN = /^[a-z]+(?: [a-z]+){0,9}$/;
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 function stemWord(word: string): string {
@@ -35,6 +36,7 @@ export const normalizeWord = memoizeByText((word) => {
 
 /** Splits text into lower-case words without accents, numbers and separators. */
 export function splitWords(text: string): string[] {
+  if (PLAIN_WORDS_PATTERN.test(text)) return text.split(' ');
   let plainText = text.toLowerCase();
   if (NON_ASCII_PATTERN.test(plainText)) plainText = plainText.normalize('NFD').replace(/[\u0300-\u036f’]/g, '');
   return (plainText.includes("'") ? plainText.replaceAll("'", '') : plainText).match(TOKEN_PATTERN) ?? [];

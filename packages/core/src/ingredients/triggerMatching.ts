@@ -1,6 +1,7 @@
 import { MAX_TRIGGER_NAME_LENGTH } from '../schemas';
 import { HIGH_FAT_PER_100G } from './fatContent';
-import { matchIngredient, resolveIngredient } from './matchIngredient';
+import { getLexicon } from './lexiconIndex';
+import { getBaseName, type IngredientMatch, matchIngredient, resolveIngredient } from './matchIngredient';
 import { memoizeByText } from './memoize';
 import { splitWords, tokenizeName } from './tokenize';
 import type { FoodGroup } from './types';
@@ -48,30 +49,44 @@ function normalizeUnknownName(name: string): string {
     : text;
 }
 
-/** Lists the names under which an ingredient can be a trigger: its identity, then its classes and cooking method. */
-export const getTriggerNames = memoizeByText((ingredientName): readonly string[] => {
+function collectTriggerNames(ingredientName: string): Set<string> {
   const { confidence, foods, modifierParentIds, isNegated } = matchIngredient(ingredientName);
-  if (isNegated) return [];
-  const names = [...foods.flatMap(({ id, parentIds }) => [id, ...parentIds]), ...modifierParentIds];
-  if (confidence !== 'certain') names.unshift(normalizeUnknownName(ingredientName));
-  return [...new Set(names)].filter((name) => name !== '');
-});
+  const names = new Set<string>();
+  if (isNegated) return names;
+  const unknownName = confidence === 'certain' ? '' : normalizeUnknownName(getBaseName(ingredientName));
+  if (unknownName !== '') names.add(unknownName);
+  for (const { id, parentIds } of foods) {
+    names.add(id);
+    for (const parentId of parentIds) names.add(parentId);
+  }
+  for (const parentId of modifierParentIds) names.add(parentId);
+  return names;
+}
 
-/** Names with one reading share one set of keys. */
-const getIngredientKeys: (ingredientName: string) => ReadonlySet<string> = memoizeByText((ingredientName) => {
-  const { ingredient, foods } = matchIngredient(ingredientName);
-  const isSynonym = ingredient && ingredient.id !== ingredientName && matchIngredient(ingredient.id).foods === foods;
-  if (isSynonym) return getIngredientKeys(ingredient.id);
-  const keys = new Set(getTriggerNames(ingredientName));
-  for (const { group, fatPer100g, modifierIds } of foods) {
+/** Lists the names under which an ingredient can be a trigger: its identity, then its classes and cooking method. */
+export const getTriggerNames = memoizeByText((name): readonly string[] => [...collectTriggerNames(name)]);
+
+/** Names with one reading share their `foods` array. */
+const keysByReading = new WeakMap<IngredientMatch['foods'], ReadonlySet<string>>();
+
+function getIngredientKeys(ingredientName: string): ReadonlySet<string> {
+  const { foods } = matchIngredient(ingredientName);
+  const cachedKeys = keysByReading.get(foods);
+  if (cachedKeys) return cachedKeys;
+  const keys = collectTriggerNames(ingredientName);
+  for (const { group, fatPer100g, modifierIds, sourceIds } of foods) {
+    for (const sourceId of sourceIds) {
+      [sourceId, ...getLexicon().entriesById.get(sourceId)!.parentIds].forEach((id) => keys.add(id));
+    }
     const groupClassId = GROUP_CLASS_IDS[group];
     if (groupClassId) keys.add(groupClassId);
     if (fatPer100g > HIGH_FAT_PER_100G && group !== 'seasoning' && group !== 'additive') keys.add('fatty food');
     modifierIds.forEach((id) => keys.add(id));
   }
   if (keys.has('fried food')) keys.add('fried').add('fatty food');
+  keysByReading.set(foods, keys);
   return keys;
-});
+}
 
 /** Keys that an ingredient must all have to match the trigger; null if the lexicon lacks the trigger. */
 const getRequiredKeys = memoizeByText((triggerName): readonly string[] | null => {
@@ -107,16 +122,22 @@ export function matchesDishTrigger(title: string, triggerName: string): boolean 
   return isDish && matchesTrigger(title, triggerName);
 }
 
+function filterMatches(ingredientName: string, triggerNames: readonly string[]): string[] {
+  return triggerNames.filter((triggerName) => matchesTrigger(ingredientName, triggerName));
+}
+
 /** Returns a memoized function that lists which of `triggerNames` match an ingredient. */
 export function createTriggerMatcher(triggerNames: readonly string[]): (ingredientName: string) => readonly string[] {
   const lexiconNames = triggerNames.filter((name) => getRequiredKeys(name));
   const otherNames = triggerNames.filter((name) => !getRequiredKeys(name));
-  const matchesByKeys = new WeakMap<ReadonlySet<string>, string[]>();
-  return memoizeByText((ingredientName) => {
-    const isMatch = (triggerName: string): boolean => matchesTrigger(ingredientName, triggerName);
-    const keys = getIngredientKeys(ingredientName);
-    let matches = matchesByKeys.get(keys);
-    if (!matches) matchesByKeys.set(keys, (matches = lexiconNames.filter(isMatch)));
-    return otherNames.length > 0 ? matches.concat(otherNames.filter(isMatch)) : matches;
-  });
+  const matchesByReading = new WeakMap<IngredientMatch['foods'], readonly string[]>();
+  const listLexiconMatches = (ingredientName: string): readonly string[] => {
+    const { foods } = matchIngredient(ingredientName);
+    let matches = matchesByReading.get(foods);
+    if (!matches) matchesByReading.set(foods, (matches = filterMatches(ingredientName, lexiconNames)));
+    return matches;
+  };
+  return otherNames.length === 0
+    ? listLexiconMatches
+    : memoizeByText((name) => listLexiconMatches(name).concat(filterMatches(name, otherNames)));
 }

@@ -36,6 +36,8 @@ type EntryProperties = {
   group: FoodGroup;
   /** Comma-separated ids of the direct parent classes. */
   parents?: string;
+  /** Comma-separated ids of foods that this one is made from without being a kind of them: pork for lard. */
+  sources?: string;
   triggerClass?: TriggerClass | null;
   /** Grams in a usual portion. */
   portion: number;
@@ -44,7 +46,7 @@ type EntryProperties = {
   /** Grams in one counted unit: an egg, a slice, a clove. */
   piece?: number;
   /**
-   * How the entry combines with a food named before it. A `derivative` discards it ("corn oil" is not corn), and a
+   * How the entry combines with a food named before it. A `derivative` replaces it ("corn oil" is not corn), and a
    * `generic` entry yields to it ("cumin seed" is cumin).
    */
   role?: 'derivative' | 'generic';
@@ -68,6 +70,8 @@ export type LexiconEntry = {
   id: string;
   /** All ancestor classes, nearest first. */
   parentIds: readonly string[];
+  /** Foods that this one is made from. They match triggers, and add no fat. */
+  sourceIds: readonly string[];
   group: FoodGroup;
   triggerClass: TriggerClass | null;
   fatPer100g: number;
@@ -77,7 +81,7 @@ export type LexiconEntry = {
   role?: EntryProperties['role'];
 };
 
-export type ResolvedIngredient = Omit<LexiconEntry, 'role'> & {
+export type ResolvedIngredient = Omit<LexiconEntry, 'role' | 'sourceIds'> & {
   /** Canonical name with its modifiers, such as "fried shrimp". */
   name: string;
   /** Ids of the modifiers that `fatPer100g` includes. */

@@ -1,7 +1,7 @@
 import { HIGH_FAT_PER_100G } from '../ingredients';
 import type { Food, TriggerWeight } from '../schemas';
 import { assessIngredients } from './assessIngredients';
-import type { AssessedIngredient, Assessment, ScoreCap, ScoreDeduction } from './assessment';
+import type { AssessedIngredient, Assessment, ScoreCap, ScoredAssessment, ScoreDeduction } from './assessment';
 import { createFoodFromMeal, createFoodFromProduct, type MealInput, type ProductInput } from './createFood';
 import { measureMeal } from './measureMeal';
 import { type MeasuredFood, roundToTenth } from './measurement';
@@ -52,14 +52,17 @@ function listTriggerCaps(ingredients: readonly AssessedIngredient[]): ScoreCap[]
   return trigger ? [{ kind: 'personalTrigger', maxScore: MAX_CAUTION_SCORE, name: trigger.name }] : [];
 }
 
-function listUnrecognizedCaps(food: MeasuredFood, title: string, hasTriggers: boolean): ScoreCap[] {
-  const name =
-    food.ingredients.length === 0
-      ? title
-      : food.ingredients.find(({ isMain, isRecognized }) => isMain && !isRecognized)?.input.name;
-  if (name === undefined) return [];
-  const maxScore = food.isFatEstimated || hasTriggers ? MAX_CAUTION_SCORE : MAX_PARTLY_KNOWN_SCORE;
-  return [{ kind: 'unrecognizedIngredient', maxScore, name }];
+function listUnknownContentCaps(
+  { ingredients, isFatEstimated }: MeasuredFood,
+  hasLabel: boolean,
+  hasTriggers: boolean,
+): ScoreCap[] {
+  const maxScore = isFatEstimated || hasTriggers ? MAX_CAUTION_SCORE : MAX_PARTLY_KNOWN_SCORE;
+  const name = ingredients.find(({ isMain, isRecognized }) => isMain && !isRecognized)?.input.name;
+  if (name !== undefined) return [{ kind: 'unrecognizedIngredient', maxScore, name }];
+  // An ingredient without a share is eaten with the package, and says nothing of its contents.
+  const isListMissing = hasLabel && ingredients.every(({ input }) => input.sharePercent === undefined);
+  return isListMissing ? [{ kind: 'missingIngredients', maxScore }] : [];
 }
 
 /** Scores `food` for a user with the personal `triggers`. docs/scoring.md describes the method. */
@@ -74,10 +77,10 @@ export function assessFood(food: Food, triggers: readonly TriggerWeight[]): Asse
   const caps = [
     ...listFatCaps(measured),
     ...listTriggerCaps(ingredients),
-    ...listUnrecognizedCaps(measured, food.title, triggers.length > 0),
+    ...listUnknownContentCaps(measured, food.label !== undefined, triggers.length > 0),
   ].filter(({ maxScore }) => maxScore < formulaScore);
   const score = Math.min(formulaScore, ...caps.map(({ maxScore }) => maxScore));
-  return {
+  const assessment: ScoredAssessment = {
     status: 'scored',
     score,
     formulaScore,
@@ -87,8 +90,9 @@ export function assessFood(food: Food, triggers: readonly TriggerWeight[]): Asse
     ingredients,
     deductions,
     caps,
-    ...(measured.label && { label: measured.label }),
   };
+  if (measured.label) assessment.label = measured.label;
+  return assessment;
 }
 
 export function assessMeal(meal: MealInput, triggers: readonly TriggerWeight[]): Assessment {

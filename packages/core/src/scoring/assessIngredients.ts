@@ -5,29 +5,29 @@ import { type MeasuredIngredient, roundToTenth } from './measurement';
 import { GENERAL_REASONS } from './text/generalReasons';
 import { formatPersonalReason } from './text/personalReasons';
 
-type TriggerMatcher = { key: string; listMatchedNames: (ingredientName: string) => readonly string[] };
+type TriggerMatcher = { triggerNames: string[]; listMatchedNames: (ingredientName: string) => readonly string[] };
 
 let lastMatcher: TriggerMatcher | undefined;
 
 /** A user's triggers seldom change, so the matches for the latest list of names are cached. */
 function getTriggerMatcher(triggers: readonly TriggerWeight[]): TriggerMatcher {
-  const triggerNames = triggers.map(({ name }) => name);
-  const key = JSON.stringify(triggerNames);
-  if (lastMatcher?.key !== key) {
-    lastMatcher = {
-      key,
-      listMatchedNames: createTriggerMatcher(triggerNames),
-    };
+  if (
+    lastMatcher?.triggerNames.length !== triggers.length ||
+    lastMatcher.triggerNames.some((name, index) => name !== triggers[index]!.name)
+  ) {
+    const triggerNames = triggers.map(({ name }) => name);
+    lastMatcher = { triggerNames, listMatchedNames: createTriggerMatcher(triggerNames) };
   }
   return lastMatcher;
 }
 
 function addFlag(assessed: AssessedIngredient, { triggerClass }: MeasuredIngredient): void {
   const triggers = assessed.matchedTriggers.sort((first, second) => second.weight - first.weight);
-  const sentences = [
-    triggers.find(({ source }) => source !== 'learned'),
-    triggers.find(({ source }) => source === 'learned'),
-  ].flatMap((trigger) => (trigger ? formatPersonalReason(trigger) : []));
+  const declaredTrigger = triggers.find(({ source }) => source !== 'learned');
+  const learnedTrigger = triggers.find(({ source }) => source === 'learned');
+  const sentences: string[] = [];
+  if (declaredTrigger) sentences.push(formatPersonalReason(declaredTrigger));
+  if (learnedTrigger) sentences.push(formatPersonalReason(learnedTrigger));
   if (triggerClass) {
     assessed.triggerClass = triggerClass;
     sentences.push(GENERAL_REASONS[triggerClass].text);
@@ -63,16 +63,16 @@ export function assessIngredients(
   triggers: readonly TriggerWeight[],
 ): AssessedIngredient[] {
   const { listMatchedNames } = getTriggerMatcher(triggers);
+  const isMatched = (matchName: string): boolean => listMatchedNames(matchName).length > 0;
+  const filterTriggers = ({ matchNames, dishTitle }: MeasuredIngredient): TriggerWeight[] =>
+    triggers.filter(
+      ({ name }) =>
+        matchNames.some((matchName) => listMatchedNames(matchName).includes(name)) ||
+        (dishTitle !== undefined && matchesDishTrigger(dishTitle, name)),
+    );
   return ingredients.map((measured) => {
     const { matchNames, dishTitle } = measured;
-    const matchedNames =
-      matchNames.length === 1 ? listMatchedNames(matchNames[0]!) : matchNames.flatMap(listMatchedNames);
-    if (matchedNames.length === 0 && dishTitle === undefined) return assessIngredient(measured, []);
-    return assessIngredient(
-      measured,
-      triggers.filter(
-        ({ name }) => matchedNames.includes(name) || (dishTitle !== undefined && matchesDishTrigger(dishTitle, name)),
-      ),
-    );
+    const canMatch = dishTitle !== undefined || matchNames.some(isMatched);
+    return assessIngredient(measured, canMatch ? filterTriggers(measured) : []);
   });
 }

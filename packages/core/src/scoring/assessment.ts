@@ -27,6 +27,7 @@ export type ScoreCap = { maxScore: number } & (
   | { kind: 'highFatProduct'; fatPer100g: number }
   | { kind: 'personalTrigger'; name: string }
   | { kind: 'unrecognizedIngredient'; name: string }
+  | { kind: 'missingIngredients' }
 );
 
 /** Facts about a packaged food that the result screen must disclose. */

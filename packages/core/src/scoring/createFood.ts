@@ -1,6 +1,5 @@
 import { matchIngredient } from '../ingredients';
 import { getFatLevelPer100g } from '../ingredients/fatLevel';
-import { resolveLabelIngredient } from '../ingredients/label/labelItem';
 import { type LabelIngredient, parseLabel } from '../ingredients/label/parseLabel';
 import {
   type Food,
@@ -48,10 +47,10 @@ function addImpliedMeat(productName: string, ingredientsText: string): string {
   return `${meat?.id ?? 'processed meat'}, ${ingredientsText.replace(/^ingredients:/i, '')}`;
 }
 
-function createPartInput({ name, sharePercent, isTrace }: LabelIngredient): IngredientInput {
+function createPartInput({ name, sharePercent, isTrace, ingredient }: LabelIngredient): IngredientInput {
   const input: IngredientInput = {
     name,
-    fatLevel: getFatLevelPer100g(resolveLabelIngredient(name)?.fatPer100g ?? 0),
+    fatLevel: getFatLevelPer100g(ingredient?.fatPer100g ?? 0),
     sharePercent: Math.min(100, Math.round(sharePercent * 100) / 100),
   };
   if (isTrace) input.isLabelTrace = true;

@@ -6,6 +6,8 @@ import {
   CLAIM_PATTERN,
   CONTAINS_PATTERN,
   HEADING_PATTERN,
+  PANEL_KEYWORDS,
+  STATEMENT_KEYWORDS,
   STATEMENT_PATTERN,
   TRACE_PATTERN,
   TRAILING_PANEL_PATTERN,
@@ -15,7 +17,9 @@ import {
 export const TRACE_MARKER = '§';
 
 const ENTITY_TEXT = new Map(Object.entries({ amp: '&', lt: '<', apos: "'", '#39': "'" }));
-const PLAIN_TEXT_PATTERN = /^[a-zA-Z\d #%'(),./:-]*$/;
+const MAX_KEYWORD_OFFSET = 50;
+const LEADING_ADVICE_PATTERN = /^(?:(?:keep|store|refrigerate)\b[^.,]{0,60}\.|\([^(),]{0,60}\) ?:)/;
+const PLAIN_TEXT_PATTERN = /^[a-zA-Z\d #%'(),./:;-]*$/;
 
 function joinLines(text: string): string {
   const joinedText = text.replace(/([a-z])-[ \t]*\r?\n\s*(?=[a-z])/g, '$1');
@@ -37,7 +41,7 @@ function normalizeCharacters(rawText: string): string {
     .replace(/[^!-\uffff]+/g, ' ');
 }
 
-/** A rewrite is skipped unless the text includes one of its `keywords`; that test is far cheaper than its pattern. */
+/** Each match of `pattern` includes one of `keywords`, at most `MAX_KEYWORD_OFFSET` characters from its start. */
 type Rewrite = { keywords: string[]; pattern: RegExp; replacement: string };
 
 const REWRITES: Rewrite[] = [
@@ -57,11 +61,31 @@ const REWRITES: Rewrite[] = [
     pattern: CLAIM_PATTERN,
     replacement: '',
   },
-  { keywords: ['.'], pattern: /^(?:keep|store|refrigerate)\b[^.,]{0,60}\./, replacement: '' },
+  { keywords: ['ed in:'], pattern: /\b(fried|cooked) in:/g, replacement: '$1 in' },
+  // A bracket that follows an item names its contents, unlike the allergen statement that follows the list.
+  {
+    keywords: ['(contain', '(from', '(includes'],
+    pattern: /([a-z] ?\()(?:contains|from|includes):? (?=[a-z, ]{0,30}\b(?:milk|dairy|eggs?|pork|beef|fish|shrimp)\b)/g,
+    replacement: '$1',
+  },
 ];
 
+const STATEMENT_REMOVAL: Rewrite = { keywords: STATEMENT_KEYWORDS, pattern: STATEMENT_PATTERN, replacement: '' };
+
+/** A substring search is far cheaper than a pattern, so the pattern runs only from the first keyword on. */
+function applyRewrite(text: string, { keywords, pattern, replacement }: Rewrite): string {
+  let firstIndex = text.length;
+  for (let position = 0; position < keywords.length; position++) {
+    const index = text.indexOf(keywords[position]!);
+    if (index >= 0 && index < firstIndex) firstIndex = index;
+  }
+  if (firstIndex === text.length) return text;
+  const startIndex = Math.max(0, text.lastIndexOf(' ', firstIndex - MAX_KEYWORD_OFFSET));
+  return text.slice(0, startIndex) + text.slice(startIndex).replace(pattern, replacement);
+}
+
 function removeTrailingPanel(text: string): string {
-  const index = text.search(TRAILING_PANEL_PATTERN);
+  const index = PANEL_KEYWORDS.some((keyword) => text.includes(keyword)) ? text.search(TRAILING_PANEL_PATTERN) : -1;
   if (index < 0) return text;
   // In "(adds no calories), palm oil" the list continues.
   const isBracketed =
@@ -88,11 +112,8 @@ export const isAllergenList = memoizeByText(
 
 /** Reduces label text to its ingredient list, in lower case and with `TRACE_MARKER` before traces. */
 export function cleanLabelText(rawText: string): string {
-  let text = normalizeCharacters(rawText);
-  for (const { keywords, pattern, replacement } of REWRITES) {
-    if (keywords.some((keyword) => text.includes(keyword))) text = text.replace(pattern, replacement);
-  }
-  text = extractLists(text).replace(STATEMENT_PATTERN, '');
+  const rewrittenText = REWRITES.reduce(applyRewrite, normalizeCharacters(rawText)).replace(LEADING_ADVICE_PATTERN, '');
+  const text = applyRewrite(extractLists(rewrittenText), STATEMENT_REMOVAL);
   return text.includes('contain')
     ? text.replace(CONTAINS_PATTERN, (_, list: string, offset: number) =>
         offset > 0 && isAllergenList(list) ? '' : `,${list}`,

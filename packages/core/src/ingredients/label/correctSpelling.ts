@@ -16,6 +16,11 @@ const OCR_CONFUSIONS = [
   ['m', 'rn'],
 ] as const;
 
+/** One edit after the first letter leaves the start or the end of a word intact. */
+function listWordShapes(word: string): string[] {
+  return [word.slice(0, 3), `${word.charAt(0)}-${word.slice(-2)}`];
+}
+
 const getVocabulary = createLazyGetter(() => {
   const words = new Set<string>();
   const addWords = (node: PhraseNode): void =>
@@ -26,14 +31,14 @@ const getVocabulary = createLazyGetter(() => {
   addWords(getPhraseTrie());
   const wordsByShape = new Map<string, string[]>();
   for (const word of words) {
-    const shape = `${word.charAt(0)}${word.length}`;
-    if (!wordsByShape.get(shape)?.push(word)) wordsByShape.set(shape, [word]);
+    for (const shape of listWordShapes(word)) if (!wordsByShape.get(shape)?.push(word)) wordsByShape.set(shape, [word]);
   }
   return { words, wordsByShape };
 });
 
 /** Tells whether one insertion, deletion, substitution or transposition turns `first` into `second`. */
 function isOneEditApart(first: string, second: string): boolean {
+  if (Math.abs(first.length - second.length) > 1) return false;
   let index = 0;
   while (index < first.length && first[index] === second[index]) index++;
   if (first.length > second.length) return first.slice(index + 1) === second.slice(index);
@@ -57,13 +62,11 @@ const findCorrection = memoizeByText((word): string | null => {
     if (word.length > MIN_PART_LENGTH && words.has(normalizeWord(transposed))) return transposed;
   }
   if (word.length < MIN_EDIT_WORD_LENGTH || /ed$|[^a-z]/.test(word)) return null;
-  const [prefix, suffix] = [stem.slice(0, 3), stem.slice(-2)];
-  const candidates = [-1, 0, 1]
-    .flatMap((lengthChange) => wordsByShape.get(`${word.charAt(0)}${stem.length + lengthChange}`) ?? [])
-    .filter(
-      (candidate) => (candidate.startsWith(prefix) || candidate.endsWith(suffix)) && isOneEditApart(stem, candidate),
-    );
-  if (candidates.length === 1) return candidates[0]!;
+  const candidates = new Set<string>();
+  for (const shape of listWordShapes(stem)) {
+    wordsByShape.get(shape)?.forEach((candidate) => isOneEditApart(stem, candidate) && candidates.add(candidate));
+  }
+  if (candidates.size === 1) return [...candidates][0]!;
   for (let index = MIN_PART_LENGTH; index <= word.length - MIN_PART_LENGTH; index++) {
     const parts = [word.slice(0, index), word.slice(index)];
     if (parts.every((part) => words.has(normalizeWord(part)))) return parts.join(' ');

@@ -23,13 +23,15 @@ function isMinorIngredient({ id, group, portionGrams }: ResolvedIngredient): boo
 
 /** Dried fruit, cooked rice and oat drinks have only a little oil: "water, oats, rapeseed oil". */
 function isMinorOil(items: readonly LabelItem[], index: number): boolean {
-  if (index > 2 || !LIQUID_OIL_IDS.includes(items[index]!.ingredient!.id)) return false;
+  if (index > 2 || !LIQUID_OIL_IDS.includes(items[index]!.food.ingredient!.id)) return false;
   const precedingIds = items
     .slice(0, index)
-    .map(({ ingredient }) => ingredient?.id ?? '')
+    .map(({ food }) => food.ingredient?.id ?? '')
     .sort()
     .join('+');
-  return /^(?:(?:\w+berry|cherry|raisin|prune)(?:\+sugar)?|(?:oats|rice|brown rice)\+water)$/.test(precedingIds);
+  return /^(?:(?:apple juice\+)?(?:\w+berry|cherry|raisin|prune)(?:\+sugar)?|(?:oats|rice|brown rice)\+water|oat milk)$/.test(
+    precedingIds,
+  );
 }
 
 /** Converts stated percentages to shares of the product, 0 where none is stated. */
@@ -53,7 +55,7 @@ function listUnstatedShares(
   let boundedCount = 0;
   let limit = totalPercent;
   let isMinor = false;
-  items.forEach(({ ingredient, isTrace }, index) => {
+  items.forEach(({ food: { ingredient }, isTrace }, index) => {
     // An unknown item is taken to be like the one before it.
     if (ingredient) isMinor = index > 0 && (isMinorIngredient(ingredient) || isMinorOil(items, index));
     if (statedShares[index]! > 0) {

@@ -1,10 +1,12 @@
 import { MAX_INGREDIENT_NAME_LENGTH } from '../../schemas';
-import { matchIngredient } from '../matchIngredient';
-import { memoizeByText } from '../memoize';
-import type { ResolvedIngredient } from '../types';
+import { type IngredientMatch, matchBaseName, matchIngredient } from '../matchIngredient';
+import type { FoodGroup, ResolvedIngredient } from '../types';
 
 /** These words end a name, so an unknown word after them is noise: "balsamic vinegar IGP". */
-const FINAL_ID_PATTERN = /(?:water|flour|vinegar|syrup|juice|starch|glucose)$/;
+const FINAL_ID_PATTERN = /(?:water|flour|vinegar|syrup|juice|starch|glucose|chili|^tea)$/;
+/** A scientific name may follow a plant or a fish: "catfish ictalurus punctatus". */
+const LATIN_ENDING_PATTERN = /\w{3}(?:[alnrt]us|[alnrtv]um|[lnrs]is|ii|ica)$/;
+const SPECIES_GROUPS: readonly FoodGroup[] = ['fish', 'fruit', 'seasoning', 'vegetable'];
 /** With more unknown words, a name is garbled text in which a food occurs by chance. */
 const MAX_UNKNOWN_WORD_COUNT = 3;
 /** An unknown plant is still known to be lean by the part of it that is named: "kuzu root". */
@@ -16,20 +18,48 @@ const PLANT_SUFFIXES = [
 const ABBREVIATION_PATTERN = /(?:^|[ (])(?:[a-ek]|fd&c|bh[at]|tbhq|edta|msg|ins)(?=[\d,)]|$| \d| (?:red|yellow|blue))/g;
 
 /** On a label an unknown qualifier is a variety or an origin, because any added fat is listed separately. */
-export function resolveLabelIngredient(name: string): ResolvedIngredient | null {
-  const { ingredient, confidence, unknownWordCount } = matchIngredient(name);
+function resolveMatch(
+  name: string,
+  { ingredient, confidence, unknownWordCount }: IngredientMatch,
+): ResolvedIngredient | null {
   if (unknownWordCount > MAX_UNKNOWN_WORD_COUNT) return null;
   if (!ingredient) {
     const plantId = PLANT_SUFFIXES.find(([pattern]) => pattern.test(name))?.[1];
     return plantId ? matchIngredient(plantId).ingredient : null;
   }
-  return confidence !== 'partial' || ingredient.group === 'additive' || FINAL_ID_PATTERN.test(ingredient.id)
-    ? ingredient
-    : null;
+  const isIdentified =
+    confidence !== 'partial' ||
+    ingredient.group === 'additive' ||
+    FINAL_ID_PATTERN.test(ingredient.id) ||
+    (SPECIES_GROUPS.includes(ingredient.group) && LATIN_ENDING_PATTERN.test(name));
+  return isIdentified ? ingredient : null;
+}
+
+export function resolveLabelIngredient(name: string): ResolvedIngredient | null {
+  return resolveMatch(name, matchIngredient(name));
 }
 
 /** Gives a lower-case name sentence case, with capitals for vitamins and additive codes. */
-export const formatLabelName = memoizeByText((name) => {
+function formatLabelName(name: string): string {
   const text = name.replace(ABBREVIATION_PATTERN, (abbreviation) => abbreviation.toUpperCase());
   return (text.charAt(0).toUpperCase() + text.slice(1)).slice(0, MAX_INGREDIENT_NAME_LENGTH).trim();
-});
+}
+
+/** All that depends only on the name of a label's item, so that one cache lookup serves the whole parser. */
+export type LabelFood = {
+  /** Lower-case name. */
+  name: string;
+  displayName: string;
+  normalizedName: string;
+  ingredient: ResolvedIngredient | null;
+};
+
+export function createLabelFood(name: string): LabelFood {
+  const match = matchBaseName(name);
+  return {
+    name,
+    displayName: formatLabelName(name),
+    normalizedName: match.normalizedName,
+    ingredient: resolveMatch(name, match),
+  };
+}

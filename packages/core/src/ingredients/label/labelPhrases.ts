@@ -20,35 +20,41 @@ const ALLERGEN_WORDS = `milk dairy lactose eggs? soya? soy(?:a)?beans? wheat glu
 export const ALLERGEN_WORD_PATTERN = new RegExp(`^(?:${ALLERGEN_WORDS.split(/\s+/).join('|')})$`);
 export const CONTAINS_PATTERN = /\b(?:product )?contains?\b:?((?:[^.;()]|\([^.()]{0,80}\)){0,200})/g;
 
-const STATEMENT_OPENINGS = [
-  'ma?y (?:also )?contains?',
-  '(?:peut contenir|puede contener|contient|contiene)',
-  '(?:can|could|might) contain',
-  '(?:contains )?traces? (?:amounts )?of(?! lime)',
-  'allerg(?:y|ens?|ies)',
-  'for allergens',
-  'does not contain',
-  'free from',
-  '(?:not |un)?suitable for',
-  '(?:made|produced|manufactured|processed|packed|packaged|prepared) (?:in|on|by|for) (?:an?|the|shared|equipment|facilit\\w+)',
-  '(?:distributed|manufactured|imported|certified organic) (?:by|for)',
-  'origin(?: of|:)',
-  'this (?:\\w+ )?(?:product|food|item)',
-  'phenylketonurics?',
-  'adds an? (?:trivial|negligible|dietarily|insignificant)',
-  '(?:a )?dietarily insignificant',
-  '(?:ingredients? )?not (?:found )?in regular',
-  'not a significant source',
-  'dietary advice',
-  '(?:mix|ingredients|proportions?) may vary',
-  '(?:prepared|made) with \\d+ ?g',
-  '(?:although|whilst|while) (?:every|extra|great|we)',
-  'caution',
-  'warning',
-];
+const FACILITY = '(?:in|on|by|for) (?:an?|the|shared|equipment|facilit\\w+)';
+/** Patterns by a keyword that each of their matches includes. */
+const STATEMENT_OPENINGS = {
+  ' contain': '(?:ma?y(?: also)?|can|could|might|does not) contains?',
+  contie: 'contien[te]',
+  ' conten': 'peut contenir|puede contener',
+  trace: '(?:contains )?traces? (?:amounts )?of(?! lime)',
+  llerg: 'allerg(?:y|ens?|ies|[eè]nes)|for allergens',
+  'free from': 'free from',
+  'suitable for': '(?:not |un)?suitable for',
+  'made ': `made (?:${FACILITY}|with \\d+ ?g)`,
+  produced: `produced ${FACILITY}`,
+  processed: `processed ${FACILITY}`,
+  pack: `pack(?:ag)?ed ${FACILITY}`,
+  prepared: `prepared (?:${FACILITY}|with \\d+ ?g)`,
+  manufactured: `manufactured (?:${FACILITY}|by|for)`,
+  distributed: 'distributed (?:by|for)',
+  imported: 'imported (?:by|for)',
+  'certified organic': 'certified organic (?:by|for)',
+  origin: 'origin(?: of|:)',
+  'this ': 'this (?:\\w+ )?(?:product|food|item)',
+  ketonuric: 'phenylketonurics?',
+  'adds a': 'adds an? (?:trivial|negligible|dietarily|insignificant)',
+  dietar: '(?:a )?dietarily insignificant|dietary advice',
+  'not ': '(?:ingredients? )?not (?:found )?in regular|not a significant source',
+  vary: '(?:mix|ingredients|proportions?) may vary',
+  although: 'although (?:every|extra|great|we)',
+  whil: 'whil(?:e|st) (?:every|extra|great|we)',
+  caution: 'caution',
+  warning: 'warning',
+};
+export const STATEMENT_KEYWORDS = Object.keys(STATEMENT_OPENINGS);
 /** A statement runs to the end of its sentence or of its enclosing bracket. */
 export const STATEMENT_PATTERN = new RegExp(
-  String.raw`\b(?=[a-z])(?:${STATEMENT_OPENINGS.join('|')})\b(?:[^.()]|\.\d|\([^.()]{0,200}\)){0,400}`,
+  String.raw`\b(?=[a-z])(?:${Object.values(STATEMENT_OPENINGS).join('|')})\b(?:[^.()]|\.\d|\([^.()]{0,200}\)){0,400}`,
   'g',
 );
 const CLAIM_OPENINGS = [
@@ -65,6 +71,27 @@ export const CLAIM_PATTERN = new RegExp(
   String.raw`\b(?:containing )?(?:${CLAIM_OPENINGS.join('|')})\b(?:[^.,;()]|\.\d){0,80}`,
   'g',
 );
-/** Opens a panel that follows the ingredient list on a package. */
-export const TRAILING_PANEL_PATTERN =
-  /\b(?=[a-z.])(?:nutrition(?:al)? (?:facts|information|values|declaration)|\. nutrition\b|(?:total|saturated) fat|calories|valeurs? nutriti|glucides|mati[eè]res grasses \(g|kcal|daily value|amount per|typical values|serving size|storage\b|store (?:in|at|cool)|keep (?:refrigerated|frozen|in a|cool)|refrigerate after|best before|use by|(?:cooking|heating) instructions|directions\b|net w(?:eigh)?t|once opened|www\.)/;
+/** Patterns that open a panel after the ingredient list, by a keyword that each of their matches includes. */
+const PANEL_OPENINGS = {
+  nutriti: 'nutrition(?:al)? (?:facts|information|values|declaration)|\\. nutrition\\b|valeurs? nutriti',
+  'total fat': 'total fat',
+  'saturated fat': 'saturated fat',
+  calories: 'calories',
+  glucides: 'glucides',
+  'grasses (g': 'mati[eè]res grasses \\(g',
+  kcal: 'kcal',
+  value: 'daily value|typical values',
+  'amount per': 'amount per',
+  'serving size': 'serving size',
+  stor: 'storage\\b|store (?:in|at|cool)',
+  'keep ': 'keep (?:refrigerated|frozen|in a|cool)',
+  'refrigerate after': 'refrigerate after',
+  'best before': 'best before',
+  'use by': 'use by',
+  ctions: '(?:cooking|heating) instructions|directions\\b',
+  'net w': 'net w(?:eigh)?t',
+  'once opened': 'once opened',
+  'www.': 'www\\.',
+};
+export const PANEL_KEYWORDS = Object.keys(PANEL_OPENINGS);
+export const TRAILING_PANEL_PATTERN = new RegExp(String.raw`\b(?:${Object.values(PANEL_OPENINGS).join('|')})`);

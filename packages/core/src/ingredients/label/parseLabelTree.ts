@@ -1,10 +1,11 @@
 import { matchIngredient, resolveIngredient } from '../matchIngredient';
+import { memoizeByText } from '../memoize';
 import { TRACE_MARKER } from './cleanLabelText';
 import { translateLabelItem } from './translateLabelItem';
 
 export type LabelNode = { text: string; percent?: number; isTrace: boolean; children: LabelNode[] };
 
-type Cursor = { parts: string[]; index: number };
+type Cursor = { parts: string[]; index: number; unclosedBracketCount: number };
 
 /** Deeper brackets are read as separators, which bounds the recursion. */
 const MAX_DEPTH = 6;
@@ -13,12 +14,16 @@ const DELIMITER_PATTERN = new RegExp(`([(),;:!${TRACE_MARKER}]|\\.(?!\\d))`);
 const PERCENT_PATTERN =
   /(\d{1,3}(?:\.\d{1,3})?) ?%(?! ?(?:milk ?fat|fat\b|lean|reduced|low ?fat|less|acidity|cacao|cocoa solids))/;
 
-function createNode(rawText: string, isTrace: boolean): LabelNode {
-  const match = rawText.includes('%') ? PERCENT_PATTERN.exec(rawText) : null;
-  const text = (match ? rawText.replace(match[0], ' ').replace(/ {2,}/g, ' ') : rawText).trim();
-  const percent = Number(match?.[1]);
-  // "100% corn flour" claims purity, and says nothing of the share.
-  return { text, percent: percent > 0 && percent < 100 ? percent : undefined, isTrace, children: [] };
+function createNode(text: string, isTrace: boolean): LabelNode {
+  const node: LabelNode = { text, percent: undefined, isTrace, children: [] };
+  const match = text.includes('%') ? PERCENT_PATTERN.exec(text) : null;
+  if (match) {
+    const percent = Number(match[1]);
+    node.text = text.replace(match[0], ' ').replace(/ {2,}/g, ' ').trim();
+    // "100% corn flour" claims purity, and says nothing of the share.
+    if (percent > 0 && percent < 100) node.percent = percent;
+  }
+  return node;
 }
 
 function attachBracket(owner: LabelNode, nodes: LabelNode[]): void {
@@ -33,16 +38,21 @@ function attachBracket(owner: LabelNode, nodes: LabelNode[]): void {
 }
 
 /** A heading that names an additive class governs one item; any other heading opens a section ("Filling:"). */
-function isSectionHeading(node: LabelNode): boolean {
-  const group = matchIngredient(translateLabelItem(node.text) ?? node.text).ingredient?.group;
+const isSectionHeading = memoizeByText((text) => {
+  const group = matchIngredient(translateLabelItem(text) ?? text).ingredient?.group;
   return group !== 'additive' && group !== 'fat' && group !== 'seasoning';
-}
+});
 
 function isAdjectiveWithRemark({ text, children }: LabelNode): boolean {
   return children.length === 1 && !matchIngredient(text).ingredient && !resolveIngredient(children[0]!.text);
 }
 
-function parseList(cursor: Cursor, depth: number, isInheritedTrace: boolean): LabelNode[] {
+/** Tells whether a lost closing bracket belongs before `delimiter`: at a full stop, or after the note on an additive. */
+function isImpliedBracketEnd(delimiter: string, owner: LabelNode): boolean {
+  return delimiter === '.' || (delimiter === ',' && matchIngredient(owner.text).ingredient?.group === 'additive');
+}
+
+function parseList(cursor: Cursor, depth: number, isInheritedTrace: boolean, owner?: LabelNode): LabelNode[] {
   const rootNodes: LabelNode[] = [];
   let siblings = rootNodes;
   let isTrace = isInheritedTrace;
@@ -54,15 +64,20 @@ function parseList(cursor: Cursor, depth: number, isInheritedTrace: boolean): La
     const part = cursor.parts[cursor.index++]!.trim();
     if (part === '') continue;
     if (part === ')' && depth > 0) break;
+    if (cursor.unclosedBracketCount > 0 && owner && isImpliedBracketEnd(part, owner)) {
+      cursor.unclosedBracketCount--;
+      cursor.index--;
+      break;
+    }
     if (part === '(' && depth < MAX_DEPTH) {
-      const nodes = parseList(cursor, depth + 1, isTrace);
+      const nodes = parseList(cursor, depth + 1, isTrace, lastNode);
       if (lastNode) attachBracket(lastNode, nodes);
       else nodes.forEach((node) => siblings.push(node));
     } else if (part === TRACE_MARKER) {
       isTrace = true;
       lastNode = undefined;
     } else if (part === ':' && lastNode && lastNode === siblings[siblings.length - 1]) {
-      if (!isSectionHeading(lastNode)) {
+      if (!isSectionHeading(lastNode.text)) {
         classHeading = lastNode;
       } else if (lastNode.children.length === 0) {
         rootNodes.push(siblings.pop()!);
@@ -92,7 +107,14 @@ function parseList(cursor: Cursor, depth: number, isInheritedTrace: boolean): La
   return rootNodes;
 }
 
+function countOccurrences(text: string, symbol: string): number {
+  let count = 0;
+  for (let index = text.indexOf(symbol); index >= 0; index = text.indexOf(symbol, index + 1)) count++;
+  return count;
+}
+
 /** Parses the output of `cleanLabelText` into nested items. Unbalanced brackets are tolerated. */
 export function parseLabelTree(cleanText: string): LabelNode[] {
-  return parseList({ parts: cleanText.split(DELIMITER_PATTERN), index: 0 }, 0, false);
+  const unclosedBracketCount = countOccurrences(cleanText, '(') - countOccurrences(cleanText, ')');
+  return parseList({ parts: cleanText.split(DELIMITER_PATTERN), index: 0, unclosedBracketCount }, 0, false);
 }

@@ -1,21 +1,22 @@
 import { MAX_INGREDIENT_NAME_LENGTH } from '../../schemas';
 import { DISH_SUFFIX_PATTERN } from '../lexicon/grammar';
-import { matchIngredient } from '../matchIngredient';
+import { matchBaseName } from '../matchIngredient';
 import { memoizeByText } from '../memoize';
-import { isOilSource, parseNounPhrases, scanTermSpans, type TermSpan } from '../parseName';
+import { isOilSource, parseNounPhrases, scanTermSpans } from '../parseName';
 import { normalizeWord, splitWords, tokenizeName } from '../tokenize';
-import type { LexiconEntry, ResolvedIngredient } from '../types';
+import type { LexiconEntry } from '../types';
 import { correctSpelling } from './correctSpelling';
-import { resolveLabelIngredient } from './labelItem';
+import { createLabelFood, type LabelFood } from './labelItem';
 import type { LabelNode } from './parseLabelTree';
 import { translateLabelItem } from './translateLabelItem';
 
 export type LabelItem = Pick<LabelNode, 'percent' | 'isTrace'> & {
-  name: string;
-  ingredient: ResolvedIngredient | null;
-  children: LabelItem[];
+  food: LabelFood;
+  children: readonly LabelItem[];
 };
 
+const UNNAMED_FOOD: LabelFood = { name: '', displayName: '', normalizedName: '', ingredient: null };
+const NO_ITEMS: readonly LabelItem[] = [];
 /** No single name holds this many foods in a row, so its commas are missing. */
 const MIN_RUN_ON_FOOD_COUNT = 4;
 const FINAL_WORDS = ['oil', 'salt', 'water', 'flour', 'starch', 'sugar'];
@@ -42,7 +43,7 @@ function splitAtBoundaries(text: string): string[] {
   );
   const ranges: [number, number][] = [];
   let startIndex = 0;
-  let lastFood: (TermSpan & { entry: LexiconEntry }) | undefined;
+  let lastFood: { entry: LexiconEntry; endIndex: number } | undefined;
   let hasContent = false;
   for (const span of spans) {
     const { term } = span;
@@ -57,7 +58,7 @@ function splitAtBoundaries(text: string): string[] {
         ranges.push([startIndex, lastFood.endIndex]);
         startIndex = lastFood.endIndex;
       }
-      lastFood = { ...span, entry: term.entry };
+      lastFood = { entry: term.entry, endIndex: span.endIndex };
     } else if (term.kind !== 'descriptor' && term.kind !== 'unknown' && term.kind !== 'modifier') {
       lastFood = undefined;
     }
@@ -74,26 +75,32 @@ function splitAtBoundaries(text: string): string[] {
 
 /** True for text that names nothing to eat: "organic", "to preserve freshness", "gluten free", "12". */
 function isRemark(text: string): boolean {
-  const { ingredient, isNegated } = matchIngredient(text);
-  if (isNegated || FAT_CONTENT_PATTERN.test(text)) return true;
-  if (PURPOSE_PATTERN.test(text))
+  const { ingredient, isNegated } = matchBaseName(text);
+  if (isNegated || (text.includes('%') && FAT_CONTENT_PATTERN.test(text))) return true;
+  if (PURPOSE_PATTERN.test(text)) {
+    // "A preservative" is a purpose, while "a blend of onions" is a food.
+    if (ingredient && ingredient.group !== 'additive' && /^an? /.test(text)) return false;
     return !ingredient?.triggerClass || (ingredient.isExactMatch && text.includes('from '));
+  }
+  if (ingredient) return false;
   // A bare "filling" or "chocolate flavored coating" is an unknown food.
-  if (ingredient || tokenizeName(text).some((token) => DISH_SUFFIX_PATTERN.test(token))) return false;
-  return !parseNounPhrases(tokenizeName(text)).some(
+  const tokens = tokenizeName(text);
+  if (tokens.some((token) => DISH_SUFFIX_PATTERN.test(token))) return false;
+  return !parseNounPhrases(tokens).some(
     ({ hasUnknownHead, relation }) => hasUnknownHead && relation !== 'origin' && relation !== 'negation',
   );
 }
 
 /** Translates a name with unknown words, or corrects its spelling if that changes what it is understood as. */
 function repairName(text: string): string {
-  const original = matchIngredient(text);
+  const original = matchBaseName(text);
   if (original.unknownWordCount === 0) return text;
   const translation = translateLabelItem(text);
-  if (translation !== null || (original.ingredient?.group === 'additive' && original.confidence === 'certain'))
-    return translation ?? text;
+  // Many chemical names differ from the English by one letter: "carbonato".
+  if (translation !== null) return correctSpelling(translation);
+  if (original.ingredient?.group === 'additive' && original.confidence === 'certain') return text;
   const correctedText = correctSpelling(text);
-  const corrected = matchIngredient(correctedText);
+  const corrected = matchBaseName(correctedText);
   const isSameFood =
     original.ingredient?.name === corrected.ingredient?.name && original.foods.length === corrected.foods.length;
   return isSameFood && original.confidence !== 'partial' ? text : correctedText;
@@ -101,11 +108,11 @@ function repairName(text: string): string {
 
 function listItemNames(rawText: string): string[] {
   const text = rawText.replace(
-    /^(?:[^a-z0-9\u00c0-\uffff]|(?:and|or|with|made (?:with|from|of)|including|includes(?: the)?|containing|consists? of|of|in) )+/,
+    /^(?:[^a-z0-9\u00c0-\uffff]|(?:and|or|with|made (?:with|from|of)|including|includes(?: the)?|containing|consists? of|of|in an?|in) )+/,
     '',
   );
   if (
-    matchIngredient(text).ingredient?.isExactMatch &&
+    matchBaseName(text).ingredient?.isExactMatch &&
     !/ (?:and|&|with) |\w (?:sugar|salt|water)\b|(?:oil|butter) |\w \w+ oil|(?: \S+){4}/.test(text)
   ) {
     return isRemark(text) ? [] : [text];
@@ -115,19 +122,17 @@ function listItemNames(rawText: string): string[] {
     .filter((name) => !/^[a-z]{0,2}$/.test(name) && !isRemark(name));
 }
 
-const listNamedFoods = memoizeByText((text) =>
-  listItemNames(text).map((name) => ({ name, ingredient: resolveLabelIngredient(name) })),
-);
+const listNamedFoods = memoizeByText((text) => listItemNames(text).map(createLabelFood));
 
-function isBareOilSource(name: string): boolean {
-  return !/s$/.test(name) && isOilSource(tokenizeName(name));
-}
+const isBareOilSource = memoizeByText((name) => !name.endsWith('s') && isOilSource(tokenizeName(name)));
+
+const matchOilChoice = memoizeByText((text) => /^(.{0,60}?) ?(\bor|\band|&) (.{2,60} oil)s?$/.exec(text));
 
 /** Joins "corn, canola or soybean oil", which commas and "and" have split, into one item. */
 function mergeOilChoices(nodes: LabelNode[]): LabelNode[] {
   const mergedNodes: LabelNode[] = [];
   for (const node of nodes) {
-    const match = node.text.includes(' oil') ? /^(.{0,60}?) ?(\bor|\band|&) (.{2,60} oil)s?$/.exec(node.text) : null;
+    const match = node.text.includes(' oil') ? matchOilChoice(node.text) : null;
     const firstSource = match?.[1] ?? '';
     if (!match || (firstSource === '' ? match[2] !== 'or' : !isBareOilSource(firstSource))) {
       mergedNodes.push(node);
@@ -147,17 +152,15 @@ function mergeOilChoices(nodes: LabelNode[]): LabelNode[] {
 export function splitLabelItems(nodes: LabelNode[]): LabelItem[] {
   const items: LabelItem[] = [];
   mergeOilChoices(nodes).forEach(({ text, percent, isTrace, children: childNodes }) => {
-    const children = childNodes.length > 0 ? splitLabelItems(childNodes) : [];
+    const children = childNodes.length > 0 ? splitLabelItems(childNodes) : NO_ITEMS;
     const foods = listNamedFoods(text);
-    if (foods.length === 0 && children.length > 0)
-      items.push({ name: '', ingredient: null, percent, isTrace, children });
+    if (foods.length === 0 && children.length > 0) items.push({ food: UNNAMED_FOOD, percent, isTrace, children });
     for (let index = 0; index < foods.length; index++) {
       items.push({
-        name: foods[index]!.name,
-        ingredient: foods[index]!.ingredient,
+        food: foods[index]!,
         percent: index === 0 ? percent : undefined,
         isTrace,
-        children: index === foods.length - 1 ? children : [],
+        children: index === foods.length - 1 ? children : NO_ITEMS,
       });
     }
   });

@@ -6,7 +6,8 @@ export const ADDITIVES: LexiconSection[] = [
     defaults: { group: 'additive', role: 'derivative', fat: 0, portion: 0.5, cup: 200 },
     entries: {
       flavoring: `essence, vanillin, smoke, distillate, essential oil, lemon oil, orange oil, lime oil, citrus oil, peppermint oil,
-        mint oil, spearmint oil, spice oil, oil of peppermint, rose water, rosewater, orange blossom water,
+        mint oil, spearmint oil, spice oil, cinnamon oil, clove oil, dill oil, bergamot oil,
+        oil of peppermint, rose water, rosewater, orange blossom water,
         orange flower water, menthol, quinine, maltol, diacetyl`,
       extract: 'extractive, oleoresin, infusion',
       coloring: `caramel color, plain caramel, ammonia caramel, annatto, annato, achiote, carotene, carotenal, apocarotenal,
@@ -62,8 +63,8 @@ export const ADDITIVES: LexiconSection[] = [
     entries: {
       maltodextrin: { fat: 0, aliases: 'dextrin, polydextrose' },
       fiber: 'inulin, oligofructose, oligosaccharide, fructooligosaccharide, psyllium, chicory root, fructan',
-      protein: { fat: 3, aliases: 'isolate' },
-      'soy protein': { fat: 3.4, parents: 'soy' },
+      protein: { fat: 3 },
+      'soy protein': { fat: 3.4, parents: 'soy', aliases: 'soy isolate' },
       'milk protein': { fat: 1.5, parents: 'dairy', aliases: 'casein, caseinate' },
       whey: { fat: 1.1, parents: 'dairy', aliases: 'whey protein, permeate, milk permeate' },
       lactose: { fat: 0, parents: 'dairy', aliases: 'milk sugar' },

@@ -5,7 +5,7 @@ export const BRAND_NAMES: LexiconSection[] = [
   {
     defaults: {
       group: 'sweet',
-      parents: 'chocolate',
+      parents: 'milk chocolate',
       triggerClass: 'chocolate',
       fat: 25,
       portion: 45,
@@ -13,17 +13,20 @@ export const BRAND_NAMES: LexiconSection[] = [
       piece: 45,
     },
     entries: {
-      snickers: { fat: 24, portion: 50, piece: 50, parents: 'chocolate, peanut' },
+      snickers: { fat: 24, portion: 50, piece: 50, parents: 'milk chocolate, peanut' },
       'mars bar': { fat: 17, portion: 50, piece: 50, aliases: 'milky way' },
       twix: { portion: 50, piece: 50 },
       'kit kat': { fat: 26, aliases: 'kitkat' },
-      "reese's": { fat: 30, parents: 'chocolate, peanut' },
+      "reese's": { fat: 30, parents: 'milk chocolate, peanut' },
       "m&m's": { fat: 23, aliases: 'maltesers' },
-      bounty: { fat: 26, portion: 57, piece: 57, parents: 'chocolate, coconut', aliases: 'almond joy' },
-      cadbury: { fat: 30, aliases: 'cadbury dairy milk, dairy milk bar, bar of dairy milk, galaxy, toblerone, lindt' },
+      bounty: { fat: 26, portion: 57, piece: 57, parents: 'milk chocolate, coconut', aliases: 'almond joy' },
+      cadbury: {
+        fat: 30,
+        aliases: 'cadbury dairy milk, dairy milk, dairy milk bar, bar of dairy milk, galaxy, toblerone, lindt',
+      },
       'kinder bueno': { fat: 37 },
       'ferrero rocher': { fat: 43, portion: 37, piece: 12.5, aliases: 'lindor' },
-      'jaffa cake': { fat: 8, portion: 36, piece: 12 },
+      'jaffa cake': { fat: 8, parents: 'chocolate', portion: 36, piece: 12 },
     },
   },
   {

@@ -29,6 +29,11 @@ export const DAIRY: LexiconSection[] = [
           'dry milk, dried milk, powdered milk, dry whole milk, dried whole milk, whole milk powder, full cream milk powder, milk solids, whole milk solids, khoya',
       },
       milkshake: { fat: 5, portion: 350, aliases: 'milk shake, shake, ice cream soda, ice cream float' },
+      'protein shake': {
+        fat: 1.8,
+        portion: 330,
+        aliases: 'meal replacement shake, nutrition shake, nutritional shake',
+      },
       eggnog: { fat: 4.2, parents: 'milk, egg', aliases: 'egg nog' },
       custard: {
         fat: 4.6,
@@ -78,8 +83,9 @@ export const DAIRY: LexiconSection[] = [
         cup: 132,
         piece: 66,
         aliases:
-          'icecream, gelato, kulfi, sundae, soft serve, frozen custard, frozen dessert, frozen dairy dessert, ice cream bar, ice cream sandwich, dairy dessert, banana split',
+          'icecream, gelato, kulfi, soft serve, frozen custard, frozen dessert, frozen dairy dessert, ice cream bar, ice cream sandwich, dairy dessert',
       },
+      sundae: { fat: 10, portion: 230, cup: 180, parents: 'ice cream', aliases: 'banana split, knickerbocker glory' },
     },
   },
   {
@@ -148,6 +154,7 @@ export const DAIRY: LexiconSection[] = [
         portion: 66,
         piece: 33,
         parents: '',
+        sources: 'egg',
         aliases: 'albumen, albumin, egg albumen, egg albumin, egg substitute, dried egg white',
       },
       'dried egg': { fat: 41, portion: 10, cup: 85, aliases: 'egg powder, dried whole egg, powdered egg' },

@@ -23,7 +23,7 @@ const FORM = `powder, powdered, paste, puree, pulp, granule, granulated, crystal
   package, pouch, sachet, pot, portion, serving, side, mix, mixture, blend, medley, selection, base, solids, liquid, solution,
   preparation, product, substance, ingredient, derivative, food, filling, topping, coating, garnish, cluster, bite, ear,
   section, tidbit, aril, bud, cell, sap, fraction, trimmings, part, morsel, pit, spore, following, granular, cap, strand, branch, twist,
-  sliver, medallion, link, floweret, bottom, crush, square`;
+  sliver, medallion, link, floweret, bottom, crush, square, isolate, trim, tentacle, variety`;
 
 const QUALITY = `the, of, an, some, any, other, each, all, more, very, extra, super, large, small, medium, big, little, mini,
   baby, jumbo, giant, king, young, new, old, long, short, thin, thick, fine, coarse, flat, curly, soft, hard, firm, smooth,
@@ -46,7 +46,8 @@ const QUALITY = `the, of, an, some, any, other, each, all, more, very, extra, su
   petite, miniature, loose, simple, basic, favorite, your, choice, brand, commercial, deli, center cut, lump, elbow, shaped,
   fleshed, summer, winter, seasonal, micro, hothouse, kirby, fruity, full bodied, blackstrap, converted, tepid, cool,
   refrigerated, reserved, additional, unflavored, unsulfured, nonstick, non stick, pickling, decorating, sanding, sprouting,
-  roasting, stewing, slightly, readymade, multi, is, are, used, verde, individual, percent`;
+  roasting, stewing, slightly, readymade, multi, is, are, used, verde, individual, percent, love,
+  pdo, pgi, dop, igp, aop, alkaline, greatest first`;
 
 const ORIGIN = `american, british, english, scottish, irish, welsh, cornish, french, italian, spanish, greek, swiss, belgian,
   german, turkish, mexican, indian, thai, chinese, japanese, korean, vietnamese, asian, mediterranean, moroccan, cajun,

@@ -5,7 +5,8 @@ export const DRINKS: LexiconSection[] = [
     defaults: { group: 'drink', fat: 0, portion: 240, cup: 240 },
     entries: {
       water: 'ice, aqua, springwater, seltzer, club soda, soda water, brine, mineral water',
-      'coconut water': { fat: 0.2 },
+      'coconut water': { fat: 0.2, aliases: 'coconut juice' },
+      'birch water': 'birch sap',
       juice: { fat: 0.1, aliases: 'nectar, juice cocktail' },
       'orange juice': { fat: 0.2, parents: 'orange, juice', aliases: 'oj' },
       'apple juice': { fat: 0.1, parents: 'apple, juice', aliases: 'apple cider' },
@@ -32,11 +33,19 @@ export const DRINKS: LexiconSection[] = [
       'plant milk': {
         fat: 1.5,
         aliases:
-          'plant based milk, non dairy milk, nondairy milk, dairy free milk, nut milk, cashew milk, hemp milk, nutmilk',
+          'plant based milk, non dairy milk, nondairy milk, dairy free milk, nut milk, cashew milk, hemp milk, nutmilk, cashewmilk, hempmilk, flax milk, flaxmilk, hemp base, hemp nut base',
       },
-      'almond milk': { fat: 1.1, parents: 'plant milk, almond', aliases: 'almondmilk, almond drink' },
-      'oat milk': { fat: 2, parents: 'plant milk, oats', aliases: 'oatmilk, oat drink' },
-      'soy milk': { fat: 1.7, parents: 'plant milk, soy', aliases: 'soymilk, soy drink, soy milk powder' },
+      'almond milk': {
+        fat: 1.1,
+        parents: 'plant milk, almond',
+        aliases: 'almondmilk, almond drink, almond beverage, almond base',
+      },
+      'oat milk': { fat: 2, parents: 'plant milk, oats', aliases: 'oatmilk, oat drink, oat base' },
+      'soy milk': {
+        fat: 1.7,
+        parents: 'plant milk, soy',
+        aliases: 'soymilk, soy drink, soy beverage, soy base, soy milk powder',
+      },
       'rice milk': { fat: 1, parents: 'plant milk', aliases: 'horchata, rice milk powder' },
     },
   },
@@ -51,7 +60,7 @@ export const DRINKS: LexiconSection[] = [
       },
       beer: { portion: 355, aliases: 'ale, lager, stout, guinness, cider, porter' },
       spirits:
-        'vodka, gin, rum, whiskey, bourbon, brandy, cognac, tequila, mezcal, calvados, kirsch, liquor, armagnac, applejack, ouzo, grappa, pisco, aquavit, eau de vie',
+        'vodka, gin, rum, whiskey, bourbon, brandy, cognac, tequila, mezcal, calvados, kirsch, liquor, armagnac, applejack, ouzo, grappa, pisco, aquavit, moonshine, eau de vie',
       liqueur: {
         role: 'derivative',
         aliases:

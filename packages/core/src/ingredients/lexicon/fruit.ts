@@ -10,7 +10,7 @@ export const FRUIT: LexiconSection[] = [
         cup: 125,
         piece: 182,
         aliases:
-          'bramley, granny smith, applesauce, apple sauce, tart apple, tart green apple, golden delicious, gala, braeburn, fuji, mcintosh, honeycrisp, pink lady',
+          'bramley, granny smith, applesauce, apple sauce, tart apple, tart green apple, golden delicious, gala, braeburn, fuji, mcintosh, honeycrisp, pink lady, cripps pink',
       },
       pear: { fat: 0.1, piece: 178, aliases: 'anjou, bosc, bartlett, comice' },
       quince: { fat: 0.1 },
@@ -21,7 +21,12 @@ export const FRUIT: LexiconSection[] = [
       nectarine: '',
       apricot: { fat: 0.4, piece: 35 },
       plum: { piece: 66, aliases: 'damson, greengage, umeboshi' },
-      cherry: { fat: 0.2, piece: 8, aliases: 'maraschino, acerola, tart cherry, tart red cherry' },
+      cherry: {
+        fat: 0.2,
+        piece: 8,
+        aliases:
+          'maraschino, acerola, tart cherry, tart red cherry, pie cherry, montmorency, tart montmorency, morello',
+      },
       mango: { fat: 0.4, piece: 207 },
       pineapple: { fat: 0.1, piece: 84 },
       papaya: 'pawpaw',
@@ -35,7 +40,7 @@ export const FRUIT: LexiconSection[] = [
       persimmon: { fat: 0.2 },
       jackfruit: { fat: 0.6 },
       'tropical fruit':
-        'dragon fruit, dragonfruit, pitaya, star fruit, mangosteen, soursop, custard apple, baobab, lucuma',
+        'dragon fruit, dragonfruit, pitaya, star fruit, mangosteen, soursop, custard apple, baobab, lucuma, loquat, feijoa, cherimoya, sapote, mamey, guanabana, noni, camu camu, amla',
       ackee: { fat: 15 },
       rhubarb: { fat: 0.2, piece: 51 },
       fig: { portion: 50, piece: 40 },
@@ -64,7 +69,7 @@ export const FRUIT: LexiconSection[] = [
       berries: {
         role: 'generic',
         aliases:
-          'mulberry, boysenberry, huckleberry, lingonberry, aronia, barberry, goji, sea buckthorn, hawthorn, marionberry',
+          'mulberry, boysenberry, huckleberry, lingonberry, aronia, barberry, goji, sea buckthorn, hawthorn, mayhaw, tejocote, marionberry',
       },
       strawberry: { fat: 0.3, piece: 12 },
       raspberry: { fat: 0.7, cup: 123 },

@@ -75,7 +75,7 @@ export const GRAINS: LexiconSection[] = [
         piece: 18,
         parents: 'wheat',
         aliases:
-          'spaghetti, penne, macaroni, fettuccine, fettuccini, fettucine, linguine, linguini, tagliatelle, pappardelle, rigatoni, fusilli, farfalle, orzo, rotini, ziti, bucatini, orecchiette, conchiglie, ditalini, cavatappi, capellini, angel hair, gemelli, spaghettini, lasagna sheet, lasagna noodle, egg pasta, cavatelli, tagliolini, campanelle, perciatelli, mostaccioli, fregola, fideo, bow tie, penne rigate',
+          'spaghetti, penne, macaroni, fettuccine, fettuccini, fettucine, linguine, linguini, tagliatelle, pappardelle, rigatoni, fusilli, farfalle, orzo, rotini, ziti, bucatini, orecchiette, conchiglie, ditalini, cavatappi, capellini, angel hair, gemelli, spaghettini, lasagna sheet, lasagna noodle, acini di pepe, pastina, cavatelli, tagliolini, campanelle, perciatelli, mostaccioli, fregola, fideo, bow tie, penne rigate',
       },
       noodles: {
         portion: 180,
@@ -83,7 +83,8 @@ export const GRAINS: LexiconSection[] = [
         aliases: 'udon, soba, vermicelli, ramen noodles, lo mein noodles, cellophane noodles, glass noodles',
       },
       'rice noodles': { fat: 0.3, portion: 180, cup: 100, parents: 'noodles, rice' },
-      'egg noodles': { fat: 2.1, portion: 180, cup: 80, parents: 'noodles, wheat' },
+      'egg pasta': { fat: 2.1, portion: 180, cup: 105, piece: 18, parents: 'pasta', sources: 'egg' },
+      'egg noodles': { fat: 2.1, sources: 'egg', portion: 180, cup: 80, parents: 'noodles, wheat' },
       'instant noodles': {
         fat: 17.6,
         portion: 85,

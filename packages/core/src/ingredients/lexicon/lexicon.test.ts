@@ -29,6 +29,10 @@ describe('lexicon', () => {
     ).toEqual([]);
   });
 
+  it('has only existing sources', () => {
+    expect(listIds(({ sourceIds }) => sourceIds.some((sourceId) => !entriesById.has(sourceId)))).toEqual([]);
+  });
+
   it('has physically possible figures', () => {
     expect(listIds(({ fatPer100g }) => !(fatPer100g >= 0 && fatPer100g <= 100))).toEqual([]);
     expect(listIds(({ portionGrams }) => !(portionGrams > 0 && portionGrams <= 500))).toEqual([]);

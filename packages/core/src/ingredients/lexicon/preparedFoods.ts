@@ -47,6 +47,7 @@ export const PREPARED_FOODS: LexiconSection[] = [
       fishcake: { fat: 10, piece: 90, parents: 'fried food, fish', aliases: 'fish cake' },
       'crab cake': { fat: 10, piece: 60, parents: 'fried food, crab' },
       calamari: { fat: 12, parents: 'fried food, squid' },
+      whitebait: { fat: 45, portion: 80, piece: 4, parents: 'fried food, oily fish' },
       scampi: { fat: 14, parents: 'fried food, shrimp' },
       falafel: { fat: 17.8, portion: 85, piece: 17, parents: 'fried food, chickpeas' },
       samosa: { portion: 100 },
@@ -96,8 +97,9 @@ export const PREPARED_FOODS: LexiconSection[] = [
         piece: 200,
         parents: 'pastry',
         triggerClass: 'pastry',
-        aliases: 'pasty, pot pie, pork pie, empanada, wellington, en croute, borek',
+        aliases: 'pasty, pot pie, empanada, wellington, en croute, borek',
       },
+      'pork pie': { fat: 26, portion: 140, piece: 140, parents: 'meat pie, pork', triggerClass: 'pastry' },
       quiche: {
         fat: 22,
         portion: 150,

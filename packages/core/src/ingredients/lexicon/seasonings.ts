@@ -7,7 +7,7 @@ export const SEASONINGS: LexiconSection[] = [
       herbs: {
         role: 'generic',
         aliases:
-          'herbes de provence, bouquet garni, fines herbes, chervil, lovage, shiso, epazote, lemon balm, verbena, nettle, herbs de provence, pandan',
+          'herbes de provence, bouquet garni, fines herbes, chervil, lovage, shiso, epazote, lemon balm, verbena, nettle, herbs de provence, pandan, hyssop, borage, feverfew, valerian, tulsi, boldo',
       },
       basil: { fat: 0.6 },
       parsley: '',
@@ -26,7 +26,7 @@ export const SEASONINGS: LexiconSection[] = [
       'lime leaf': 'kaffir lime leaf, makrut lime leaf',
       'curry leaf': '',
       'edible flowers':
-        'lavender, hibiscus, chamomile, elderflower, jasmine, rose, rosehip, rose hip, marigold, hops, passion flower',
+        'lavender, hibiscus, chamomile, elderflower, jasmine, rose, rosehip, rose hip, marigold, calendula, cornflower, linden, chrysanthemum, hops, passion flower',
     },
   },
   {

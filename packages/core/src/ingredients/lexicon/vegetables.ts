@@ -43,7 +43,7 @@ export const VEGETABLES: LexiconSection[] = [
           'spud, russet, yukon gold, maris piper, fingerling, jacket potato, king edward, jersey royal, desiree, red bliss, tatties',
       },
       'sweet potato': { fat: 0.1, portion: 150, piece: 150, aliases: 'kumara, batata' },
-      yam: { portion: 150, aliases: 'taro, ube, cocoyam' },
+      yam: { portion: 150, aliases: 'taro, ube, cocoyam, malanga, olluco, yacon' },
       cassava: { fat: 0.3, portion: 150, aliases: 'yuca, manioc, fufu' },
       carrot: { cup: 128, piece: 61 },
       parsnip: { fat: 0.3, aliases: 'salsify' },
@@ -110,7 +110,8 @@ export const VEGETABLES: LexiconSection[] = [
       'green beans': {
         cup: 110,
         piece: 5,
-        aliases: 'string beans, runner beans, french beans, haricots verts, wax beans, fine beans, long beans',
+        aliases:
+          'string beans, snap beans, runner beans, french beans, haricots verts, wax beans, fine beans, long beans',
       },
       peas: {
         fat: 0.4,
@@ -118,7 +119,11 @@ export const VEGETABLES: LexiconSection[] = [
         piece: 3,
         aliases: 'petit pois, snow peas, snap peas, sugar snap, sugar snap peas, mangetout, mushy peas, marrowfat peas',
       },
-      corn: { fat: 1.4, cup: 154, aliases: 'sweetcorn, corn on the cob, hominy, corn cob, sweetcorn cob, niblet' },
+      corn: {
+        fat: 1.4,
+        cup: 154,
+        aliases: 'sweetcorn, babycorn, corn on the cob, hominy, corn cob, sweetcorn cob, niblet',
+      },
       okra: { cup: 100, piece: 12, aliases: 'bhindi' },
       'bamboo shoots': { fat: 0.3, aliases: 'bamboo' },
       'water chestnut': { fat: 0.1, portion: 30, piece: 9 },
@@ -147,7 +152,7 @@ export const VEGETABLES: LexiconSection[] = [
     defaults: { group: 'vegetable', parents: 'salad greens', fat: 0.3, portion: 40, cup: 35, piece: 10 },
     entries: {
       'salad greens':
-        'salad leaves, mixed greens, leafy greens, mixed leaves, green salad, side salad, garden salad, mixed salad, mesclun, spring mix, microgreens, mizuna, tatsoi, mache, sorrel, dandelion, purslane, greens',
+        'salad leaves, mixed greens, leafy greens, mixed leaves, green salad, side salad, garden salad, mixed salad, mesclun, spring mix, microgreens, mizuna, komatsuna, tatsoi, mache, sorrel, dandelion, purslane, greens',
       lettuce: {
         fat: 0.2,
         cup: 47,
@@ -176,7 +181,7 @@ export const VEGETABLES: LexiconSection[] = [
       'black beans': 'turtle beans',
       'kidney beans': 'red beans',
       'pinto beans': 'borlotti, cranberry beans, pinto',
-      'white beans': 'cannellini, navy beans, haricot, great northern beans, northern beans, flageolet',
+      'white beans': 'cannellini, navy beans, haricot, great northern beans, great northern, northern beans, flageolet',
       'butter beans': 'butterbeans, lima beans, lima',
       'broad beans': 'fava, faba',
       'mung beans': 'mung, moong, adzuki, azuki',

@@ -38,14 +38,18 @@ export function extractFatFeatures(productName: string, parts: readonly ProductP
   if (parts.some(({ ingredient }) => ingredient?.id === 'water')) addFeature('model:hasWater', mixtureRoot / 3);
   if (first?.ingredient) addFeature(`first:${first.ingredient.id}`, mixtureRoot / 3);
   addFeature(`firstGroups:${first?.ingredient?.group}+${second?.ingredient?.group}`, mixtureRoot / 3);
+  addFeature(`firstPair:${first?.ingredient?.id}+${second?.ingredient?.id}`, mixtureRoot / 3);
   const kind = findProductKind(productName);
   if (kind) {
+    addFeature(`kindAndFirst:${kind.group}+${first?.ingredient?.id}`, 1);
     addFeature(`kind:${kind.id}`, 1);
     addFeature(`kindGap:${kind.id}`, (Math.sqrt(kind.fatPer100g) - mixtureRoot) / 2);
     addFeature(`kindFat:${kind.group}`, Math.sqrt(kind.fatPer100g) - mixtureRoot);
   }
   if (LOW_FAT_CLAIM_PATTERN.test(productName)) addFeature('model:lowFatClaim', mixtureRoot);
-  for (const word of tokenizeName(productName)) if (word.length > 2) features.set(`word:${word}`, 0.7);
+  for (const word of tokenizeName(productName)) {
+    if (word.length > 2) features.set(`word:${word}`, 0.7).set(`wordScale:${word}`, mixtureRoot / 6);
+  }
   return features;
 }
 

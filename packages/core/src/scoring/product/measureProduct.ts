@@ -54,6 +54,14 @@ function getKindFatLimit(title: string, estimatedFat: number): number {
   return Math.min(findProductKind(title)?.fatPer100g ?? 0, estimatedFat * MAX_KIND_FAT_FACTOR);
 }
 
+/** True for a label that lists cheese only as milk and cheese cultures. */
+function hasUnnamedCheese(parts: readonly ProductPart[]): boolean {
+  return (
+    parts.some(({ input, ingredient }) => ingredient?.id === 'culture' && /cheese/i.test(input.name)) &&
+    parts.every(({ ingredient }) => ingredient?.group !== 'cheese')
+  );
+}
+
 /** Divides the product's fat among its parts, in proportion to what the lexicon expects of each. */
 function measureParts(
   title: string,
@@ -69,6 +77,8 @@ function measureParts(
   const kind = findProductKind(title);
   // Tea, juice and soft drinks are nearly all their first ingredient, whatever follows it.
   const isFatFreeDrink = kind?.group === 'drink' && Math.max(kind.fatPer100g, fat.fatPer100g) < 1;
+  const impliedNames = kind ? [kind.name] : [];
+  if (hasUnnamedCheese(parts)) impliedNames.push('cheese');
 
   return parts.map(({ input, ingredient, sharePercent }, index) => {
     const isTrace = input.isLabelTrace === true;
@@ -91,7 +101,7 @@ function measureParts(
       isTrace,
       fatLevel,
       triggerClass: isLowFat || fatLevel === 'low' ? null : triggerClass,
-      matchNames: isMainSource ? [input.name, ingredient?.name ?? input.name, kind?.name ?? input.name] : [input.name],
+      matchNames: isMainSource ? [input.name, ingredient?.name ?? input.name, ...impliedNames] : [input.name],
       eatenGrams: sharePercent > 0 ? Math.max(fatGrams, (eatenGrams * sharePercent) / 100) : null,
       fatGrams: sharePercent > 0 && ingredient ? fatGrams : null,
     };

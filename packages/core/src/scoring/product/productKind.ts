@@ -1,4 +1,5 @@
-import { type FoodGroup, matchIngredient, type ResolvedIngredient } from '../../ingredients';
+import type { FoodGroup, ResolvedIngredient } from '../../ingredients';
+import { matchBaseName } from '../../ingredients/matchIngredient';
 import { memoizeByText } from '../../ingredients/memoize';
 
 /** In a product name, a made food outranks a raw one, which is often only its flavor. */
@@ -43,15 +44,14 @@ export function getKindRank({ id, group }: ResolvedIngredient): number {
 /** Finds what a product is from a name such as "Brand, Potato Chips, Sour Cream & Onion". */
 export const findProductKind = memoizeByText((productName): ResolvedIngredient | null => {
   let kind: ResolvedIngredient | null = null;
-  for (const phrase of productName.split(/[,(:]| - /)) {
-    const [subject = ''] = phrase.split(/ (?:with|in) /i, 1);
-    const { ingredient } = matchIngredient(
-      /\bspray\b/i.test(subject) && /oil|cooking|stick/i.test(productName) ? 'cooking spray' : subject,
-    );
+  for (const phrase of productName.toLowerCase().split(/[,(:]| - /)) {
+    const subject = phrase.replace(/ (?:with|in) .*/, '').trim();
+    const isSpray = subject.includes('spray') && /oil|cooking|stick/i.test(productName);
+    const { ingredient } = matchBaseName(isSpray ? 'cooking spray' : subject);
     // The head of "cheese & onion crisps" follows the conjunction; "mac & cheese" is one phrase.
-    const lastPart = ingredient?.componentIds.length ? subject.split(/ and |&/i).pop()! : subject;
-    const candidate = matchIngredient(lastPart).ingredient ?? ingredient;
+    const lastPart = ingredient?.componentIds.length ? subject.split(/ and |&/).pop()! : subject;
+    const candidate = (lastPart === subject ? null : matchBaseName(lastPart).ingredient) ?? ingredient;
     if (candidate && (!kind || getKindRank(candidate) > getKindRank(kind))) kind = candidate;
   }
-  return kind && matchIngredient(kind.name).ingredient;
+  return kind && matchBaseName(kind.name).ingredient;
 });

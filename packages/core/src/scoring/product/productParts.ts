@@ -15,19 +15,22 @@ function isMadeInto(ingredient: ResolvedIngredient, kind: ResolvedIngredient): b
   return kind.group === 'meat' && ingredient.modifierIds.length === 0 && kind.parentIds.includes(ingredient.id);
 }
 
+function isCoagulant({ input, ingredient }: ProductPart): boolean {
+  return ingredient?.group === 'additive' && /rennet|cheese culture|coagulant|^enzymes$/i.test(input.name);
+}
+
 export function listProductParts(productName: string, inputs: readonly IngredientInput[]): ProductPart[] {
+  const parts: ProductPart[] = [];
+  inputs.forEach((input) => {
+    const { name, sharePercent } = input;
+    if (sharePercent !== undefined) parts.push({ input, ingredient: resolveLabelIngredient(name), sharePercent });
+  });
   const namedKind = findProductKind(productName);
-  const isCheese =
-    namedKind?.group !== 'cheese' &&
-    inputs.slice(1, 5).some(({ name }) => /rennet|cheese culture|coagulant|^enzymes$/i.test(name));
-  const kind = isCheese && namedKind?.group !== 'dairy' ? resolveLabelIngredient('cheese') : namedKind;
-  return inputs
-    .filter(({ sharePercent }) => sharePercent !== undefined)
-    .map((input, index) => {
-      const ingredient = resolveLabelIngredient(input.name);
-      const isKind = index === 0 && ingredient && kind && isMadeInto(ingredient, kind);
-      return { input, ingredient: isKind ? kind : ingredient, sharePercent: input.sharePercent! };
-    });
+  const isCheese = namedKind?.group !== 'cheese' && namedKind?.group !== 'dairy' && parts.slice(1, 5).some(isCoagulant);
+  const kind = isCheese ? resolveLabelIngredient('cheese') : namedKind;
+  const firstPart = parts[0];
+  if (kind && firstPart?.ingredient && isMadeInto(firstPart.ingredient, kind)) firstPart.ingredient = kind;
+  return parts;
 }
 
 export function sumSharePercent(parts: readonly ProductPart[]): number {
