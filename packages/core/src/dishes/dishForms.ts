@@ -71,6 +71,11 @@ export const DISH_FORMS: readonly DishForm[] = [
   { names: 'rice', base: { rice: 190, 'vegetable oil': 6 }, maxFillingGrams: 120 },
   { names: 'pie, pasty, tart, turnover', base: { 'pie crust': 80 }, maxFillingGrams: 90 },
   { names: 'crumble, cobbler', base: { flour: 28, butter: 17, sugar: 26 }, maxFillingGrams: 110 },
+  {
+    names: 'traybake, tray bake, sheet pan dinner',
+    base: { potato: 150, 'mixed vegetables': 120, 'olive oil': 10 },
+    maxFillingGrams: 140,
+  },
   { names: 'bake, gratin', base: { cheddar: 30, 'heavy cream': 30 }, maxFillingGrams: 200 },
   { names: 'fritter', base: { flour: 30, egg: 20, 'frying oil': 17 }, maxFillingGrams: 90, pieceCount: 2 },
   { names: 'smoothie', base: { banana: 80, 'orange juice': 120 }, maxFillingGrams: 120, isFilledByWith: true },

@@ -13,7 +13,7 @@ export type Keyword =
   | { kind: 'size'; factor: number }
   | { kind: 'unit'; unitId: string }
   | ({ kind: 'venue' } & Venue)
-  | { kind: 'and' | 'article' | 'combo' | 'extra' | 'filler' | 'negation' | 'or' | 'whole' | 'with' };
+  | { kind: 'and' | 'article' | 'combo' | 'cuisine' | 'extra' | 'filler' | 'negation' | 'or' | 'whole' | 'with' };
 
 /** Each keyword with its comma-separated spellings. */
 export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
@@ -34,11 +34,12 @@ export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
   ],
   [{ kind: 'size', factor: 0.75 }, 'small, smallish, little, kids, junior, starter size'],
   [{ kind: 'size', factor: 1 }, 'medium, regular, normal, standard, average, tall, half rack of, half a rack of'],
-  [{ kind: 'size', factor: 1.3 }, 'grande, generous, heaped'],
+  [{ kind: 'size', factor: 1.3 }, 'grande, generous, heaped, deluxe'],
   [{ kind: 'size', factor: 1.4 }, 'big, large, lg, lrg'],
   [{ kind: 'size', factor: 1.7 }, 'huge, giant, massive, jumbo, extra large, xl, venti, king size, supersize'],
   [{ kind: 'size', factor: 2 }, 'double, lots of, loads of, plenty of, footlong, foot long, too much, too many'],
   [{ kind: 'size', factor: 3 }, 'triple, family size, sharing, share size'],
+  [{ kind: 'size', factor: 5 }, 'tube of'],
   [
     { kind: 'unit', unitId: 'portion' },
     'portion, serving, helping, plate, plateful, platter, bowl, bowlful, order, side of',
@@ -65,7 +66,9 @@ export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
     for tea, for supper, for dessert, for pudding, for a snack, as a snack, to start, to drink, for dipping, afterwards,
     after, on the side, on top, inside, homemade, home made, home cooked, store bought, shop bought,
     microwave, mums, moms, grandmas, size, sized, x, from, at, very, really, nice, air fryer, airfryer,
-    in the air fryer, slow cooker, crockpot, instant pot, in the oven, in brine, in spring water, style`,
+    in the air fryer, slow cooker, crockpot, instant pot, in the oven, in brine, in spring water, style, fat cut off,
+    fat trimmed off, no fat on it, no fat on the meat, wifes, husbands, usual, another, probably, i think,
+    thinking of, planning, tomorrow, earlier, later, this evening, this afternoon, now, ok, at work, ish`,
   ],
   [
     { kind: 'venue', isFried: true },
@@ -80,6 +83,13 @@ export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
     `greggs, pret, starbucks, costa, dunkin, tim hortons, krispy kreme, panera, taco bell, olive garden, nandos,
     wagamama, itsu, wetherspoons, ihop, dennys, applebees, dairy queen, costco, tesco, sainsburys, asda, aldi, lidl,
     waitrose, morrisons, m and s, walmart, trader joes, restaurant, pub, cafe, canteen, cafeteria, diner,
-    from chipotle, ready meal`,
+    from chipotle, ready meal, hospital, school, party, wedding, buffet, cinema`,
+  ],
+  [
+    { kind: 'cuisine' },
+    `goan, keralan, punjabi, bengali, gujarati, hyderabadi, sri lankan, nepalese, pakistani, malaysian, indonesian,
+    filipino, cantonese, szechuan, hunan, taiwanese, lebanese, tunisian, egyptian, ethiopian, nigerian, ghanaian,
+    jamaican, caribbean, cuban, peruvian, brazilian, tex mex, neapolitan, provencal, portuguese, polish, hungarian,
+    russian, ukrainian, swedish, middle eastern, southwest`,
   ],
 ];

@@ -7,8 +7,10 @@ const RECIPE_WORDS = `size, sized, refrigerated, crusty, crustless, day old, day
   scalded, slab, slabs, branches, crowns, flowerets, bulk, butterflied, prebaked, unbaked, snipped, unflavored,
   unflavoured, prewashed, seasonal, farmhouse, gourmet, multicolored, rectangular, matchstick, matchsticks, batons,
   variety, fluffy, moist, juicy, tasty, delicious, zesty, fragrant, decorative, spreadable, neutral, discard, filleted,
-  brined, rods, parts, silken, readymade, ready made, if desired, as needed, as required, friendly, fodmap, tiny, cut up, cut-up, boston, kirby, bartlett, anjou, bosc, jersey, royal, hydration,
-  nest, nests, peri`;
+  brined, rods, parts, silken, readymade, ready made, if desired, as needed, as required, friendly, fodmap, tiny, cut up, cut-up, boston, kirby, bartlett, anjou, bosc, jersey, royal, hydration`;
+
+const MENU_WORDS = `nest, nests, stack, boats, open, peri, signature, ultimate, house, chefs, herby, garlicky, lemony,
+  tangy, healthy, bland, reheated, finest, value, own brand, christmas, sunday`;
 
 const BRANDS = `pillsbury, nestle, toll house, carnation, hellmann's, hellmanns, smucker's, knudsen, breakstone's, bush's,
   campbell's, swanson, kraft, pepperidge, old el paso, dole, barilla, karo, buitoni, sara lee, progresso, goya,
@@ -18,4 +20,4 @@ const BRANDS = `pillsbury, nestle, toll house, carnation, hellmann's, hellmanns,
   lucerne, market pantry, archer farms, king arthur, bob's red mill, uncle ben's, land o lakes, kerrygold, lurpak`;
 
 /** Comma-separated words of recipes and meals that the ingredient lexicon lacks and that cannot hide fat. */
-export const NEUTRAL_WORDS = `${RECIPE_WORDS}, ${BRANDS}`;
+export const NEUTRAL_WORDS = `${RECIPE_WORDS}, ${MENU_WORDS}, ${BRANDS}`;

@@ -12,6 +12,7 @@ import { ITALIAN_DISHES } from './italian';
 import { JAPANESE_AND_KOREAN_DISHES } from './japaneseAndKorean';
 import { LATIN_AMERICAN_DISHES } from './latinAmerican';
 import { MIDDLE_EASTERN_AND_GREEK_DISHES } from './middleEasternAndGreek';
+import { PACKAGED_DISHES } from './packaged';
 import { SANDWICH_DISHES } from './sandwich';
 import { SOUP_AND_SALAD_DISHES } from './soupAndSalad';
 import { SOUTH_ASIAN_DISHES } from './southAsian';
@@ -31,6 +32,7 @@ export const DISH_DEFINITIONS: readonly DishDefinition[] = [
   ...JAPANESE_AND_KOREAN_DISHES,
   ...LATIN_AMERICAN_DISHES,
   ...MIDDLE_EASTERN_AND_GREEK_DISHES,
+  ...PACKAGED_DISHES,
   ...SANDWICH_DISHES,
   ...SOUP_AND_SALAD_DISHES,
   ...SOUTH_ASIAN_DISHES,

@@ -306,4 +306,5 @@ export const ITALIAN_DISHES: readonly DishDefinition[] = [
     restaurantGrams: { 'olive oil': 6, parmesan: 8 },
     grams: { pasta: 200, lentils: 110, tomato: 130, onion: 30, 'olive oil': 4 },
   },
+  { name: "stuffed crust pizza", synonyms: ["stuffed crust"], sliceCount: 2, portionsPerWhole: 3, grams: { 'pizza dough': 135, 'mozzarella': 105, 'tomato sauce': 40, 'olive oil': 5 } },
 ];

@@ -78,7 +78,9 @@ export function composeDish(
   if (eggs && eggs === components[0] && !form && amount.count !== undefined) {
     return scaleComponents(components, createFoodComponent('egg', amount).portionGrams! / eggs.portionGrams!);
   }
-  const portionCount = getDishPortionCount(amount, form ?? head.dish!, sumGrams(components));
+  // "An onion rings" is an order and not one ring.
+  const hasArticle = amount.hasArticle && !isPluralName(head.text);
+  const portionCount = getDishPortionCount({ ...amount, hasArticle }, form ?? head.dish!, sumGrams(components));
   return scaleComponents(components, portionCount * amount.sizeFactor);
 }
 

@@ -34,7 +34,8 @@ export function composeItem(item: MealItem, isFollowedByWith: boolean, lineVenue
     phrases.push(...scanPhrases(defaultDishName));
   }
   const head = findHead(phrases);
-  const unknownText = joinPhrases(phrases.filter(isUnknownPhrase));
+  // A cuisine adds nothing to a known dish, but "goan prawns" are an unknown one.
+  const unknownText = joinPhrases(phrases.filter((phrase) => isUnknownPhrase(phrase) && !(head && phrase.keyword?.kind === 'cuisine')));
   if (!head) {
     const components = composeFoods(phrases, item);
     // The lexicon takes an unknown word before a fruit for a variety. In a meal it may be a second food.

@@ -1,6 +1,6 @@
 import { type FoodGroup, matchIngredient } from '../../ingredients';
 import type { Modifier } from '../../ingredients/lexicon/modifiers';
-import { type Component, guessIngredient, isInClass, isInGroup, PROTEIN_GROUPS, sumGrams } from '../component';
+import { type Component, guessIngredient, isInClass, isInGroup, PROTEIN_GROUPS, sumComponentFat, sumGrams } from '../component';
 import type { Phrase } from './scanPhrases';
 
 const DAIRY_GROUPS: readonly FoodGroup[] = ['cheese', 'dairy'];
@@ -56,10 +56,17 @@ export function addModifier(components: Component[], { id, parentId }: Modifier)
   return addition && !isPresent ? [...components, addition] : components;
 }
 
-/** Combines two dishes that are named as one, as in "quattro formaggi pizza". A shared ingredient counts once. */
+/**
+ * Combines two dishes that are named as one, as in "quattro formaggi pizza". A shared ingredient counts once, and of
+ * two meats only the fattier.
+ */
 export function combineDishes(first: readonly Component[], second: readonly Component[]): Component[] {
+  const [, leanerProtein] = [first, second]
+    .flatMap((components) => components.find(({ name }) => isMainProtein(name)) ?? [])
+    .sort((one, other) => sumComponentFat([other]) - sumComponentFat([one]));
+  const components = first[0] === second[0] ? first : [...first, ...second].filter((part) => part !== leanerProtein);
   const gramsByName = new Map<string, number>();
-  for (const { name, portionGrams = 0 } of [...first, ...second])
+  for (const { name, portionGrams = 0 } of components)
     gramsByName.set(name, Math.max(portionGrams, gramsByName.get(name) ?? 0));
   return [...gramsByName].map(([name, portionGrams]) => ({ name, portionGrams }));
 }

@@ -36,6 +36,8 @@ export type ComposedItem = {
 /** Longest run of phrases that is read as one food. It keeps the work per item bounded. */
 export const MAX_ITEM_PHRASE_COUNT = 10;
 
+export const isPluralName = (name: string): boolean => /[^su]s$/.test(name);
+
 export const isFoodPhrase = ({ dish, form, term }: Phrase): boolean => Boolean(dish ?? form) || term?.kind === 'food';
 export const isUnknownPhrase = ({ dish, form, term }: Phrase): boolean => !dish && !form && !term;
 

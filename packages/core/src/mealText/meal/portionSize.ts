@@ -1,7 +1,7 @@
 import type { PortionCounts } from '../../dishes/dish';
 import { guessIngredient } from '../component';
 import { getUnitGrams, isMeasuredUnit } from '../units';
-import type { Amount } from './mealItem';
+import { type Amount, isPluralName } from './mealItem';
 
 /** In a meal these hold one usual portion, unlike the family-size packages of a recipe. */
 const SINGLE_PORTION_UNITS = new Set(['portion', 'bag', 'carton', 'container', 'pack', 'package', 'packet', 'pot']);
@@ -27,7 +27,7 @@ function getCountedUnitGrams({ count, unitId, hasArticle, isWhole }: Amount, nam
 
   const { portionGrams, triggerClass, id } = ingredient;
   const pieceGrams = getUnitGrams(isPieceUnit ? unitId : null, ingredient)!;
-  const isPlural = /[^su]s$/.test(name);
+  const isPlural = isPluralName(name);
   if (unitId && !isPieceUnit) return portionGrams;
   if (count === undefined && !hasArticle && !isWhole && !unitId) {
     const isPair =

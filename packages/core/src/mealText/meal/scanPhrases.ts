@@ -15,7 +15,7 @@ const MIN_RICH_FAT_GRAMS = 10;
 const QUANTITY_SPLIT_PATTERN = new RegExp(String.raw`(\d{1,3}(?:\.\d)? ?%|${QUANTITY_SOURCE})`);
 /** Labels and times, as in "Lunch: soup at 1pm", whose numbers are no amounts. */
 const ANNOTATION_PATTERN =
-  /\b(?:(?:breakfast|brunch|lunch|dinner|supper|snacks?|dessert|starter|main|drinks?) ?(?::|- |was )|\d{1,2}(?:[:.]\d\d)? ?[ap]m\b|\d{1,2}:\d\d|(?:serves|feeds) \d{1,3})/gi;
+  /\b(?:(?:breakfast|brunch|lunch|dinner|supper|snacks?|dessert|starter|main|drinks?) ?(?::|- |was )|\d{1,2}(?:[:.]\d\d)? ?[ap]m\b|\d{1,2}:\d\d|at \d{1,2}(?: o'?clock| ?ish)?(?=$|[,.] )|(?:serves|feeds) \d{1,3})/gi;
 const QUANTITY_PATTERN = new RegExp(`^${QUANTITY_SOURCE}$`);
 
 export const joinPhrases = (phrases: readonly Phrase[]): string => phrases.map(({ text }) => text).join(' ');
