@@ -55,7 +55,7 @@ export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
   [
     { kind: 'with' },
     `with, in, on, over, topped with, served with, made with, cooked with, cooked in, filled with, covered in,
-    dipped in, smothered in, drizzled with, on a bed of`,
+    dipped in, wrapped in, wrapped, stuffed with, tossed in, loaded with, smothered in, drizzled with, on a bed of`,
   ],
   [{ kind: 'negation' }, 'no, without, hold, minus, sans, skip, instead of, not'],
   [
@@ -66,7 +66,7 @@ export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
     for tea, for supper, for dessert, for pudding, for a snack, as a snack, to start, to drink, for dipping, afterwards,
     after, on the side, on top, inside, homemade, home made, home cooked, store bought, shop bought,
     microwave, mums, moms, grandmas, size, sized, x, from, at, very, really, nice, air fryer, airfryer,
-    in the air fryer, slow cooker, crockpot, instant pot, in the oven, in brine, in spring water, style, fat cut off,
+    in the air fryer, slow cooker, crockpot, instant pot, in the oven, in brine, in spring water, poached in water, with all the trimmings, style, fat cut off,
     fat trimmed off, no fat on it, no fat on the meat, wifes, husbands, usual, another, probably, i think,
     thinking of, planning, tomorrow, earlier, later, this evening, this afternoon, now, ok, at work, ish`,
   ],

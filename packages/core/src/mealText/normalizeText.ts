@@ -43,6 +43,7 @@ function cleanLine(line: string): string {
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[‘’]/g, "'")
     .replace(/[“”″]/g, '"')
+    .replace(/\| ?$/, '')
     .trim();
 }
 

@@ -36,13 +36,15 @@ export type MealTextOptions = { /** Overrides a recipe's own serving count. */ s
 
 type Reading = Pick<ParsedMealText, 'servings' | 'corrections'> & { title?: string; components: Component[] };
 
+const hasDefiniteServingCount = ({ servingStatements }: TextOutline, servingCount: number | undefined): boolean =>
+  servingCount !== undefined || servingStatements.some(({ kind }) => kind === 'people' || kind === 'pieces');
+
 function isRecipe(outline: TextOutline, servingCount: number | undefined): boolean {
   const { foodLines, hasIngredientsHeading, methodLines } = outline;
   const measuredLineCount = foodLines.filter(isMeasuredLine).length;
-  const hasServingCount = outline.servingStatements.some(({ kind }) => kind !== 'suffix') || servingCount !== undefined;
   if (hasIngredientsHeading || measuredLineCount >= MIN_RECIPE_MEASURED_LINE_COUNT) return true;
   return (
-    (hasServingCount && foodLines.some(({ amount }) => hasAmount(amount))) ||
+    (hasDefiniteServingCount(outline, servingCount) && foodLines.some(({ amount }) => hasAmount(amount))) ||
     (methodLines.length > 0 && measuredLineCount > 0)
   );
 }
@@ -50,16 +52,17 @@ function isRecipe(outline: TextOutline, servingCount: number | undefined): boole
 function readRecipe(outline: TextOutline, servingCount: number | undefined): Reading {
   const { foodLines, preambleLines, methodLines } = outline;
   const [firstLine, ...otherLines] = foodLines;
-  const statedCount = servingCount ?? selectServingCount(outline.servingStatements);
   const isEvidentRecipe =
-    statedCount !== null ||
+    hasDefiniteServingCount(outline, servingCount) ||
     outline.hasIngredientsHeading ||
     methodLines.length > 0 ||
     otherLines.length >= MIN_EVIDENT_RECIPE_LINE_COUNT;
   const hasTitleLine =
     !outline.hasIngredientsHeading && firstLine !== undefined && isTitleLine(firstLine, otherLines, isEvidentRecipe);
   // A short list of weighed foods is one person's plate, however large.
-  const recipe = parseRecipe(hasTitleLine ? otherLines : foodLines, methodLines, isEvidentRecipe ? statedCount : 1);
+  const isPlate = !isEvidentRecipe && !(hasTitleLine && outline.servingStatements.length > 0);
+  const statedCount = isPlate ? null : (servingCount ?? selectServingCount(outline.servingStatements));
+  const recipe = parseRecipe(hasTitleLine ? otherLines : foodLines, methodLines, isPlate ? 1 : statedCount);
   const source = servingCount !== undefined ? 'option' : statedCount === null ? 'assumed' : 'text';
   return {
     title: hasTitleLine ? firstLine.line : findPageTitle(preambleLines),

@@ -267,5 +267,5 @@ export const AMERICAN_DISHES: readonly DishDefinition[] = [
       'chili powder': 3,
     },
   },
-  { name: "succotash", grams: { 'corn': 80, 'butter beans': 70, 'butter': 6 } },
+  { name: 'succotash', grams: { corn: 80, 'butter beans': 70, butter: 6 } },
 ];

@@ -166,7 +166,7 @@ export const BRITISH_DISHES: readonly DishDefinition[] = [
   { name: 'cream tea', synonyms: ['scone with jam and cream'], grams: { scone: 70, 'clotted cream': 30, jam: 22 } },
   {
     name: 'spice bag',
-    synonyms: ['munchy box', 'salt and pepper chips'],
+    synonyms: ['munchy box'],
     grams: { potato: 200, chicken: 90, flour: 25, 'frying oil': 40, 'bell pepper': 30 },
   },
   {
@@ -180,11 +180,15 @@ export const BRITISH_DISHES: readonly DishDefinition[] = [
     pieceCount: 2,
     grams: { flour: 45, suet: 16, water: 35 },
   },
-  { name: "faggots", pieceCount: 2, grams: { 'ground pork': 90, 'liver': 40, 'breadcrumbs': 18, 'gravy': 90 } },
-  { name: "stovies", grams: { 'potato': 230, 'beef': 80, 'onion': 45, 'lard': 12 } },
-  { name: "neeps and tatties", grams: { 'potato': 140, 'turnip': 120, 'butter': 14 } },
-  { name: "lorne sausage", synonyms: ["square sausage"], grams: { 'sausage': 75 } },
-  { name: "coddle", synonyms: ["Dublin coddle"], grams: { 'sausage': 100, 'bacon': 30, 'potato': 180, 'onion': 50 } },
-  { name: "dippy egg and soldiers", synonyms: ["egg and soldiers"], grams: { 'egg': 50, 'bread': 36, 'butter': 7 } },
-  { name: 'boiled rice and peas', synonyms: ['plain rice and peas', 'steamed rice and peas', 'brown rice and peas', 'white rice and peas'], grams: { rice: 160, peas: 80 } },
+  { name: 'faggots', pieceCount: 2, grams: { 'ground pork': 90, liver: 40, breadcrumbs: 18, gravy: 90 } },
+  { name: 'stovies', grams: { potato: 230, beef: 80, onion: 45, lard: 12 } },
+  { name: 'neeps and tatties', grams: { potato: 140, turnip: 120, butter: 14 } },
+  { name: 'lorne sausage', synonyms: ['square sausage'], grams: { sausage: 75 } },
+  { name: 'coddle', synonyms: ['Dublin coddle'], grams: { sausage: 100, bacon: 30, potato: 180, onion: 50 } },
+  { name: 'dippy egg and soldiers', grams: { egg: 50, bread: 36, butter: 7 } },
+  {
+    name: 'boiled rice and peas',
+    synonyms: ['plain rice and peas', 'steamed rice and peas', 'brown rice and peas', 'white rice and peas'],
+    grams: { rice: 160, peas: 80 },
+  },
 ];

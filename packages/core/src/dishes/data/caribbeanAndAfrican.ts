@@ -113,8 +113,8 @@ export const CARIBBEAN_AND_AFRICAN_DISHES: readonly DishDefinition[] = [
   },
   { name: 'sukuma wiki', grams: { kale: 130, tomato: 45, onion: 25, 'vegetable oil': 8 } },
   { name: 'coco bread', grams: { flour: 65, 'coconut milk': 25, butter: 9 } },
-  { name: "johnny cakes", synonyms: ["festival"], pieceCount: 2, grams: { 'flour': 65, 'sugar': 8, 'frying oil': 14 } },
-  { name: "boerewors", grams: { 'sausage': 150 } },
-  { name: "pap", grams: { 'cornmeal': 70, 'water': 180 } },
-  { name: "chakalaka", grams: { 'baked beans': 60, 'mixed vegetables': 80, 'vegetable oil': 6 } },
+  { name: 'johnny cakes', synonyms: ['festival'], pieceCount: 2, grams: { flour: 65, sugar: 8, 'frying oil': 14 } },
+  { name: 'boerewors', grams: { sausage: 150 } },
+  { name: 'pap', grams: { cornmeal: 70, water: 180 } },
+  { name: 'chakalaka', grams: { 'baked beans': 60, 'mixed vegetables': 80, 'vegetable oil': 6 } },
 ];

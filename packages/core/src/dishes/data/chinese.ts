@@ -238,6 +238,10 @@ export const CHINESE_DISHES: readonly DishDefinition[] = [
     restaurantGrams: { 'vegetable oil': 10 },
     grams: { 'chicken breast': 120, 'mixed vegetables': 160, 'vegetable oil': 7, 'soy sauce': 18 },
   },
-  { name: "cheung fun", grams: { 'rice noodles': 160, 'shrimp': 40, 'vegetable oil': 6, 'soy sauce': 14 } },
-  { name: "Chinese hot pot", synonyms: ["hot pot", "shabu shabu"], grams: { 'beef': 150, 'tofu': 70, 'mixed vegetables': 150, 'beef broth': 200, 'chili oil': 12 } },
+  { name: 'cheung fun', grams: { 'rice noodles': 160, shrimp: 40, 'vegetable oil': 6, 'soy sauce': 14 } },
+  {
+    name: 'salt and pepper chips',
+    synonyms: ['salt and chilli chips'],
+    grams: { potato: 200, 'frying oil': 28, onion: 25, 'chili pepper': 5 },
+  },
 ];

@@ -215,6 +215,6 @@ export const DESSERT_AND_SNACK_DISHES: readonly DishDefinition[] = [
   { name: 'chocolate-covered strawberries', pieceCount: 4, grams: { strawberries: 70, chocolate: 32 } },
   { name: 'ambrosia salad', grams: { pineapple: 70, 'sour cream': 30, marshmallows: 18, coconut: 10 } },
   { name: 'pain aux raisins', synonyms: ['pain au raisin'], grams: { croissant: 75, custard: 22, raisins: 14 } },
-  { name: "lamington", grams: { 'flour': 18, 'sugar': 24, 'butter': 7, 'egg': 12, 'coconut': 8 } },
+  { name: 'lamington', grams: { flour: 18, sugar: 24, butter: 7, egg: 12, coconut: 8 } },
   { name: 'à la mode', grams: { 'ice cream': 66 } },
 ];

@@ -221,5 +221,9 @@ export const FAST_FOOD_DISHES: readonly DishDefinition[] = [
     synonyms: ['kebab meat and chips'],
     grams: { 'french fries': 180, 'doner meat': 130, cheddar: 30, mayonnaise: 20 },
   },
-  { name: 'double bacon cheeseburger', synonyms: ['bacon double cheeseburger'], grams: { 'hamburger bun': 65, 'ground beef': 170, 'american cheese': 40, bacon: 24, mayonnaise: 12 } },
+  {
+    name: 'double bacon cheeseburger',
+    synonyms: ['bacon double cheeseburger'],
+    grams: { 'hamburger bun': 65, 'ground beef': 170, 'american cheese': 40, bacon: 24, mayonnaise: 12 },
+  },
 ];

@@ -232,7 +232,7 @@ export const ITALIAN_DISHES: readonly DishDefinition[] = [
   },
   {
     name: 'deep dish pizza',
-    synonyms: ['pan pizza', 'stuffed crust pizza', 'deep pan pizza'],
+    synonyms: ['deep dish', 'pan pizza', 'stuffed crust', 'stuffed crust pizza', 'deep pan pizza'],
     sliceCount: 2,
     portionsPerWhole: 4,
     grams: { 'pizza dough': 160, mozzarella: 95, 'tomato sauce': 60, 'vegetable oil': 10 },
@@ -306,5 +306,4 @@ export const ITALIAN_DISHES: readonly DishDefinition[] = [
     restaurantGrams: { 'olive oil': 6, parmesan: 8 },
     grams: { pasta: 200, lentils: 110, tomato: 130, onion: 30, 'olive oil': 4 },
   },
-  { name: "stuffed crust pizza", synonyms: ["stuffed crust"], sliceCount: 2, portionsPerWhole: 3, grams: { 'pizza dough': 135, 'mozzarella': 105, 'tomato sauce': 40, 'olive oil': 5 } },
 ];

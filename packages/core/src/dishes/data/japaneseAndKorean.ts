@@ -176,7 +176,12 @@ export const JAPANESE_AND_KOREAN_DISHES: readonly DishDefinition[] = [
   { name: 'omurice', grams: { rice: 190, egg: 100, chicken: 45, butter: 16, ketchup: 28 } },
   { name: 'agedashi tofu', grams: { tofu: 150, cornstarch: 15, 'frying oil': 12 } },
   { name: 'unadon', synonyms: ['unagi don'], grams: { rice: 230, eel: 115, 'teriyaki sauce': 24 } },
-  { name: "banchan", grams: { 'kimchi': 40, 'bean sprouts': 40, 'spinach': 40, 'sesame oil': 4 } },
-  { name: "tuna sashimi", synonyms: ["sashimi tuna"], pieceCount: 6, grams: { 'tuna': 110 } },
-  { name: 'salmon avocado roll', synonyms: ['salmon and avocado roll', 'alaska roll'], sliceCount: 8, grams: { rice: 130, salmon: 40, avocado: 30, seaweed: 3 } },
+  { name: 'banchan', grams: { kimchi: 40, 'bean sprouts': 40, spinach: 40, 'sesame oil': 4 } },
+  { name: 'tuna sashimi', synonyms: ['sashimi tuna'], pieceCount: 6, grams: { tuna: 110 } },
+  {
+    name: 'salmon avocado roll',
+    synonyms: ['salmon and avocado roll', 'alaska roll'],
+    sliceCount: 8,
+    grams: { rice: 130, salmon: 40, avocado: 30, seaweed: 3 },
+  },
 ];

@@ -247,5 +247,6 @@ export const LATIN_AMERICAN_DISHES: readonly DishDefinition[] = [
     restaurantGrams: { mayonnaise: 16 },
     grams: { 'corn tortilla': 54, 'white fish': 110, 'vegetable oil': 3, cabbage: 38, salsa: 25 },
   },
-  { name: "coxinha", grams: { 'flour': 35, 'chicken': 40, 'cream cheese': 12, 'frying oil': 11 } },
+  { name: 'coxinha', grams: { flour: 35, chicken: 40, 'cream cheese': 12, 'frying oil': 11 } },
+  { name: 'curtido', grams: { cabbage: 50, carrot: 12, vinegar: 10 } },
 ];

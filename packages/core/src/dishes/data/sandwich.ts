@@ -82,7 +82,11 @@ export const SANDWICH_DISHES: readonly DishDefinition[] = [
     synonyms: ['Italian BMT', 'Italian hoagie', 'cold cut sub', 'muffuletta', 'Italian sandwich'],
     grams: { 'bread roll': 90, salami: 32, ham: 32, pepperoni: 16, provolone: 25, 'olive oil': 7, lettuce: 20 },
   },
-  { name: 'sloppy joe', synonyms: ['sloppy joes', ], grams: { 'hamburger bun': 55, 'ground beef': 90, 'tomato sauce': 50 } },
+  {
+    name: 'sloppy joe',
+    synonyms: ['sloppy joes'],
+    grams: { 'hamburger bun': 55, 'ground beef': 90, 'tomato sauce': 50 },
+  },
   {
     name: 'pulled pork sandwich',
     synonyms: ['pulled pork bun', 'pulled pork burger', 'bbq sandwich'],

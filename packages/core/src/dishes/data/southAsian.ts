@@ -294,7 +294,10 @@ export const SOUTH_ASIAN_DISHES: readonly DishDefinition[] = [
     restaurantGrams: { ghee: 7 },
     grams: { lentils: 190, tomato: 35, onion: 28, ghee: 2, spices: 3 },
   },
-  { name: "kachumber", synonyms: ["koshimbir", "kachumber salad"], grams: { 'cucumber': 50, 'tomato': 45, 'onion': 20, 'lemon juice': 5 } },
-  { name: "aloo sabji", synonyms: ["sabji", "aloo sabzi"], grams: { 'potato': 160, 'onion': 25, 'tomato': 30, 'vegetable oil': 11, 'spices': 3 } },
-  { name: "phulka", pieceCount: 2, grams: { 'flour': 50, 'water': 25 } },
+  {
+    name: 'kachumber',
+    synonyms: ['koshimbir', 'kachumber salad'],
+    grams: { cucumber: 50, tomato: 45, onion: 20, 'lemon juice': 5 },
+  },
+  { name: 'phulka', pieceCount: 2, grams: { flour: 50, water: 25 } },
 ];

@@ -159,9 +159,13 @@ export const SOUTHEAST_ASIAN_DISHES: readonly DishDefinition[] = [
     synonyms: ['lechon', 'lechon kawali', 'crispy pata'],
     grams: { 'pork belly': 80, 'pork shoulder': 70, onion: 28, 'frying oil': 7 },
   },
-  { name: "kare kare", grams: { 'oxtail': 140, 'peanut butter': 32, 'mixed vegetables': 100, 'vegetable oil': 6 } },
-  { name: "tinola", grams: { 'chicken leg': 110, 'chicken broth': 230, 'papaya': 60, 'vegetable oil': 4 } },
-  { name: "longganisa", pieceCount: 2, grams: { 'sausage': 100, 'sugar': 8 } },
-  { name: "halo halo", grams: { 'evaporated milk': 90, 'ice cream': 60, 'beans': 30, 'sugar': 25 } },
-  { name: 'Thai beef salad', synonyms: ['yam nua'], grams: { 'flank steak': 110, lettuce: 60, cucumber: 50, tomato: 40, 'lime juice': 15, 'fish sauce': 12 } },
+  { name: 'kare kare', grams: { oxtail: 140, 'peanut butter': 32, 'mixed vegetables': 100, 'vegetable oil': 6 } },
+  { name: 'tinola', grams: { 'chicken leg': 110, 'chicken broth': 230, papaya: 60, 'vegetable oil': 4 } },
+  { name: 'longganisa', pieceCount: 2, grams: { sausage: 100, sugar: 8 } },
+  { name: 'halo halo', grams: { 'evaporated milk': 90, 'ice cream': 60, beans: 30, sugar: 25 } },
+  {
+    name: 'Thai beef salad',
+    synonyms: ['yam nua'],
+    grams: { 'flank steak': 110, lettuce: 60, cucumber: 50, tomato: 40, 'lime juice': 15, 'fish sauce': 12 },
+  },
 ];

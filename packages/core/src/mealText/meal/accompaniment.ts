@@ -59,7 +59,10 @@ function mergeIntoDish(components: Component[], accompaniment: Component, isMade
 }
 
 /** Applies `component`, named after "with" and without an amount, to `main`. Returns what is left to add. */
-export function applyAccompaniment(main: ComposedItem, component: Component, isMadeWith: boolean): Component[] {
+export function applyAccompaniment(main: ComposedItem, component: Component, conjunction?: string): Component[] {
+  // The liquid of "tuna in water" and "pears in juice" is not a drink.
+  if (conjunction === 'in' && !main.isDish && /^(?:water|juice)$/.test(component.name)) return [];
+  const isMadeWith = conjunction === 'made with';
   const mergedComponents = main.isDish ? mergeIntoDish(main.components, component, isMadeWith) : null;
   if (mergedComponents) {
     main.components = mergedComponents;

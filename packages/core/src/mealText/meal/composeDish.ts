@@ -2,7 +2,7 @@ import { listDishIngredients } from '../../dishes/dish';
 import { type Component, isInGroup, scaleComponents, sumGrams } from '../component';
 import { createFoodComponent, isFriedAtVenue, splitFoodRuns, USUAL_AMOUNT } from './composeFoods';
 import { addModifier, addQualifier, combineDishes, makePlantBased } from './editDish';
-import { type ComposedItem, isFoodPhrase, type MealItem } from './mealItem';
+import { type ComposedItem, isFoodPhrase, isPluralName, type MealItem } from './mealItem';
 import { getDishPortionCount } from './portionSize';
 import { joinPhrases, type Phrase } from './scanPhrases';
 

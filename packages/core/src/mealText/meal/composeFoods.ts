@@ -24,11 +24,16 @@ function areSeparateFoods(first: Phrase, second: Phrase): boolean {
   if (first.dish || second.dish || first.term?.kind !== 'food' || second.term?.kind !== 'food') return true;
   const [firstEntry, secondEntry] = [first.term.entry, second.term.entry];
   // "Gelato tea" and "doritos dip" are no kinds of tea and dip.
-  if (firstEntry.triggerClass && (secondEntry.group === 'drink' || (firstEntry.group === 'snack' && secondEntry.group === 'sauce'))) return true;
+  if (
+    firstEntry.triggerClass &&
+    (secondEntry.group === 'drink' || (firstEntry.group === 'snack' && secondEntry.group === 'sauce'))
+  )
+    return true;
   if (secondEntry.role !== undefined) return false;
   if (second.text === 'toast' && firstEntry.group !== 'grain' && firstEntry.group !== 'bakery') return true;
   const isSavory = FILLING_GROUPS.includes(firstEntry.group) && firstEntry.group !== 'vegetable';
-  if (isSavory && /^(?:bap|cob|roll|bagel|croissant|pitt?a)s?$/.test(second.text)) return true;
+  if (isSavory && /^(?:bap|cob|roll|bagel|ciabatta|croissant|flatbread|focaccia|pitt?a)s?$/.test(second.text))
+    return true;
   if (firstEntry.parentIds.concat(firstEntry.id).includes('pasta') && secondEntry.group === 'sauce') return true;
   const firstCategory = PLATE_CATEGORIES[firstEntry.group];
   const secondCategory = PLATE_CATEGORIES[secondEntry.group];

@@ -1,5 +1,5 @@
 import { resolveIngredient } from '../../ingredients';
-import { isInClass, isInGroup } from '../component';
+import { guessIngredient, isInClass, isInGroup } from '../component';
 import type { Venue } from '../keywords';
 import { composeDish, findHead } from './composeDish';
 import { composeFoods, createFoodComponent, FILLING_GROUPS, USUAL_AMOUNT } from './composeFoods';
@@ -28,14 +28,18 @@ function mergeSuffixes(phrases: readonly Phrase[]): Phrase[] {
  * `lineVenue`, a venue named anywhere in the line, applies to a dish that has none of its own.
  */
 export function composeItem(item: MealItem, isFollowedByWith: boolean, lineVenue?: Venue): ComposedItem {
-  const phrases = mergeSuffixes(item.phrases);
+  const typedPhrases = mergeSuffixes(item.phrases);
   const defaultDishName = item.venue?.defaultDishName;
-  if (defaultDishName && !findHead(phrases) && phrases.some(({ text }) => isInGroup(text, FILLING_GROUPS))) {
-    phrases.push(...scanPhrases(defaultDishName));
+  if (defaultDishName && !findHead(typedPhrases) && typedPhrases.some(({ text }) => isInGroup(text, FILLING_GROUPS))) {
+    typedPhrases.push(...scanPhrases(defaultDishName));
   }
-  const head = findHead(phrases);
-  // A cuisine adds nothing to a known dish, but "goan prawns" are an unknown one.
-  const unknownText = joinPhrases(phrases.filter((phrase) => isUnknownPhrase(phrase) && !(head && phrase.keyword?.kind === 'cuisine')));
+  const head = findHead(typedPhrases);
+  // A cuisine adds nothing to a known dish or a fatty food, but "goan prawns" are an unknown dish.
+  const isCuisineKnown = head !== undefined || typedPhrases.some(({ text }) => guessIngredient(text)?.triggerClass);
+  const phrases = typedPhrases.filter(
+    (phrase) => !(isCuisineKnown && phrase.keyword?.kind === 'cuisine' && isUnknownPhrase(phrase)),
+  );
+  const unknownText = joinPhrases(phrases.filter(isUnknownPhrase));
   if (!head) {
     const components = composeFoods(phrases, item);
     // The lexicon takes an unknown word before a fruit for a variety. In a meal it may be a second food.

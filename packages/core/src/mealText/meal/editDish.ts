@@ -1,6 +1,14 @@
 import { type FoodGroup, matchIngredient } from '../../ingredients';
 import type { Modifier } from '../../ingredients/lexicon/modifiers';
-import { type Component, guessIngredient, isInClass, isInGroup, PROTEIN_GROUPS, sumComponentFat, sumGrams } from '../component';
+import {
+  type Component,
+  guessIngredient,
+  isInClass,
+  isInGroup,
+  PROTEIN_GROUPS,
+  sumComponentFat,
+  sumGrams,
+} from '../component';
 import type { Phrase } from './scanPhrases';
 
 const DAIRY_GROUPS: readonly FoodGroup[] = ['cheese', 'dairy'];
@@ -31,6 +39,8 @@ const ROLE_TESTS = new Map<string, (name: string) => boolean>([
   ['dressing', (name) => isInClass(name, [...DRESSINGS, 'mayonnaise'])],
   ['meat', (name) => isInGroup(name, ['meat', 'poultry'])],
   ['bun', (name) => isInClass(name, ['bread'])],
+  ['tadka', (name) => isInGroup(name, ['fat'])],
+  ['spread', (name) => isInClass(name, ['butter'])],
   ['whip', (name) => isInClass(name, ['whipped cream'])],
 ]);
 

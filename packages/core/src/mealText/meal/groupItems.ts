@@ -126,7 +126,7 @@ export function groupItems(phrases: readonly Phrase[]): MealItem[] {
       items.push((item = createItem(relation ?? (phrase.keyword?.kind === 'extra' ? 'with' : 'and'))));
     }
     if (!relation) addPhrase(item, phrase, phrases[index - 1]);
-    else if (phrase.text === 'made with') item.isMadeWith = true;
+    else item.conjunction = phrase.text;
   });
   return mergeSharedFillings(mergeFoodlessItems(items));
 }

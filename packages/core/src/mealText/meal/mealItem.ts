@@ -14,14 +14,14 @@ export type Amount = {
 /** The words between two conjunctions: one dish or food, with its qualifiers and amount. */
 export type MealItem = {
   relation: 'and' | 'negation' | 'separator' | 'with';
+  /** The words that gave `relation`, such as "made with". */
+  conjunction?: string;
   amount: Amount;
   /** The phrases that name the food. Keywords are not among them. */
   phrases: Phrase[];
   venue?: Venue;
   /** A restaurant, brand or unit, which stands for an unknown food if the item names none: "a slice and a coke". */
   placeholder?: Phrase;
-  /** True after "made with": the food is an ingredient of the dish before it. */
-  isMadeWith?: boolean;
   isExtra?: boolean;
   isCombo?: boolean;
 };

@@ -51,13 +51,14 @@ export function parseMealLine(line: string): ParsedLine {
     }
     const composed = composeItem(item, items[index + 1]?.relation === 'with', lineVenue);
     if (main && item.relation === 'with' && !hasOwnAmount(item)) applyProteinChoice(main, composed);
-    if (main?.isDish && item.isMadeWith && hasOwnAmount(item) && !item.isExtra) removeRestatedFood(main, composed);
+    if (main?.isDish && item.conjunction === 'made with' && hasOwnAmount(item) && !item.isExtra)
+      removeRestatedFood(main, composed);
     isAfterWith =
       item.relation === 'with' || (isAfterWith && !composed.isDish && items[index + 1]?.relation !== 'with');
     const accompanied = isAfterWith && !composed.isDish && !hasOwnAmount(item) ? main : undefined;
     if (accompanied) {
       composed.components = composed.components.flatMap((component) =>
-        applyAccompaniment(accompanied, component, item.isMadeWith === true),
+        applyAccompaniment(accompanied, component, item.conjunction),
       );
     }
     if (!isAfterWith || composed.isDish) main = composed;

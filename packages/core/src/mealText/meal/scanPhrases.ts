@@ -4,6 +4,7 @@ import { sumComponentFat } from '../component';
 import { parseQuantity, QUANTITY_SOURCE } from '../quantity';
 import { findSpellingCandidate, type SpellingCorrection } from '../spelling';
 import { getMealTrie, type Readings, type TrieNode } from '../vocabulary';
+import { expandShorthand } from './shorthand';
 
 type Token = { text: string; key: string; correction?: SpellingCorrection };
 
@@ -13,21 +14,12 @@ export type Phrase = Readings & { text: string; term?: Term; tokens: readonly To
 /** A portion with this much fat is never lower risk, so a doubtful correction to it hides nothing. */
 const MIN_RICH_FAT_GRAMS = 10;
 const QUANTITY_SPLIT_PATTERN = new RegExp(String.raw`(\d{1,3}(?:\.\d)? ?%|${QUANTITY_SOURCE})`);
-/** Labels and times, as in "Lunch: soup at 1pm", whose numbers are no amounts. */
-const ANNOTATION_PATTERN =
-  /\b(?:(?:breakfast|brunch|lunch|dinner|supper|snacks?|dessert|starter|main|drinks?) ?(?::|- |was )|\d{1,2}(?:[:.]\d\d)? ?[ap]m\b|\d{1,2}:\d\d|at \d{1,2}(?: o'?clock| ?ish)?(?=$|[,.] )|(?:serves|feeds) \d{1,3})/gi;
 const QUANTITY_PATTERN = new RegExp(`^${QUANTITY_SOURCE}$`);
 
 export const joinPhrases = (phrases: readonly Phrase[]): string => phrases.map(({ text }) => text).join(' ');
 
 function tokenize(line: string): Token[] {
-  return line
-    .replace(ANNOTATION_PATTERN, ',')
-    .replace(/\bw\/ ?o(?:ut)?\b/gi, 'without')
-    .replace(/\bw(?:\/|\b(?!'))/gi, 'with ')
-    .replace(/(\d)"/g, '$1 inch ')
-    .replace(/\b(oz|lbs?|tbsp|tsp|pcs?|dr|approx)\./gi, '$1')
-    .replace(/[.!?](?= |$)| - /g, ',')
+  return expandShorthand(line)
     .split(QUANTITY_SPLIT_PATTERN)
     .flatMap((part, index) => (index % 2 === 1 ? [part.replace(' %', '%')] : splitWords(part)))
     .map((text) => ({ text, key: normalizeWord(text) }));

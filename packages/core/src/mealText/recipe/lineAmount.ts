@@ -27,7 +27,7 @@ const PREFIX_PATTERN =
 const NUMBER_WORD_PATTERN = new RegExp(`^(${NUMBER_WORDS.join('|')}) (?!spice)`, 'i');
 const LEADING_COUNT_PATTERN = new RegExp(String.raw`^(${QUANTITY_SOURCE})(?![\d.]| ?%)(?: ?x\b)?`, 'i');
 const TRAILING_COUNT_PATTERN = new RegExp(
-  String.raw`(?:[,:(-]| x)? ?(?<![\d#/.])(${QUANTITY_SOURCE})(?:\)| nos?\.?)?(?=(?: \([a-z ,]{1,40}\)|, [a-z ]{1,40})?$)`,
+  String.raw`(?:[,:(|-]| x)? ?(?<![\d#/.])(${QUANTITY_SOURCE})(?:\)| nos?\.?)?(?=(?: \([a-z ,]{1,40}\)|, [a-z ]{1,40})?$)`,
   'i',
 );
 

@@ -109,6 +109,8 @@ function joinBrokenLines(lines: readonly string[]): string[] {
       extractServingStatements(`${line} ${nextLine}`).remainingText === '';
     const isBrokenFood = isNameFirst ? isBareAmount(nextLine) : isBareAmount(line) && /^[a-z]/i.test(nextLine);
     if (isServingLabel || isBrokenFood) joinedLines.push(`${line} ${lines[++index]}`);
+    else if (index > 0 && nextLine && /^or$/i.test(line))
+      joinedLines[joinedLines.length - 1] += ` or ${lines[++index]}`;
     else if (index > 0 && isPreparationLine(line) && !isPreparationLine(lines[index - 1]!))
       joinedLines[joinedLines.length - 1] += `, ${line}`;
     else joinedLines.push(line);

@@ -46,7 +46,7 @@ const SECTION_HEADINGS: readonly (readonly [Section, RegExp])[] = [
   [
     'footer',
     createHeadingPattern(
-      String.raw`(?:\d{1,5} )?(?:reviews|comments)|you(?:'ll| may| might) also (?:like|love)|(?:related|more|similar) recipes`,
+      String.raw`(?:\d{1,5} )?reviews|\d{1,5} comments|comments(?= \()|you(?:'ll| may| might) also (?:like|love)|(?:related|more|similar) recipes`,
     ),
   ],
 ];

@@ -1,7 +1,7 @@
 const createWordPattern = (words: string): RegExp => new RegExp(`^(?:${words.trim().split(/\s+/).join('|')})$`);
 
 const METADATA_PATTERN =
-  /^(?:(?:prep|preparation|cook|cooking|bake|total|active|rest|chill)(?: time)?:? ?(?:\d{1,3} ?(?:m|h)(?:ins?|inutes?|rs?|ours?)?\b|$)|additional time|(?:amount )?per (?:serving|portion):?$|ready in |(?:author|course|cuisine|category|keywords?|difficulty|source|calories|serving size|note|tip|related|tags) ?:|(?:(?:recipe|submitted|photo|written) )?by |(?:published|updated|posted)\b|(?:jump|skip) to|home ?[>/»›]|https?:|www\.)|\b(?:cook mode|your screen)\b/i;
+  /^(?:(?:prep|preparation|cook|cooking|bake|total|active|rest|chill)(?: time)?:? ?(?:\d{1,3} ?(?:m|h)(?:ins?|inutes?|rs?|ours?)?\b|$)|additional time|(?:amount )?per (?:serving|portion):?$|ready in |(?:author|course|cuisine|category|keywords?|difficulty|source|calories|serving size|note|tip|related|tags|level|macros) ?:|(?:(?:recipe|submitted|photo|written) )?by |(?:published|updated|posted|copyright|follow (?:me|us|for)|(?:de)?select all)\b|©|(?:breakfast|lunch|dinner|supper)$|(?:jump|skip) to|home ?[>/»›]|https?:|www\.)|\b(?:cook mode|your screen)\b/i;
 
 /** A line is a rating, a button or a table header if it has one of these words and otherwise only connectives. */
 const CONTROL_WORD_PATTERN = createWordPattern(`ratings? rated? stars? votes? reviews? comments? photos? video print

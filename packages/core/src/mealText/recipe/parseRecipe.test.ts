@@ -50,6 +50,8 @@ describe('ingredient lines', () => {
     ['125 g | 4.5 oz butter', 'butter', 125],
     ['500 g 93/7 ground beef', '93% lean ground beef', 500],
     ['Eggs - 3 (large)', 'eggs', 150],
+    ['| Eggs | 4 |', 'eggs', 200],
+    ['100 g butter\nOR\n80 g oil', 'butter', 100],
     ['Eggs - 2 nos', 'eggs', 100],
     ['3 (1 ounce) chocolate squares', 'chocolate squares', 85],
     ['48 wonton wrappers (12-oz package)', 'wonton wrappers', 340],
@@ -260,6 +262,7 @@ describe('layout', () => {
   });
 
   it.each([
+    ['Pizza, 2 portions', '200 ml coke\n100 g salad\n30 g ketchup'],
     ['Olive oil', '2 cups rice\n1 onion\nServes 2'],
     ['Salmon', '1 tbsp honey\n1 tbsp soy sauce\nServes 2'],
     ['Pesto', '200 g pasta\n1 cup peas\nServes 2'],

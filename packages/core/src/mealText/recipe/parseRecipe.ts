@@ -1,4 +1,4 @@
-import { type Component, sumGrams } from '../component';
+import { type Component, guessIngredient, sumGrams } from '../component';
 import type { SpellingCorrection } from '../spelling';
 import { removeDiscardedFat } from './discardedFat';
 import type { FoodLine } from './foodLine';
@@ -16,17 +16,6 @@ export type ParsedRecipe = {
 };
 
 const PER_SERVING_PATTERN = /^[^(]*\bper (?:person|serving|portion)\b/;
-/** A recipe with this many amounts gives one for everything that is cooked. */
-const MIN_FULLY_MEASURED_LINE_COUNT = 6;
-
-/** Puts the lines without an amount that end an otherwise measured list under an implied "Toppings" subheading. */
-function markTrailingToppings(foodLines: readonly FoodLine[]): readonly FoodLine[] {
-  const amountIndexes = foodLines.flatMap(({ amount }, index) => (hasAmount(amount) ? index : []));
-  if (amountIndexes.length < MIN_FULLY_MEASURED_LINE_COUNT) return foodLines;
-  return foodLines.map((foodLine, index) =>
-    index > amountIndexes.at(-1)! ? { ...foodLine, subheading: foodLine.subheading ?? 'toppings' } : foodLine,
-  );
-}
 
 /** Tests for a line that repeats other lines: "or make drop biscuits", "dough from above". */
 const isCrossReference = ({ line, amount }: FoodLine): boolean =>
@@ -43,7 +32,7 @@ export function parseRecipe(
 ): ParsedRecipe {
   const corrections: SpellingCorrection[] = [];
   const allLines = [
-    ...markTrailingToppings(foodLines.filter((foodLine) => !isCrossReference(foodLine))),
+    ...foodLines.filter((foodLine) => !isCrossReference(foodLine)),
     ...listMethodFoodLines(methodLines, foodLines),
   ];
   const listedEntries = allLines.flatMap((foodLine) => listRecipeEntries(foodLine, corrections));
@@ -51,9 +40,15 @@ export function parseRecipe(
 
   const servingCount = statedServingCount ?? estimateServingCount(entries);
   const servingGrams = sumGrams(entries) / servingCount;
+  const measuredNames = entries.flatMap(({ name, portionGrams }) => (portionGrams === undefined ? [] : name));
+  const recipe = {
+    servingCount,
+    servingGrams,
+    measuredIds: new Set(measuredNames.map((name) => guessIngredient(name)?.id)),
+  };
   const components = entries.flatMap(({ name, portionGrams, line, subheading }) =>
     portionGrams === undefined
-      ? listUnmeasuredComponents({ name, line, subheading }, { servingCount, servingGrams })
+      ? listUnmeasuredComponents({ name, line, subheading }, recipe)
       : { name, portionGrams: PER_SERVING_PATTERN.test(line) ? portionGrams : portionGrams / servingCount },
   );
   return { components, servingCount, corrections };

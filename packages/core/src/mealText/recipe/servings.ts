@@ -21,6 +21,7 @@ const STATEMENT_SOURCES: readonly (readonly [ServingStatement['kind'], string])[
   ],
   ['people', String.raw`(?:^|\| |\bfor |\b${YIELD_SOURCE})${COUNT_SOURCE} ${PEOPLE_SOURCE}\b(?! [a-z])`],
   ['suffix', String.raw`(?:\(|, | - )${COUNT_SOURCE} ${PEOPLE_SOURCE}\b(?! [a-z])`],
+  ['people', String.raw`^for ${COUNT_SOURCE}$`],
   ['suffix', String.raw`(?<=^[a-z' ]{0,60})\bfor ${COUNT_SOURCE}$`],
   ['pieces', String.raw`^${YIELD_SOURCE}.{1,40}[(,] ?(?:about )?${COUNT_SOURCE} (?:slices|pieces|squares|bars)\b`],
   ['pieces', String.raw`(?:^|[|,.-] |\()${YIELD_SOURCE}${COUNT_SOURCE}( dozen)?(?: [a-z ]{1,40})?`],

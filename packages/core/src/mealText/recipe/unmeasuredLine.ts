@@ -27,10 +27,17 @@ export function listUnmeasuredNames(line: string): string[] {
   return foodNames.length > 1 ? foodNames : [extractIngredientName(listText) || line];
 }
 
+type RecipeSummary = {
+  servingCount: number;
+  servingGrams: number;
+  /** Lexicon ids of the foods that have an amount. A second mention of one is an extra for the table. */
+  measuredIds: ReadonlySet<string | undefined>;
+};
+
 /** Returns one serving of a food whose lower-case `line` gives no amount. */
 export function listUnmeasuredComponents(
   { name, line, subheading }: { name: string; line: string; subheading: string },
-  { servingCount, servingGrams }: { servingCount: number; servingGrams: number },
+  { servingCount, servingGrams, measuredIds }: RecipeSummary,
 ): readonly Component[] {
   const dish = resolveIngredient(name) ? null : findDishByName(name);
   if (dish) return dish.ingredients;
@@ -48,7 +55,8 @@ export function listUnmeasuredComponents(
   const isMainFood = servingCount === 1 || isInGroup(name, [...PROTEIN_GROUPS, 'dish']);
   if (isMainFood && !isSuggestion) return limitGrams(usualGrams);
   const isPastry = /pastry|crust|dough/.test(name);
-  const isOptional = isSuggestion || (SUGGESTION_PATTERN.test(subheading) && !isPastry && !isInGroup(name, ['bakery']));
+  const isExtra = SUGGESTION_PATTERN.test(subheading) || measuredIds.has(guessIngredient(name)?.id);
+  const isOptional = isSuggestion || (isExtra && !isPastry && !isInGroup(name, ['bakery']));
   const toppingGrams = usualGrams * (isOptional ? SUGGESTION_PORTION_SHARE : TOPPING_PORTION_SHARE);
   const isBatchTopping = servingCount >= MIN_BATCH_SERVING_COUNT && servingGrams > 0 && !isPastry;
   return limitGrams(isBatchTopping ? Math.min(toppingGrams, servingGrams * MAX_BATCH_TOPPING_SHARE) : toppingGrams);
