@@ -2,21 +2,21 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
 import { Platform } from 'react-native';
-import type * as PlatformServices from '@/nativeServices';
+import type * as PlatformModule from '@/nativeServices';
 import { createFirebaseAuthService } from '@/services/auth/firebaseAuth';
 import type { Services } from '@/services/Services';
 import { browserStorage } from './browser/browserStorage';
 import { currentStack } from './currentStack';
 import { createFakeBilling } from './fakeBilling';
 
-function loadPlatformServices(): typeof PlatformServices {
+function loadPlatformModule(): typeof PlatformModule {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- Native modules throw when a browser evaluates them.
-  const services: unknown = Platform.OS === 'web' ? require('./browser') : require('@/nativeServices');
-  return services as typeof PlatformServices;
+  const platformModule: unknown = Platform.OS === 'web' ? require('./browser') : require('@/nativeServices');
+  return platformModule as typeof PlatformModule;
 }
 
 export function createDevelopmentServices(): Services {
-  const { authPersistence, deviceServices } = loadPlatformServices();
+  const { authPersistence, ...deviceServices } = loadPlatformModule().createPlatformServices();
   const auth = initializeAuth(initializeApp({ apiKey: 'demo', projectId: currentStack.projectId }), {
     persistence: authPersistence,
   });
