@@ -1,5 +1,6 @@
 import { createTimestamp, getMealFood } from '@gallwise/core';
-import { configure, fireEvent, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { screens } from '@/navigation/screens';
 import { navigateTo, renderApp, TEST_PROFILE } from '@/testing/renderApp';
 import { createSampleDiary } from '../dev/sampleDiary/createSampleDiary';
@@ -52,9 +53,20 @@ test('Onboarding renders for an account without a profile', async () => {
   expect(await findScreen('Onboarding')).toHaveTextContent(/Newly diagnosed/);
 });
 
+if (Platform.OS === 'android') {
+  test('the back button returns from the second step of Onboarding to the first', async () => {
+    await renderApp({});
+    fireEvent.press(await screen.findByText('Newly diagnosed'));
+    fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+    expect(screen.queryByText('Newly diagnosed')).toBeNull();
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(screen.getByText('Newly diagnosed')).toBeOnTheScreen();
+  });
+}
+
 test.each(['Home', 'History', 'Patterns', 'Settings'])('the %s tab renders', async (name) => {
   await renderApp(records);
-  fireEvent.press(await screen.findByRole('tab', { name }));
+  fireEvent.press(await screen.findByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }));
   expect(await findScreen(name)).toHaveTextContent(/\w/);
 });
 

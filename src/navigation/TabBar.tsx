@@ -7,7 +7,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/kit';
 import { createStyles } from '@/theme';
 import { CheckFoodSheet } from './CheckFoodSheet';
@@ -22,6 +22,8 @@ const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
 /** Five labels share the width, so they scale less than other text, as in the platforms' own tab bars. */
 const LABEL_FONT_SCALE = 1.25;
 const BUTTON_SLOT_WIDTH = 76;
+/** iOS has no trait for `tab`, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -41,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={selectTab}
               testID={`tab-${name.toLowerCase()}`}

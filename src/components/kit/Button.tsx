@@ -90,6 +90,8 @@ const useStyles = createStyles(({ colors, tones, radius, size, spacing }) => ({
   button: {
     minHeight: size.control,
     maxWidth: '100%',
+    // Yoga gives a row's only flexible child a basis of 0, so a `fill` button beside a rigid one would never wrap.
+    flexShrink: 1,
     borderRadius: radius.control,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
@@ -99,7 +101,7 @@ const useStyles = createStyles(({ colors, tones, radius, size, spacing }) => ({
     gap: spacing.sm,
   },
   compact: { minHeight: size.touchTarget, borderRadius: radius.field, paddingHorizontal: spacing.md },
-  fill: { flexGrow: 1, flexShrink: 1 },
+  fill: { flexGrow: 1 },
   primary: { backgroundColor: tones.primary.solid },
   accent: { backgroundColor: tones.accent.solid },
   destructive: { backgroundColor: tones.danger.solid },

@@ -4,6 +4,7 @@ import { Modal, ScrollView } from 'react-native';
 import { createStyles } from '@/theme';
 import { Button } from './Button';
 import { Card } from './Card';
+import { useKeyboardDismissal } from './keyboard';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -20,6 +21,7 @@ type DialogProps = Confirmation & { onAnswer: (isConfirmed: boolean) => void };
 function Dialog({ title, message, confirmLabel, cancelLabel, isDestructive, onAnswer }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  useKeyboardDismissal();
   return (
     <Modal
       transparent

@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '@/theme';
+import { FormScrollView } from './FormScrollView';
 import { Column } from './Layout';
 
 type ScreenProps = {
@@ -42,14 +43,13 @@ export function Screen({
         {header}
         {banner ? <View style={styles.banner}>{banner}</View> : null}
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <Column gap="none" fill>
             {children}

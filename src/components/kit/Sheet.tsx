@@ -1,11 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '@/theme';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { useKeyboardDismissal } from './keyboard';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -22,6 +24,10 @@ export function Sheet({ title, onClose, actions, children, testID }: SheetProps)
   const insets = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(ENTRY_OFFSET));
   useEffect(() => Animated.timing(translateY, REST_ANIMATION).start(), [translateY]);
+  useKeyboardDismissal();
+
+  // iOS number pads have no return key, so users tap outside to close them and must not lose their input.
+  const handleScrimPress = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
@@ -35,7 +41,12 @@ export function Sheet({ title, onClose, actions, children, testID }: SheetProps)
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + 24 }]}>
-          <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={handleScrimPress}
+            testID="sheet-scrim"
+          />
           <Animated.View
             style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
             onAccessibilityEscape={onClose}
@@ -52,9 +63,7 @@ export function Sheet({ title, onClose, actions, children, testID }: SheetProps)
               </GestureDetector>
               <IconButton icon={X} accessibilityLabel={t('common.close')} onPress={onClose} />
             </Row>
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
             {actions ? (
               <Column gap="sm" style={styles.actions}>
                 {actions}

@@ -1,10 +1,11 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type StepperProps = {
   accessibilityLabel: string;
@@ -27,13 +28,21 @@ export function Stepper({
   const { t } = useTranslation();
   const previousValue = steps.findLast((step) => step < value) ?? value;
   const nextValue = steps.find((step) => step > value) ?? value;
+  const [hasBeenPressed, setHasBeenPressed] = useState(false);
+  useAnnouncement(hasBeenPressed ? valueText : undefined);
+
+  function selectValue(selectedValue: number): void {
+    setHasBeenPressed(true);
+    onChange(selectedValue);
+  }
+
   return (
     <Row gap="xs" testID={testID}>
       <IconButton
         icon={Minus}
         accessibilityLabel={t('common.decrease', { name })}
         isDisabled={previousValue === value}
-        onPress={() => onChange(previousValue)}
+        onPress={() => selectValue(previousValue)}
       />
       <Text variant="subheading" align="center" aria-live="polite" style={{ minWidth: 44 }}>
         {valueText}
@@ -42,7 +51,7 @@ export function Stepper({
         icon={Plus}
         accessibilityLabel={t('common.increase', { name })}
         isDisabled={nextValue === value}
-        onPress={() => onChange(nextValue)}
+        onPress={() => selectValue(nextValue)}
       />
     </Row>
   );

@@ -2,11 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStyles, useTheme } from '@/theme';
+import { useScrollAboveKeyboard } from './FormScrollView';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { MAX_FONT_SCALE, Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   return message ? (
     <Text variant="small" color="danger" role="alert" aria-live="polite">
       {message}
@@ -40,10 +43,11 @@ export function TextField({
   const { colors, tones, colorScheme } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useScrollAboveKeyboard(isFocused);
   return (
     <Column gap="xs">
       {isLabelHidden ? null : <Text variant="label">{label}</Text>}
-      <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View ref={frameRef} style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {icon && <Icon icon={icon} color="muted" />}
         <TextInput
           aria-label={label}

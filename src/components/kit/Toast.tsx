@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useState, type ReactNode } from '
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '@/theme';
+import { useKeyboardHeight } from './keyboard';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -25,6 +26,7 @@ export function useToast(): (toast: Toast) => void {
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const [toast, setToast] = useState<Toast | null>(null);
   useAnnouncement(toast?.message);
 
@@ -42,7 +44,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={setToast}>
       {children}
-      <View role="status" style={[styles.region, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View role="status" style={[styles.region, { bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET }]}>
         {toast && (
           <Row style={[styles.toast, !toast.action && styles.passive]} testID="toast">
             <Text variant="small" color="onSolid" style={styles.message}>

@@ -30,6 +30,7 @@ export const dataTransfer = {
     chooseAnother: 'Choose another file',
     notReady: 'Your diary is still loading on this phone. You can import as soon as it is all here.',
     reading: 'Reading the file…',
+    unnamedFile: 'Gallwise export',
     exportedOn: 'Exported on {{date}}',
     added: 'New to your diary',
     nothingNew: 'This file has no new entries.',

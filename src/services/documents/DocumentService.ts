@@ -1,4 +1,5 @@
-export type PickedFile = { name: string; byteCount: number; readText: () => Promise<string> };
+/** `name` is null if the platform does not report it. */
+export type PickedFile = { name: string | null; byteCount: number; readText: () => Promise<string> };
 
 export type DocumentService = {
   /** Writes `text` as UTF-8 and opens the share sheet. */

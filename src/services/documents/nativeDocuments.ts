@@ -23,6 +23,11 @@ function prepareSharedFile(name: string): File {
   return new File(getShareDirectory(), name);
 }
 
+/** On Android, `name` is the end of a content URI: `primary:diary.json`, or an id such as `msf:1024`. */
+function getDisplayName({ name }: File): string | null {
+  return /[^:]+\.\w+$/.exec(name)?.[0] ?? null;
+}
+
 export const nativeDocuments: DocumentService = {
   shareFile: async ({ name, mimeType, text }) => {
     const file = prepareSharedFile(name);
@@ -40,7 +45,7 @@ export const nativeDocuments: DocumentService = {
   },
   pickFile: async () => {
     const { result: file } = await File.pickFileAsync();
-    return file && { name: file.name, byteCount: file.size, readText: () => file.text() };
+    return file && { name: getDisplayName(file), byteCount: file.size, readText: () => file.text() };
   },
   deleteSharedFiles,
 };

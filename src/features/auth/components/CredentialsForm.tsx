@@ -60,6 +60,7 @@ export function CredentialsForm(): ReactNode {
         label={t('auth.email')}
         {...EMAIL_INPUT_PROPS}
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
         testID="email"
       />

@@ -61,7 +61,7 @@ export function ImportDataScreen({ navigation }: ScreenProps<'ImportData'>): Rea
       setStep(
         'cause' in result
           ? { name: 'choose', failure: result }
-          : { name: 'preview', fileName: file.name, preview: result },
+          : { name: 'preview', fileName: file.name ?? t('dataTransfer.import.unnamedFile'), preview: result },
       );
     } catch {
       setStep({ name: 'choose', failure: { cause: 'unreadable' } });

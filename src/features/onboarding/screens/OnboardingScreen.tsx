@@ -6,6 +6,7 @@ import { Button, Column, Notice, Row, Screen, Text } from '@/components/kit';
 import { DiagnosisOptions } from '@/components/profile/DiagnosisOptions';
 import { TriggerNameField, useTriggerNameInput } from '@/components/profile/TriggerNameField';
 import { createDeclaredTrigger, selectNewTriggerNames } from '@/components/profile/triggerNames';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useSession, useSessionState } from '@/stores/hooks';
 import { StepProgress } from '../components/StepProgress';
 import { TriggerChips } from '../components/TriggerChips';
@@ -24,6 +25,7 @@ export function OnboardingScreen(): ReactNode {
   const [triggerNames, setTriggerNames] = useState<string[]>([]);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const triggerInput = useTriggerNameInput();
+  useAndroidBack(step === 'triggers', () => setStep('diagnosis'));
 
   function addTriggerNames(names: string[]): void {
     setTriggerNames([...triggerNames, ...selectNewTriggerNames(names, triggerNames)]);

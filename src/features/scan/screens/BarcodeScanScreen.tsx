@@ -52,6 +52,8 @@ export function BarcodeScanScreen({ navigation }: ScreenProps<'BarcodeScan'>): R
   }, [isLookingUp]);
 
   function handleScannedCode({ data, type }: BarcodeScanningResult): void {
+    // Removing the handler instead would restart the camera on Android.
+    if (state.step !== 'scanning' || isTyping) return;
     const barcode = normalizeBarcode(
       data,
       BARCODE_SYMBOLOGIES.find((symbology) => symbology === type),
@@ -105,7 +107,7 @@ export function BarcodeScanScreen({ navigation }: ScreenProps<'BarcodeScan'>): R
             camera={camera}
             cameraProps={{
               barcodeScannerSettings: SCANNER_SETTINGS,
-              onBarcodeScanned: state.step === 'scanning' && !isTyping ? handleScannedCode : undefined,
+              onBarcodeScanned: handleScannedCode,
             }}
             alternative={t('scan.camera.useManualEntry')}
             quotaKind="barcodeScans"

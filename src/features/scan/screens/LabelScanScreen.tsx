@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatGramsField } from '@/components/assessment/gramsField';
 import { Button, Notice, Screen, ScreenHeader, Text } from '@/components/kit';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { RouteParams, ScreenProps } from '@/navigation/routes';
 import { LabelCaptureStep } from '../components/LabelCaptureStep';
@@ -59,6 +60,7 @@ function LabelSteps({ params, knownProduct }: { params: LabelParams; knownProduc
     defaultValues: getDefaultValues(params, knownProduct),
   });
   const { submitLabel, failure } = useSubmitLabel(params, useLeaveGuard(formState.isDirty));
+  useAndroidBack(hasSeenForm && photographedPart !== null, () => setPhotographedPart(null));
 
   function showForm(): void {
     setPhotographedPart(null);
