@@ -7,6 +7,8 @@ import { Sheet } from './Sheet';
 import { TextField } from './TextField';
 import { ToastProvider } from './Toast';
 
+jest.useFakeTimers();
+
 const KEYBOARD_HEIGHT = 300;
 
 const wrapper = ({ children }) => <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
