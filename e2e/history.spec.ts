@@ -2,7 +2,7 @@ import { type Page } from '@playwright/test';
 import { createSampleDiary } from '../dev/sampleDiary/createSampleDiary';
 import { seedRecords } from '../dev/scripts/seedRecords';
 import { auditScreen } from './support/auditScreen';
-import { grantPremium } from './support/backend';
+import { grantPremium, listStoredPhotoKeys } from './support/backend';
 import {
   createDishMeal,
   createEndedAttack,
@@ -14,6 +14,7 @@ import {
 } from './support/diary';
 import { expect, test } from './support/fixtures';
 import { buyPremium } from './support/premium';
+import { pickMealPhoto, submitMealPhoto } from './support/scan';
 import { setStorageFull } from './support/storage';
 
 const getRows = (page: Page, type: string, hasText = '') =>
@@ -240,4 +241,30 @@ test('the developer menu loads a sample diary', async ({ page }) => {
   await page.getByTestId('sample-diary-30').click();
   await expect(page.getByText('Loaded 123 meals and 4 attacks.')).toBeVisible();
   await expect(page.getByTestId('recent-meals').getByTestId('meal-row')).toHaveCount(5);
+});
+
+test('a photo meal can be made safer and repeated, and deleting it deletes its photo alone', async ({ page }) => {
+  const account = await startWithRecords(page);
+  await pickMealPhoto(page);
+  await submitMealPhoto(page);
+  await clickButton(page, 'I ate this');
+  await page.getByRole('radio', { name: '3 h ago' }).click();
+  await page.getByTestId('confirm-eaten-at').click();
+
+  await getRows(page, 'meal').click();
+  await clickButton(page, 'Make it safer');
+  await expect(page.getByTestId('swap-count')).toBeVisible();
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Eat again');
+  await page.getByTestId('confirm-eaten-at').click();
+  await expect(getRows(page, 'meal')).toHaveCount(2);
+  await expect(getRows(page, 'meal').getByTestId('meal-photo')).toHaveCount(1);
+  expect(await listStoredPhotoKeys(account)).toHaveLength(1);
+
+  await getRows(page, 'meal').last().click();
+  await confirmDeletion(page);
+  await expect.poll(() => listStoredPhotoKeys(account)).toEqual([]);
+  await expect
+    .poll(() => fetchServerRecords(account, 'meals'))
+    .toEqual([expect.not.objectContaining({ photoKey: expect.anything() })]);
 });

@@ -1,3 +1,4 @@
 export * from './attackTimes';
 export * from './emergencyNumbers';
+export * from './openAttack';
 export * from './warningSigns';

@@ -1,9 +1,9 @@
-import { getAttackDurationMinutes } from '@gallwise/core';
+import { getAttackDurationMinutes, type OpenAttack } from '@gallwise/core';
 import { useNavigation } from '@react-navigation/native';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EndAttackButton, MedicalCardButton, type OpenAttack } from '@/components/attack';
+import { EndAttackButton, MedicalCardButton } from '@/components/attack';
 import { Button, Card, Column, Icon, Row, Text } from '@/components/kit';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { formatDayAndTime, formatDuration } from '@/locales/formatters';
