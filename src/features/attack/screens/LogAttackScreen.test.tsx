@@ -3,7 +3,6 @@ import { impactAsync } from 'expo-haptics';
 import { Linking } from 'react-native';
 import { renderApp, TEST_PROFILE } from '@/testing/renderApp';
 
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
   useLocales: () => [{ regionCode: 'NZ' }],
@@ -22,6 +21,7 @@ const pressControl = async (role, name) => fireEvent.press(await screen.findByRo
 
 beforeEach(async () => {
   await renderApp({ profile: [TEST_PROFILE] });
+  await screen.findByTestId('home-screen');
   await pressControl('button', "I'm having an attack");
 });
 
