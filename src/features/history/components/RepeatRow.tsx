@@ -53,7 +53,7 @@ export function RepeatRow({ series, hint }: { series: MealSeries; hint: string }
         </ListRow>
       </Column>
       <IconButton
- icon={Plus}
+        icon={Plus}
         accessibilityLabel={t('history.repeat.logLabel', { title: meal.title })}
         onPress={() => void logMeal()}
         testID="log-repeat"
