@@ -88,7 +88,7 @@ export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
   [
     { kind: 'cuisine' },
     `goan, keralan, punjabi, bengali, gujarati, hyderabadi, sri lankan, nepalese, pakistani, malaysian, indonesian,
-    filipino, cantonese, szechuan, hunan, taiwanese, lebanese, tunisian, egyptian, ethiopian, nigerian, ghanaian,
+    filipino, cantonese, hong kong, szechuan, hunan, taiwanese, lebanese, tunisian, egyptian, ethiopian, nigerian, ghanaian,
     jamaican, caribbean, cuban, peruvian, brazilian, tex mex, neapolitan, provencal, portuguese, polish, hungarian,
     russian, ukrainian, swedish, middle eastern, southwest`,
   ],

@@ -191,4 +191,6 @@ export const BRITISH_DISHES: readonly DishDefinition[] = [
     synonyms: ['plain rice and peas', 'steamed rice and peas', 'brown rice and peas', 'white rice and peas'],
     grams: { rice: 160, peas: 80 },
   },
+  { name: 'roast parsnips', synonyms: ['roasted parsnips'], grams: { parsnip: 100, 'vegetable oil': 7 } },
+  { name: 'fruit loaf', grams: { bread: 40, raisins: 14, butter: 2 } },
 ];

@@ -244,4 +244,8 @@ export const CHINESE_DISHES: readonly DishDefinition[] = [
     synonyms: ['salt and chilli chips'],
     grams: { potato: 200, 'frying oil': 28, onion: 25, 'chili pepper': 5 },
   },
+  {
+    name: 'lemon chicken',
+    grams: { 'chicken breast': 150, cornstarch: 32, 'frying oil': 22, sugar: 24, 'lemon juice': 20 },
+  },
 ];

@@ -217,4 +217,6 @@ export const DESSERT_AND_SNACK_DISHES: readonly DishDefinition[] = [
   { name: 'pain aux raisins', synonyms: ['pain au raisin'], grams: { croissant: 75, custard: 22, raisins: 14 } },
   { name: 'lamington', grams: { flour: 18, sugar: 24, butter: 7, egg: 12, coconut: 8 } },
   { name: 'à la mode', grams: { 'ice cream': 66 } },
+  { name: 'cream horn', synonyms: ['cream slice'], grams: { 'puff pastry': 35, 'heavy cream': 35, jam: 10 } },
+  { name: 'coffee and walnut cake', grams: { flour: 22, sugar: 34, butter: 22, egg: 19, walnuts: 9 } },
 ];

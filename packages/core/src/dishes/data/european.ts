@@ -210,4 +210,12 @@ export const EUROPEAN_DISHES: readonly DishDefinition[] = [
     synonyms: ['tarte flambée'],
     grams: { 'pizza dough': 110, 'crème fraîche': 55, bacon: 35, onion: 40 },
   },
+  { name: 'chicken supreme', grams: { 'chicken breast': 140, 'heavy cream': 50, bacon: 15, butter: 8 } },
+  { name: 'blancmange', grams: { 'whole milk': 130, sugar: 15, cornstarch: 10 } },
+  {
+    name: 'cheese and onion quiche',
+    synonyms: ['vegetable quiche'],
+    portionsPerWhole: 4,
+    grams: { 'pie crust': 52, egg: 45, 'heavy cream': 38, cheddar: 26, onion: 30 },
+  },
 ];

@@ -226,4 +226,9 @@ export const FAST_FOOD_DISHES: readonly DishDefinition[] = [
     synonyms: ['bacon double cheeseburger'],
     grams: { 'hamburger bun': 65, 'ground beef': 170, 'american cheese': 40, bacon: 24, mayonnaise: 12 },
   },
+  {
+    name: 'Chicken Royale',
+    grams: { 'hamburger bun': 80, 'chicken breast': 75, flour: 16, 'frying oil': 11, mayonnaise: 21, lettuce: 12 },
+  },
+  { name: 'Krispy Kreme doughnut', grams: { doughnut: 52 } },
 ];

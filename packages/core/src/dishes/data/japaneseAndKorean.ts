@@ -31,7 +31,13 @@ export const JAPANESE_AND_KOREAN_DISHES: readonly DishDefinition[] = [
     sliceCount: 6,
     grams: { rice: 115, cucumber: 38, seaweed: 3 },
   },
-  { name: 'nigiri', synonyms: ['nigiri sushi'], pieceCount: 6, grams: { rice: 120, salmon: 38, tuna: 38 } },
+  {
+    name: 'nigiri',
+    synonyms: ['nigiri sushi'],
+    pieceCount: 6,
+    hasProteinChoice: true,
+    grams: { rice: 120, salmon: 38, tuna: 38 },
+  },
   { name: 'sashimi', pieceCount: 6, grams: { salmon: 55, tuna: 55 } },
   { name: 'onigiri', synonyms: ['rice ball'], grams: { rice: 110, tuna: 14, seaweed: 2 } },
   { name: 'miso soup', grams: { water: 220, miso: 16, tofu: 22, seaweed: 2 } },
@@ -53,7 +59,12 @@ export const JAPANESE_AND_KOREAN_DISHES: readonly DishDefinition[] = [
     grams: { noodles: 230, 'vegetable broth': 300, 'soy sauce': 16, 'green onion': 8 },
   },
   { name: 'yakisoba', synonyms: ['yaki udon'], grams: { noodles: 215, pork: 55, cabbage: 70, 'vegetable oil': 15 } },
-  { name: 'tempura', sliceCount: 5, grams: { shrimp: 65, 'mixed vegetables': 55, flour: 32, 'frying oil': 23 } },
+  {
+    name: 'tempura',
+    sliceCount: 5,
+    hasProteinChoice: true,
+    grams: { shrimp: 65, 'mixed vegetables': 55, flour: 32, 'frying oil': 23 },
+  },
   {
     name: 'chicken katsu',
     synonyms: ['katsu'],
@@ -183,5 +194,10 @@ export const JAPANESE_AND_KOREAN_DISHES: readonly DishDefinition[] = [
     synonyms: ['salmon and avocado roll', 'alaska roll'],
     sliceCount: 8,
     grams: { rice: 130, salmon: 40, avocado: 30, seaweed: 3 },
+  },
+  {
+    name: 'katsu sauce',
+    synonyms: ['katsu curry sauce'],
+    grams: { onion: 35, 'vegetable broth': 70, flour: 7, 'vegetable oil': 7 },
   },
 ];

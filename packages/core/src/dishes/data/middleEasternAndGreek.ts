@@ -126,4 +126,14 @@ export const MIDDLE_EASTERN_AND_GREEK_DISHES: readonly DishDefinition[] = [
     restaurantGrams: { 'olive oil': 8 },
     grams: { couscous: 160, 'mixed vegetables': 140, 'olive oil': 6 },
   },
+  {
+    name: 'grilled lemon chicken',
+    synonyms: ['baked lemon chicken'],
+    grams: { 'chicken breast': 130, 'olive oil': 3, 'lemon juice': 15 },
+  },
+  {
+    name: 'chicken doner',
+    synonyms: ['chicken doner kebab', 'chicken doner wrap'],
+    grams: { pita: 85, 'chicken thigh': 165, lettuce: 32, onion: 20, mayonnaise: 16 },
+  },
 ];

@@ -119,4 +119,5 @@ export const SANDWICH_DISHES: readonly DishDefinition[] = [
     restaurantGrams: { mayonnaise: 14 },
     grams: { 'flour tortilla': 65, 'chicken breast': 90, lettuce: 20, tomato: 30 },
   },
+  { name: 'toastie', grams: { bread: 72, cheddar: 40, ham: 30, butter: 9 } },
 ];

@@ -137,4 +137,5 @@ export const SOUP_AND_SALAD_DISHES: readonly DishDefinition[] = [
     grams: { melon: 70, apple: 45, grapes: 40, strawberries: 45 },
   },
   { name: 'shrimp cocktail', sliceCount: 6, grams: { shrimp: 90, 'cocktail sauce': 35 } },
+  { name: 'rice noodle soup', grams: { 'rice noodles': 170, 'vegetable broth': 320, 'green onion': 8 } },
 ];

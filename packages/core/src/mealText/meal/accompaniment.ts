@@ -62,6 +62,12 @@ function mergeIntoDish(components: Component[], accompaniment: Component, isMade
 export function applyAccompaniment(main: ComposedItem, component: Component, conjunction?: string): Component[] {
   // The liquid of "tuna in water" and "pears in juice" is not a drink.
   if (conjunction === 'in' && !main.isDish && /^(?:water|juice)$/.test(component.name)) return [];
+  // "A BLT on rye" has no second helping of bread.
+  const bread = conjunction === 'on' && isInClass(component.name, ['bread']) && findInClass(main.components, ['bread']);
+  if (main.isDish && bread) {
+    main.components = renameComponent(main.components, bread, component.name);
+    return [];
+  }
   const isMadeWith = conjunction === 'made with';
   const mergedComponents = main.isDish ? mergeIntoDish(main.components, component, isMadeWith) : null;
   if (mergedComponents) {

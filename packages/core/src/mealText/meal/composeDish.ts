@@ -28,7 +28,7 @@ function listQualifiers(phrases: readonly Phrase[]): ComposedItem[] {
 }
 
 /** Dishes in which "chicken" and "turkey" are breast meat. */
-const BREAST_MEAT_DISH_PATTERN = /\b(?:sandwich|sarnie|sub|wrap|baguette|salad|stir ?fr)/;
+const BREAST_MEAT_DISH_PATTERN = /\b(?:sandwich|sarnie|sub|wrap|baguette|salad|soup|stir ?fr)/;
 
 const selectBreastMeat = (phrase: Phrase): Phrase =>
   /^(?:chicken|turkey)$/.test(phrase.text) ? { ...phrase, text: `${phrase.text} breast` } : phrase;
@@ -56,7 +56,8 @@ export function composeDish(
       ...fillings.map((part) =>
         isFriedAtVenue(part.name, venue, joinPhrases(phrases)) ? { ...part, name: `fried ${part.name}` } : part,
       ),
-      ...listDishIngredients(form.base),
+      // A "McChicken sandwich" brings its own bun.
+      ...(fillings.some(({ name }) => name === 'hamburger bun') ? [] : listDishIngredients(form.base)),
     ];
     if (!isFilled) components.push({ name: `${head.text} contents` });
   } else {

@@ -40,18 +40,16 @@ export function composeItem(item: MealItem, isFollowedByWith: boolean, lineVenue
     (phrase) => !(isCuisineKnown && phrase.keyword?.kind === 'cuisine' && isUnknownPhrase(phrase)),
   );
   const unknownText = joinPhrases(phrases.filter(isUnknownPhrase));
-  if (!head) {
-    const components = composeFoods(phrases, item);
-    // The lexicon takes an unknown word before a fruit for a variety. In a meal it may be a second food.
-    const isUnknownHidden = unknownText !== '' && components.every(({ name }) => resolveIngredient(name));
-    if (!isUnknownHidden) return { components, isDish: false };
-  }
   const knownPhrases = phrases.filter((phrase) => !isUnknownPhrase(phrase));
+  const foods = head ? [] : composeFoods(phrases, item);
+  // The lexicon takes an unknown word before a fruit for a variety. In a meal it may be a second food.
+  const isUnknownHidden = unknownText !== '' && foods.every(({ name }) => resolveIngredient(name));
+  const knownFoods = isUnknownHidden && !head ? composeFoods(knownPhrases, item) : foods;
   const components = head
     ? composeDish(head, knownPhrases, { ...item, venue: item.venue ?? lineVenue }, isFollowedByWith)
-    : composeFoods(knownPhrases, item);
-  if (unknownText !== '') components.push({ name: unknownText });
-  if (item.isCombo && components.some(({ name }) => isInClass(name, ['hamburger bun', 'frying oil']))) {
+    : knownFoods;
+  if (isUnknownHidden) components.push({ name: unknownText });
+  if (item.isCombo && components.some(({ name }) => isInClass(name, ['hamburger bun', 'fried food']))) {
     components.push(createFoodComponent('french fries', USUAL_AMOUNT));
   }
   const isProteinAssumed = head?.dish?.hasProteinChoice && !joinPhrases(phrases).split(' ').some(isMainProtein);

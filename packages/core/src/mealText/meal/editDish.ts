@@ -103,7 +103,11 @@ export function addQualifier(
     (text) => /^(?:oat|soya?|almond) milk$/.test(text) || (text === name && isInClass(text, MILKS)),
   );
   if (milk && milkName) return renameComponent(components, milk, milkName);
-  if (components.some((component) => isInClass(component.name, [name]))) return components;
+  if (components.some((component) => isInClass(component.name, [name]))) {
+    // "Vegetable tempura" and "prawn nigiri" pick one part of an assortment, without its other seafood.
+    const isSelection = canReplaceProtein && head.dish?.hasProteinChoice && (/^veg/.test(name) || isMainProtein(name));
+    return components.filter((part) => !isSelection || !isInGroup(part.name, ['fish']) || isInClass(part.name, [name]));
+  }
 
   const isProtein = isMainProtein(name) || isInClass(name, MEAT_SUBSTITUTES);
   const protein = components.find((component) => isMainProtein(component.name));

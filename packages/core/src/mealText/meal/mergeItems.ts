@@ -27,6 +27,9 @@ export function mergeFoodlessItems(items: MealItem[]): MealItem[] {
   return mergedItems;
 }
 
+const takesFillings = ({ form, text }: Phrase): boolean =>
+  form?.isFilledByWith ?? /^(?:calzone|crepe|empanada|omelet(?:te)?|pizza|quesadilla|quiche|ravioli)s?$/.test(text);
+
 /** Tests whether "and" joins two fillings, as in "2 tuna and cucumber sandwiches", so that the amount covers both. */
 function isSharedFilling(first: MealItem, second: MealItem): boolean {
   return (
@@ -35,7 +38,7 @@ function isSharedFilling(first: MealItem, second: MealItem): boolean {
     !hasOwnAmount(second) &&
     first.amount.unitId === undefined &&
     second.phrases.filter(isFoodPhrase).length > 1 &&
-    second.phrases[second.phrases.length - 1]!.form?.isFilledByWith === true &&
+    takesFillings(second.phrases.at(-1)!) &&
     first.phrases.every(({ dish, form, term, text }) => term && !dish && !form && !text.endsWith('s'))
   );
 }

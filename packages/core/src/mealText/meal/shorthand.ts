@@ -15,10 +15,19 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<=^|and |with )(?:a|\d) pints?(?=$|,| and )/gi, '$& of beer'],
   [/(?<=^|, |and |with )peppers\b/gi, 'bell peppers'],
   [/\bsliced (?:turkey|chicken)(?=$|,| and | with | on )/gi, '$& breast'],
+  [/\b(?:swiss|american)(?=$|,| and | on | with )/gi, '$& cheese'],
+  [/\bjacket(?=$|,| and | with | no )/gi, '$& potato'],
+  [/\b((?:stew|casserole|goulash|mince) (?:and|with)) dumplings/gi, '$1 suet dumplings'],
+  [/(?<=(?:fish|rice|noodles|sushi|chicken|prawns|tofu|ginger) (?:with|and) )soy(?=$|,| and )/gi, '$& sauce'],
+  [/\bkrispy kremes?(?=$|,| and | x )/gi, 'krispy kreme doughnut'],
+  // Other names of a food.
+  [/\b(eggs?) (?:over (?:easy|medium|hard)|sunny[ -]side(?:[ -]up)?)/gi, 'fried $1'],
+  [/\band salad (?=baguette|pitt?a|roll|sandwich|wrap)/gi, 'and lettuce '],
   // A size in inches is that of a whole pizza.
   [/\bwhole (?=\d{1,2} inch)/gi, ''],
   // The meat goes before the name of the dish.
   [/\b((?:thai )?(?:red|green)) (chicken|duck|beef|pork|prawn|shrimp|fish|tofu) curry/gi, '$2 $1 curry'],
+  [/\broast (lamb|pork|turkey|duck|gammon) dinner/gi, '$1 roast dinner'],
 ];
 
 /** Rewrites the abbreviations and omissions of a typed meal into words that the vocabulary has. */

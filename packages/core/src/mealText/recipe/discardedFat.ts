@@ -1,4 +1,4 @@
-import { type Component, isInClass, isInGroup, sumGrams } from '../component';
+import { type Component, isInClass, isInGroup, PROTEIN_GROUPS, sumGrams } from '../component';
 import type { RecipeEntry } from './recipeEntry';
 
 /** Oil that deep-fried food takes up, as a share of its raw weight. */
@@ -39,8 +39,13 @@ function getAbsorbedOilGrams(components: readonly Component[], bathGrams: number
   return bathGrams < 1 ? absorbedGrams : Math.min(bathGrams, Math.max(absorbedGrams, MAX_FULLY_ABSORBED_GRAMS));
 }
 
+/** Tests for meat or fish with flour or crumbs, which shows what much oil is for when the method is missing. */
+const isCoatedFood = (entries: readonly RecipeEntry[]): boolean =>
+  entries.some(({ name }) => isInGroup(name, PROTEIN_GROUPS)) &&
+  entries.some(({ name }) => /flour|starch|crumbs|panko|cornmeal/.test(name));
+
 function replaceFryingBath(allEntries: RecipeEntry[], method: string): RecipeEntry[] {
-  const isFriedRecipe = /\bfr(?:y|ying|yer)\b/.test(method);
+  const isFriedRecipe = method === '' ? isCoatedFood(allEntries) : /\bfr(?:y|ying|yer)\b/.test(method);
   const entries = allEntries.filter((entry) => !isFryingBath(entry, isFriedRecipe));
   if (entries.length === allEntries.length && !DEEP_FRYING_PATTERN.test(method)) return entries;
   const portionGrams = getAbsorbedOilGrams(entries, sumGrams(allEntries) - sumGrams(entries));

@@ -37,6 +37,9 @@ function spellQuantityAsDigits(line: string): string {
   return line
     .replace(/^1 (?=optional|garnish)/i, '')
     .replace(PREFIX_PATTERN, '')
+    .replace(/\b(?:(tab)[a-z]{1,4}|te[a-z]{0,2})[ -]?spo+ns?\b/gi, (_match, prefix?: string) =>
+      prefix ? 'tbsp' : 'tsp',
+    )
     .replace(/\b(?:small|medium)(?: to | or |-to-|-)(?=medium|large)/gi, '')
     .replace(SIZED_UNIT_PATTERN, '')
     .replace(/^(?:a |one )?half (?!(?:and|&|n) half|fat)(?:of )?(?:an? )?/i, '1/2 ')

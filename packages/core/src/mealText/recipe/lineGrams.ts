@@ -8,6 +8,7 @@ import { type LineAmount, PACKAGE_UNIT_PATTERN } from './lineAmount';
 const MIN_BATCH_COUNT = 6;
 /** Diameter of the lexicon's flour tortilla. */
 const TORTILLA_INCHES = 8;
+const MINI_SIZE_FACTOR = 0.5;
 
 const getTextBefore = (text: string, { startIndex }: Measurement): string =>
   text.slice(Math.max(0, startIndex - 20), startIndex);
@@ -69,7 +70,8 @@ function getCountedGrams(amount: LineAmount, pieceCount: number, ingredient: Res
   if (!measured) {
     const maxGrams =
       ingredient?.group === 'bakery' && pieceCount >= MIN_BATCH_COUNT ? ingredient.portionGrams : Infinity;
-    return pieceGrams === null ? null : pieceCount * Math.min(pieceGrams, maxGrams);
+    const sizeFactor = /^\W*(?:mini|miniature|bite[- ]sized?)\b/.test(amount.description) ? MINI_SIZE_FACTOR : 1;
+    return pieceGrams === null ? null : pieceCount * Math.min(pieceGrams, maxGrams) * sizeFactor;
   }
   const grams = getMeasurementGrams(measured, ingredient);
   if (/\b(?:total|in all)\b/i.test(amount.text)) return grams;

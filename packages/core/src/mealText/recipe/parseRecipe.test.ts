@@ -52,6 +52,8 @@ describe('ingredient lines', () => {
     ['Eggs - 3 (large)', 'eggs', 150],
     ['| Eggs | 4 |', 'eggs', 200],
     ['100 g butter\nOR\n80 g oil', 'butter', 100],
+    ['2 table spoons olive oil', 'olive oil', 27],
+    ['12 mini sausages', 'mini sausages', 390],
     ['Eggs - 2 nos', 'eggs', 100],
     ['3 (1 ounce) chocolate squares', 'chocolate squares', 85],
     ['48 wonton wrappers (12-oz package)', 'wonton wrappers', 340],
@@ -97,6 +99,10 @@ describe('amounts eaten', () => {
     [['Method', 'Deep-fry the potatoes until golden.']],
   ])('counts only the absorbed oil of %j', (lines) => {
     expect(parseLines('1 kg potatoes', ...lines)).toEqual({ potatoes: 1000, 'frying oil': 80 });
+  });
+
+  it('takes much oil beside coated meat for a frying bath', () => {
+    expect(parseLines('1 kg cod', '150 g flour', '2 cups oil')['frying oil']).toBe(80);
   });
 
   it('counts all the oil of a cake or a pan', () => {
