@@ -22,29 +22,27 @@ export function CheckboxGroup<Value extends string>({
 }: CheckboxGroupProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <Card role="group" aria-label={accessibilityLabel} gap="none" style={styles.group}>
-      {options.map((option) => (
-        <View key={option} style={styles.option}>
-          <CheckboxRow
-            label={getLabel(option)}
-            isChecked={values.includes(option)}
-            onChange={(isChecked) =>
-              onChange(options.filter((value) => (value === option ? isChecked : values.includes(value))))
-            }
-          />
-        </View>
-      ))}
+    <Card role="group" aria-label={accessibilityLabel} style={styles.group}>
+      {/* Yoga resolves a percentage against the parent's padded width when it wraps, so the row has no padding. */}
+      <View style={styles.options}>
+        {options.map((option) => (
+          <View key={option} style={styles.option}>
+            <CheckboxRow
+              label={getLabel(option)}
+              isChecked={values.includes(option)}
+              onChange={(isChecked) =>
+                onChange(options.filter((value) => (value === option ? isChecked : values.includes(value))))
+              }
+            />
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }
 
 const useStyles = createStyles(({ radius, spacing }) => ({
-  group: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.xs,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.notice,
-  },
+  options: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
+  group: { paddingVertical: spacing.sm, borderRadius: radius.notice },
   option: { flexGrow: 1, minWidth: '50%', maxWidth: '100%' },
 }));

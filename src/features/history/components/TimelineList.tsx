@@ -29,10 +29,10 @@ export function TimelineList({ items, ...listProps }: TimelineListProps): ReactN
   useScrollToTop(listRef);
 
   useLayoutEffect(() => {
-    setLayout({
-      hasSize: isFocused || frameRef.current?.offsetHeight !== 0,
-      scrollIndex: firstVisibleIndexRef.current,
-    });
+    const isHidden = !isFocused && frameRef.current?.offsetHeight === 0;
+    const hiddenLayout = { hasSize: false, scrollIndex: firstVisibleIndexRef.current };
+    // A mounted list keeps its `scrollIndex`, since FlashList scrolls to an `initialScrollIndex` that is set late.
+    setLayout((layout) => (isHidden ? hiddenLayout : { ...layout, hasSize: true }));
   }, [isFocused]);
 
   return (
