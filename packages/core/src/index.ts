@@ -15,4 +15,5 @@ export * from './schemas';
 export * from './scoring';
 export * from './swaps';
 export * from './sync';
+export * from './text';
 export * from './time';

@@ -1,1 +1,2 @@
 export * from './parseGrams';
+export * from './sumValues';
