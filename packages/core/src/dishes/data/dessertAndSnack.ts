@@ -71,7 +71,7 @@ export const DESSERT_AND_SNACK_DISHES: readonly DishDefinition[] = [
   },
   {
     name: 'pecan pie',
-    synonyms: ['treacle tart', 'butter tart'],
+    synonyms: ['butter tart'],
     portionsPerWhole: 8,
     grams: { 'pie crust': 36, pecans: 24, 'corn syrup': 38, egg: 19, butter: 7 },
   },
@@ -219,4 +219,9 @@ export const DESSERT_AND_SNACK_DISHES: readonly DishDefinition[] = [
   { name: 'à la mode', grams: { 'ice cream': 66 } },
   { name: 'cream horn', synonyms: ['cream slice'], grams: { 'puff pastry': 35, 'heavy cream': 35, jam: 10 } },
   { name: 'coffee and walnut cake', grams: { flour: 22, sugar: 34, butter: 22, egg: 19, walnuts: 9 } },
+  {
+    name: 'treacle tart',
+    portionsPerWhole: 8,
+    grams: { 'pie crust': 40, 'golden syrup': 50, breadcrumbs: 14, butter: 4 },
+  },
 ];

@@ -218,4 +218,5 @@ export const EUROPEAN_DISHES: readonly DishDefinition[] = [
     portionsPerWhole: 4,
     grams: { 'pie crust': 52, egg: 45, 'heavy cream': 38, cheddar: 26, onion: 30 },
   },
+  { name: 'mushroom stroganoff', grams: { mushrooms: 180, 'sour cream': 58, butter: 11, onion: 28 } },
 ];

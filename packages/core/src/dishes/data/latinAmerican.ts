@@ -16,7 +16,7 @@ export const LATIN_AMERICAN_DISHES: readonly DishDefinition[] = [
   },
   {
     name: 'tacos al pastor',
-    synonyms: ['al pastor', 'street tacos'],
+    synonyms: ['al pastor tacos', 'al pastor', 'street tacos'],
     pieceCount: 3,
     grams: { 'corn tortilla': 75, 'pork shoulder': 115, pineapple: 24, onion: 18, 'vegetable oil': 6 },
   },
@@ -166,7 +166,7 @@ export const LATIN_AMERICAN_DISHES: readonly DishDefinition[] = [
   { name: 'chips and salsa', synonyms: ['chips with salsa'], grams: { 'tortilla chips': 50, salsa: 70 } },
   {
     name: 'chips and guacamole',
-    synonyms: ['chips with guacamole', 'chips and guac'],
+    synonyms: ['chips with guacamole', 'chips and guac', 'tortilla chips and guac', 'tortilla chips and guacamole'],
     grams: { 'tortilla chips': 55, guacamole: 85 },
   },
   {

@@ -300,4 +300,6 @@ export const SOUTH_ASIAN_DISHES: readonly DishDefinition[] = [
     grams: { cucumber: 50, tomato: 45, onion: 20, 'lemon juice': 5 },
   },
   { name: 'phulka', pieceCount: 2, grams: { flour: 50, water: 25 } },
+  { name: 'egg biryani', grams: { rice: 260, egg: 100, ghee: 16, onion: 40, yogurt: 28, spices: 5 } },
+  { name: 'keema rice', grams: { rice: 190, 'ground lamb': 45, ghee: 7 } },
 ];

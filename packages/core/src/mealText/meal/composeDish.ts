@@ -28,7 +28,7 @@ function listQualifiers(phrases: readonly Phrase[]): ComposedItem[] {
 }
 
 /** Dishes in which "chicken" and "turkey" are breast meat. */
-const BREAST_MEAT_DISH_PATTERN = /\b(?:sandwich|sarnie|sub|wrap|baguette|salad|soup|stir ?fr)/;
+const BREAST_MEAT_DISH_PATTERN = /\b(?:sandwich|sarnie|sub|wrap|baguette|congee|salad|skewer|soup|stir ?fr)/;
 
 const selectBreastMeat = (phrase: Phrase): Phrase =>
   /^(?:chicken|turkey)$/.test(phrase.text) ? { ...phrase, text: `${phrase.text} breast` } : phrase;

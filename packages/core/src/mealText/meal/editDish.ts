@@ -112,7 +112,7 @@ export function addQualifier(
   const isProtein = isMainProtein(name) || isInClass(name, MEAT_SUBSTITUTES);
   const protein = components.find((component) => isMainProtein(component.name));
   const isProteinNamed = matchIngredient(head.text).foods.some(
-    ({ id, group }) => PROTEIN_GROUPS.includes(group) && head.text.includes(id),
+    ({ id, group }) => PROTEIN_GROUPS.includes(group) && id !== 'meatball' && head.text.includes(id),
   );
   if (protein && canReplaceProtein && !isProteinNamed && (isProtein || /^veg/.test(name))) {
     const groundName = `ground ${name}`;

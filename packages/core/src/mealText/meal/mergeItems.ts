@@ -28,7 +28,8 @@ export function mergeFoodlessItems(items: MealItem[]): MealItem[] {
 }
 
 const takesFillings = ({ form, text }: Phrase): boolean =>
-  form?.isFilledByWith ?? /^(?:calzone|crepe|empanada|omelet(?:te)?|pizza|quesadilla|quiche|ravioli)s?$/.test(text);
+  form?.isFilledByWith ??
+  /^(?:calzone|crepe|empanada|omelet(?:te)?|pizza|quesadilla|quiche|ravioli|skewer)s?$/.test(text);
 
 /** Tests whether "and" joins two fillings, as in "2 tuna and cucumber sandwiches", so that the amount covers both. */
 function isSharedFilling(first: MealItem, second: MealItem): boolean {

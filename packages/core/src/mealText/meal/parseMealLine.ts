@@ -1,4 +1,4 @@
-import type { Component } from '../component';
+import { type Component, guessIngredient, scaleComponents } from '../component';
 import type { SpellingCorrection } from '../spelling';
 import { applyAccompaniment, applyProteinChoice, removeRestatedFood } from './accompaniment';
 import { composeItem } from './composeItem';
@@ -35,6 +35,16 @@ function composeNegation(item: MealItem): ComposedItem {
     : { components: [{ name: `no ${name}`, portionGrams: 0 }], isDish: false };
 }
 
+/** The lexicon's portion of cheese is a topping. Cheese that leads a meal, as in "brie and bread", is more. */
+const CHEESE_COURSE_FACTOR = 2;
+const MAX_TOPPING_GRAMS = 30;
+
+function isCheeseCourse(item: MealItem): boolean {
+  const ingredient = guessIngredient(joinPhrases(item.phrases));
+  const isCheese = ingredient?.group === 'cheese' && ingredient.isExactMatch && !item.phrases.some(({ dish }) => dish);
+  return isCheese && ingredient.portionGrams <= MAX_TOPPING_GRAMS && !hasOwnAmount(item);
+}
+
 /** Parses one line that describes what one person eats, such as "big cheeseburger, no mayo". */
 export function parseMealLine(line: string): ParsedLine {
   const phrases = scanPhrases(line);
@@ -50,6 +60,8 @@ export function parseMealLine(line: string): ParsedLine {
       return;
     }
     const composed = composeItem(item, items[index + 1]?.relation === 'with', lineVenue);
+    if (index === 0 && isCheeseCourse(item))
+      composed.components = scaleComponents(composed.components, CHEESE_COURSE_FACTOR);
     if (main && item.relation === 'with' && !hasOwnAmount(item)) applyProteinChoice(main, composed);
     if (main?.isDish && item.conjunction === 'made with' && hasOwnAmount(item) && !item.isExtra)
       removeRestatedFood(main, composed);

@@ -18,8 +18,12 @@ const STANDARD_PIZZA_INCHES = 12;
 const STANDARD_SUB_INCHES = 6;
 
 /** Returns the grams of one counted unit of the food `name`; null if the food and the unit's weight are unknown. */
-function getCountedUnitGrams({ count, unitId, hasArticle, isWhole }: Amount, name: string): number | null {
+function getCountedUnitGrams(amount: Amount, name: string): number | null {
+  const { count, unitId, hasArticle } = amount;
   const ingredient = guessIngredient(name);
+  // People halve a sharing pack, not a single portion: "half a packet of biscuits", "half a toblerone".
+  const isWhole = amount.isWhole === true || ((count ?? 1) < 1 && unitId !== 'portion');
+  if (isWhole && !unitId && ingredient?.triggerClass === 'chocolate') return getUnitGrams('bar', ingredient);
   if (unitId === 'bar' && !isWhole) return SNACK_BAR_GRAMS;
   const isPieceUnit = unitId === 'slice' || unitId === 'piece';
   if (unitId && !isPieceUnit && (isWhole || !SINGLE_PORTION_UNITS.has(unitId))) return getUnitGrams(unitId, ingredient);

@@ -23,6 +23,8 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   // Other names of a food.
   [/\b(eggs?) (?:over (?:easy|medium|hard)|sunny[ -]side(?:[ -]up)?)/gi, 'fried $1'],
   [/\band salad (?=baguette|pitt?a|roll|sandwich|wrap)/gi, 'and lettuce '],
+  // This number counts the kinds of cheese.
+  [/\b(?:three|four|[34]) (?=cheese (?:gnocchi|pasta|ravioli|risotto|sauce|tortellini))/gi, ''],
   // A size in inches is that of a whole pizza.
   [/\bwhole (?=\d{1,2} inch)/gi, ''],
   // The meat goes before the name of the dish.

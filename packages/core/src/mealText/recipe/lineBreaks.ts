@@ -96,7 +96,7 @@ function hasAmountsBelowNames(lines: readonly string[]): boolean {
 
 /** Tests for a note such as "finely chopped", which some sites put on a line of its own. */
 const isPreparationLine = (line: string): boolean =>
-  /^(?:[a-z]+ly )?[a-z]+ed\b/.test(line) && !guessIngredient(line) && !hasUnknownWord(line);
+  /^(?:[a-z]+ly )?[a-z]+ed\b/i.test(line) && !guessIngredient(line) && !hasUnknownWord(line);
 
 /** Rejoins what a copied table or web page breaks over two lines: "Servings:" and "4", "1 cup" and "butter". */
 function joinBrokenLines(lines: readonly string[]): string[] {

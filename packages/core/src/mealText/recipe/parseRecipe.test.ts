@@ -246,7 +246,7 @@ describe('layout', () => {
       'amounts below their names',
       'Serves 4\npasta\n400g\ndouble cream\n1,5 dl\nbutter\n2 tbsp\n2 leeks\nSalt, to taste',
     ],
-    ['notes on lines of their own', RECIPE_TEXT.replace(', sliced', '\nthinly sliced')],
+    ['notes on lines of their own', RECIPE_TEXT.replace(', sliced', '\nTHINLY SLICED')],
     ['a nutrition panel without a heading', `${RECIPE_TEXT}\nkcal 620\nFat 25g\nSaturates 14g\nSodium 300mg`],
     [
       "a site's menu, buttons and reviews",
