@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { type Assessment, assessProduct, HIGH_FAT_PER_100G, LOW_FAT_PER_100G } from '@gallwise/core';
+import { type Assessment, assessProduct, CAUTION_FAT_GRAMS, HIGH_FAT_PER_100G, LOW_FAT_PER_100G } from '@gallwise/core';
 import { hasFatFigure, isHeldOut, type ProductSample, readProductSamples } from './products/productSamples';
 
 type Scorer = typeof assessProduct;
@@ -19,12 +19,18 @@ const assessTextOnly = (assess: Scorer, { name, ingredientsText }: ProductSample
 function measureBands(assess: Scorer, samples: ProductSample[]): Record<string, string> {
   const highFatSamples = samples.filter(hasFatFigure).filter(({ fatPer100g }) => fatPer100g > HIGH_FAT_PER_100G);
   const lowFatSamples = samples.filter(hasFatFigure).filter(({ fatPer100g }) => fatPer100g <= LOW_FAT_PER_100G);
+  const fattyServingSamples = samples
+    .filter(hasFatFigure)
+    .filter(({ fatPer100g, servingGrams = 0 }) => (fatPer100g * servingGrams) / 100 > CAUTION_FAT_GRAMS);
   return {
     'High fat called lower risk, text only': formatShare(
       highFatSamples.map((sample) => isLowerRisk(assessTextOnly(assess, sample))),
     ),
     'High fat called lower risk, full label': formatShare(
       highFatSamples.map((sample) => isLowerRisk(assess(sample, []))),
+    ),
+    'Over 10 g a serving called lower risk, text only': formatShare(
+      fattyServingSamples.map((sample) => isLowerRisk(assessTextOnly(assess, sample))),
     ),
     'Low fat not called lower risk, text only': formatShare(
       lowFatSamples.map((sample) => !isLowerRisk(assessTextOnly(assess, sample))),

@@ -29,6 +29,7 @@ export function applyModifiers(
   statedFat: number | null,
 ): ModifiedFood {
   const { id, parentIds, sourceIds, group, triggerClass, portionGrams, cupGrams, pieceGrams } = entry;
+  const modifierIds: string[] = [];
   const food: ModifiedFood = {
     id,
     parentIds,
@@ -39,12 +40,14 @@ export function applyModifiers(
     cupGrams,
     pieceGrams,
     fatPer100g: statedFat ?? entry.fatPer100g,
-    modifierIds: [],
+    modifierIds,
   };
   let isReduced = statedFat !== null;
   let addedClass: Modifier['triggerClass'];
-  for (const modifier of modifiers.length > 0 ? MODIFIERS : []) {
-    if (!modifiers.includes(modifier) || modifier.isApplicable?.(entry) === false) continue;
+  const orderedModifiers =
+    modifiers.length > 1 ? MODIFIERS.filter((modifier) => modifiers.includes(modifier)) : modifiers;
+  for (const modifier of orderedModifiers) {
+    if (modifier.isApplicable?.(entry) === false) continue;
     // "battered fried fish" absorbs oil once, and "fried doughnut" is fried already.
     if (modifier.parentId && food.parentIds.includes(modifier.parentId)) continue;
     const fatPer100g = modifier.adjustFat(food.fatPer100g, entry);
@@ -53,7 +56,7 @@ export function applyModifiers(
       isReduced = true;
     }
     food.fatPer100g = fatPer100g;
-    food.modifierIds.push(modifier.id);
+    modifierIds.push(modifier.id);
     if (modifier.parentId) food.parentIds = [...food.parentIds, modifier.parentId];
     addedClass ??= modifier.triggerClass;
   }
@@ -69,7 +72,8 @@ export function applyModifiers(
 
 /** Returns the foods of `phrase`, head first. Modifiers apply to the head. */
 export function listPhraseFoods(phrase: NounPhrase, tokens: readonly string[]): ModifiedFood[] {
-  return [...phrase.foods].reverse().map((entry, index) => {
+  return phrase.foods.map((_, index, foods) => {
+    const entry = foods[foods.length - 1 - index]!;
     const isImitation = phrase.isPlantBased && (ANIMAL_GROUPS.includes(entry.group) || entry.id === 'butter');
     const baseEntry: LexiconEntry = isImitation
       ? { ...entry, id: `plant-based ${entry.id}`, parentIds: [], sourceIds: [], group: 'legume', triggerClass: null }

@@ -16,6 +16,7 @@ import type { FoodGroup, ResolvedIngredient } from './types';
 export const PART_OF_SEPARATOR = ' (part of ';
 /** Groups in which an unknown qualifier names a variety or a brand, and not a richer dish. */
 const VARIETY_GROUPS: readonly FoodGroup[] = ['additive', 'cheese', 'fruit', 'seasoning'];
+const NO_IDS: readonly string[] = [];
 
 export type IngredientMatch = {
   /** Best reading of the name; null when it names no known food. */
@@ -34,6 +35,8 @@ export type IngredientMatch = {
   /** Equal for names that differ only in case, accents, plurals or regional spelling. */
   normalizedName: string;
   unknownWordCount: number;
+  /** True for one phrase with at most one food term, which cannot be a list of foods. */
+  isSingleItem: boolean;
 };
 
 /** Records the egg of "lysozyme from egg" as a source of the derivative that ends `phrase`. */
@@ -59,7 +62,7 @@ function selectPhrases(phrases: NounPhrase[], namesSource: boolean): NounPhrase[
 }
 
 function matchPhrases(allPhrases: NounPhrase[], tokens: readonly string[], normalizedName: string): IngredientMatch {
-  const phrases = selectPhrases(allPhrases, tokens.includes('from'));
+  const phrases = allPhrases.length > 1 ? selectPhrases(allPhrases, tokens.includes('from')) : allPhrases;
   const headPhrase = phrases.find(({ foods }) => foods.length > 0);
   const detachedModifiers: NounPhrase['modifiers'] = [];
   let hasUnknownHead = false;
@@ -70,20 +73,22 @@ function matchPhrases(allPhrases: NounPhrase[], tokens: readonly string[], norma
     hasUnknownHead ||= phrase.hasUnknownHead;
     unknownWordCount += phrase.unknownWordCount;
   }
+  const isSingleItem = allPhrases.length === 1 && allPhrases[0]!.foodTermCount <= 1;
+  const mentionedFoods: ModifiedFood[] = [];
   if (!headPhrase) {
     return {
       ingredient: null,
       confidence: 'partial',
-      foods: [],
+      foods: mentionedFoods,
       normalizedName,
       unknownWordCount,
+      isSingleItem,
       modifierParentIds: detachedModifiers.map(({ parentId }) => parentId).filter((id) => id !== undefined),
       isNegated: !hasUnknownHead && allPhrases.some(({ foods }) => foods.length > 0),
     };
   }
   headPhrase.modifiers.push(...detachedModifiers);
 
-  const mentionedFoods: ModifiedFood[] = [];
   for (const phrase of phrases) mentionedFoods.push(...listPhraseFoods(phrase, phrase === headPhrase ? tokens : []));
   const firstFood = mentionedFoods[0]!;
   // "cheese, cheddar" is cheddar.
@@ -101,20 +106,23 @@ function matchPhrases(allPhrases: NounPhrase[], tokens: readonly string[], norma
   const canHideFat =
     hasUnknownHead || (head.fatPer100g <= HIGH_FAT_PER_100G && (hasDishSuffix || !VARIETY_GROUPS.includes(head.group)));
   const uncertainConfidence = headPhrase.hasUnknownHead ? 'partial' : 'probable';
+  const foods = [head, ...components];
   return {
     ingredient: combineFoods(head, components, !hasUnknownWord),
     confidence: hasUnknownWord && canHideFat ? uncertainConfidence : 'certain',
-    foods: [head, ...components],
-    modifierParentIds: [],
+    foods,
+    modifierParentIds: NO_IDS,
     isNegated: false,
     normalizedName,
     unknownWordCount,
+    isSingleItem,
   };
 }
 
 const plainMatchesByKey = new Map<string, IngredientMatch>();
 
-function matchTokens(tokens: readonly string[]): IngredientMatch {
+/** Reads a tokenized name without caching it. */
+export function matchTokens(tokens: readonly string[]): IngredientMatch {
   const phrases = parseNounPhrases(tokens);
   const phrase = phrases[0]!;
   const normalizedName = tokens.join(' ');
@@ -126,8 +134,9 @@ function matchTokens(tokens: readonly string[]): IngredientMatch {
   // Most names are one food with descriptors, and all such names of a food share one reading.
   const { id, sourceIds } = phrase.foods[0]!;
   const key = sourceIds.length > 0 ? `${id} from ${sourceIds.join()}` : id;
-  if (!plainMatchesByKey.has(key)) plainMatchesByKey.set(key, matchPhrases(phrases, tokens, normalizedName));
-  const { ingredient, foods, modifierParentIds } = plainMatchesByKey.get(key)!;
+  let plainMatch = plainMatchesByKey.get(key);
+  if (!plainMatch) plainMatchesByKey.set(key, (plainMatch = matchPhrases(phrases, tokens, normalizedName)));
+  const { ingredient, foods, modifierParentIds } = plainMatch;
   return {
     ingredient,
     confidence: 'certain',
@@ -136,6 +145,7 @@ function matchTokens(tokens: readonly string[]): IngredientMatch {
     isNegated: false,
     normalizedName,
     unknownWordCount: 0,
+    isSingleItem: phrase.foodTermCount === 1,
   };
 }
 

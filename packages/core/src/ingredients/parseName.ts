@@ -15,6 +15,8 @@ export type NounPhrase = {
   hasUnknownHead: boolean;
   hasDishSuffix: boolean;
   unknownWordCount: number;
+  /** Includes the foods that a later word replaced or negated. */
+  foodTermCount: number;
 };
 
 const SHARED_HEADS = ['oil', 'stock', 'broth', 'bouillon', 'extract', 'flavor'];
@@ -62,8 +64,6 @@ function findUnlistedTerm(tokens: readonly string[], index: number): Term {
  */
 export function scanTermSpans(tokens: readonly string[]): TermSpan[] {
   const root = getPhraseTrie();
-  if (tokens.length === 1)
-    return [{ term: root.children!.get(tokens[0]!)?.term ?? findUnlistedTerm(tokens, 0), startIndex: 0, endIndex: 1 }];
   const bestSpans = new Array<TermSpan>(tokens.length);
   const suffixCosts = new Array<number>(tokens.length + 1);
   suffixCosts[tokens.length] = 0;
@@ -128,15 +128,18 @@ function isFatUnit(tokens: readonly string[], index: number): boolean {
 }
 
 function createPhrase(relation: NounPhrase['relation']): NounPhrase {
+  const foods: LexiconEntry[] = [];
+  const modifiers: Modifier[] = [];
   return {
     relation,
-    foods: [],
-    modifiers: [],
+    foods,
+    modifiers,
     isPlantBased: false,
     hasUnknownQualifier: false,
     hasUnknownHead: false,
     hasDishSuffix: false,
     unknownWordCount: 0,
+    foodTermCount: 0,
   };
 }
 
@@ -168,6 +171,7 @@ export function addSources(derivative: LexiconEntry, foods: readonly LexiconEntr
 
 function addFood(phrase: NounPhrase, entry: LexiconEntry): void {
   const { foods } = phrase;
+  phrase.foodTermCount++;
   phrase.hasUnknownQualifier ||= phrase.hasUnknownHead;
   phrase.hasUnknownHead = false;
   if (foods.length === 0) {

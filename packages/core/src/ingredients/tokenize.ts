@@ -2,8 +2,7 @@ import { PLURAL_ONLY_WORDS, SPELLING_VARIANTS } from './lexicon/spellingVariants
 import { createLazyGetter, memoizeByText } from './memoize';
 
 const TOKEN_PATTERN = /[a-z\u00df-\u1fff\u3040-\ud7ff]+|\d+(?:\.\d+)?%?|[,;:()&+/]/g;
-const PLAIN_WORDS_PATTERN = /^[a-z]+(?: [a-z]+){0,9}$/;
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+const FOLDED_CHARACTER_PATTERN = /[A-Z'\u0080-\uffff]/;
 
 function stemWord(word: string): string {
   if (word.length <= 3 || PLURAL_ONLY_WORDS.includes(word)) return word;
@@ -29,17 +28,22 @@ const getCanonicalWords = createLazyGetter(() => {
 });
 
 /** Returns the form under which a word is indexed: singular, in US spelling. */
-export const normalizeWord = memoizeByText((word) => {
+export function getIndexForm(word: string): string {
   const stem = stemWord(word);
   return getCanonicalWords().get(stem) ?? stem;
-});
+}
+
+export const normalizeWord = memoizeByText(getIndexForm);
 
 /** Splits text into lower-case words without accents, numbers and separators. */
 export function splitWords(text: string): string[] {
-  if (PLAIN_WORDS_PATTERN.test(text)) return text.split(' ');
-  let plainText = text.toLowerCase();
-  if (NON_ASCII_PATTERN.test(plainText)) plainText = plainText.normalize('NFD').replace(/[\u0300-\u036f’]/g, '');
-  return (plainText.includes("'") ? plainText.replaceAll("'", '') : plainText).match(TOKEN_PATTERN) ?? [];
+  const plainText = FOLDED_CHARACTER_PATTERN.test(text)
+    ? text
+        .toLowerCase()
+        .normalize('NFD')
+        .replace(/[\u0300-\u036f’']/g, '')
+    : text;
+  return plainText.match(TOKEN_PATTERN) ?? [];
 }
 
 export function tokenizeName(text: string): string[] {

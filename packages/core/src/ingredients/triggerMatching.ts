@@ -49,44 +49,41 @@ function normalizeUnknownName(name: string): string {
     : text;
 }
 
-function collectTriggerNames(ingredientName: string): Set<string> {
-  const { confidence, foods, modifierParentIds, isNegated } = matchIngredient(ingredientName);
-  const names = new Set<string>();
+/** The result may repeat a name. */
+function collectTriggerNames(
+  ingredientName: string,
+  { confidence, foods, modifierParentIds, isNegated }: IngredientMatch,
+): string[] {
+  const names: string[] = [];
   if (isNegated) return names;
   const unknownName = confidence === 'certain' ? '' : normalizeUnknownName(getBaseName(ingredientName));
-  if (unknownName !== '') names.add(unknownName);
-  for (const { id, parentIds } of foods) {
-    names.add(id);
-    for (const parentId of parentIds) names.add(parentId);
-  }
-  for (const parentId of modifierParentIds) names.add(parentId);
+  if (unknownName !== '') names.push(unknownName);
+  foods.forEach(({ id, parentIds }) => names.push(id, ...parentIds));
+  names.push(...modifierParentIds);
   return names;
 }
 
 /** Lists the names under which an ingredient can be a trigger: its identity, then its classes and cooking method. */
-export const getTriggerNames = memoizeByText((name): readonly string[] => [...collectTriggerNames(name)]);
+export const getTriggerNames = memoizeByText((name): readonly string[] => [
+  ...new Set(collectTriggerNames(name, matchIngredient(name))),
+]);
 
-/** Names with one reading share their `foods` array. */
-const keysByReading = new WeakMap<IngredientMatch['foods'], ReadonlySet<string>>();
-
-function getIngredientKeys(ingredientName: string): ReadonlySet<string> {
-  const { foods } = matchIngredient(ingredientName);
-  const cachedKeys = keysByReading.get(foods);
-  if (cachedKeys) return cachedKeys;
-  const keys = collectTriggerNames(ingredientName);
-  for (const { group, fatPer100g, modifierIds, sourceIds } of foods) {
-    for (const sourceId of sourceIds) {
-      [sourceId, ...getLexicon().entriesById.get(sourceId)!.parentIds].forEach((id) => keys.add(id));
-    }
+/** Lists the trigger names of an ingredient, and the broader classes and sources that are matched but never learned. */
+function listIngredientKeys(ingredientName: string): readonly string[] {
+  const match = matchIngredient(ingredientName);
+  const keys = collectTriggerNames(ingredientName, match);
+  for (const { group, fatPer100g, modifierIds, sourceIds } of match.foods) {
+    sourceIds.forEach((id) => keys.push(id, ...getLexicon().entriesById.get(id)!.parentIds));
     const groupClassId = GROUP_CLASS_IDS[group];
-    if (groupClassId) keys.add(groupClassId);
-    if (fatPer100g > HIGH_FAT_PER_100G && group !== 'seasoning' && group !== 'additive') keys.add('fatty food');
-    modifierIds.forEach((id) => keys.add(id));
+    if (groupClassId) keys.push(groupClassId);
+    if (fatPer100g > HIGH_FAT_PER_100G && group !== 'seasoning' && group !== 'additive') keys.push('fatty food');
+    keys.push(...modifierIds);
   }
-  if (keys.has('fried food')) keys.add('fried').add('fatty food');
-  keysByReading.set(foods, keys);
+  if (keys.includes('fried food')) keys.push('fried', 'fatty food');
   return keys;
 }
+
+const getIngredientKeys = memoizeByText(listIngredientKeys);
 
 /** Keys that an ingredient must all have to match the trigger; null if the lexicon lacks the trigger. */
 const getRequiredKeys = memoizeByText((triggerName): readonly string[] | null => {
@@ -99,12 +96,16 @@ const getRequiredKeys = memoizeByText((triggerName): readonly string[] | null =>
   return isMethodOnly ? modifierParentIds : null;
 });
 
+function matchesKeys(keys: readonly string[], triggerName: string, requiredKeys: readonly string[]): boolean {
+  return keys.includes(triggerName) || requiredKeys.every((key) => keys.includes(key));
+}
+
 /** Matches by identity and parent class, or by whole words if the lexicon lacks `triggerName`. */
 export function matchesTrigger(ingredientName: string, triggerName: string): boolean {
   const requiredKeys = getRequiredKeys(triggerName);
   const keys = getIngredientKeys(ingredientName);
-  if (keys.has(triggerName)) return true;
-  if (requiredKeys) return requiredKeys.every((key) => keys.has(key));
+  if (requiredKeys) return matchesKeys(keys, triggerName, requiredKeys);
+  if (keys.includes(triggerName)) return true;
   const words = getWordSequence(ingredientName);
   const triggerWords = getWordSequence(triggerName);
   const index = words.indexOf(triggerWords);
@@ -122,22 +123,24 @@ export function matchesDishTrigger(title: string, triggerName: string): boolean 
   return isDish && matchesTrigger(title, triggerName);
 }
 
-function filterMatches(ingredientName: string, triggerNames: readonly string[]): string[] {
-  return triggerNames.filter((triggerName) => matchesTrigger(ingredientName, triggerName));
-}
-
 /** Returns a memoized function that lists which of `triggerNames` match an ingredient. */
 export function createTriggerMatcher(triggerNames: readonly string[]): (ingredientName: string) => readonly string[] {
   const lexiconNames = triggerNames.filter((name) => getRequiredKeys(name));
   const otherNames = triggerNames.filter((name) => !getRequiredKeys(name));
+  const requiredKeyLists = lexiconNames.map((name) => getRequiredKeys(name)!);
+  const filterByKeys = (keys: readonly string[]): string[] =>
+    lexiconNames.filter((name, index) => matchesKeys(keys, name, requiredKeyLists[index]!));
+  // Names with one reading share their `foods` array.
   const matchesByReading = new WeakMap<IngredientMatch['foods'], readonly string[]>();
   const listLexiconMatches = (ingredientName: string): readonly string[] => {
     const { foods } = matchIngredient(ingredientName);
     let matches = matchesByReading.get(foods);
-    if (!matches) matchesByReading.set(foods, (matches = filterMatches(ingredientName, lexiconNames)));
+    if (!matches) matchesByReading.set(foods, (matches = filterByKeys(listIngredientKeys(ingredientName))));
     return matches;
   };
   return otherNames.length === 0
     ? listLexiconMatches
-    : memoizeByText((name) => listLexiconMatches(name).concat(filterMatches(name, otherNames)));
+    : memoizeByText((name) =>
+        listLexiconMatches(name).concat(otherNames.filter((triggerName) => matchesTrigger(name, triggerName))),
+      );
 }

@@ -19,7 +19,7 @@ export const TRACE_MARKER = '§';
 const ENTITY_TEXT = new Map(Object.entries({ amp: '&', lt: '<', apos: "'", '#39': "'" }));
 const MAX_KEYWORD_OFFSET = 50;
 const LEADING_ADVICE_PATTERN = /^(?:(?:keep|store|refrigerate)\b[^.,]{0,60}\.|\([^(),]{0,60}\) ?:)/;
-const PLAIN_TEXT_PATTERN = /^[a-zA-Z\d #%'(),./:;-]*$/;
+const PLAIN_TEXT_PATTERN = /^[ !#-),-Za-z]*$/;
 
 function joinLines(text: string): string {
   const joinedText = text.replace(/([a-z])-[ \t]*\r?\n\s*(?=[a-z])/g, '$1');
@@ -29,15 +29,17 @@ function joinLines(text: string): string {
 
 /** Returns lower-case text on one line, with round brackets and without markup. */
 function normalizeCharacters(rawText: string): string {
-  if (PLAIN_TEXT_PATTERN.test(rawText) && !rawText.includes('  ')) return rawText.toLowerCase();
+  const text = rawText.replaceAll('*', '').replaceAll('_', '').replaceAll('[', '(').replaceAll(']', ')');
+  if (PLAIN_TEXT_PATTERN.test(text) && !text.includes('  ') && !(text.includes('&') && text.includes(';')))
+    return text.toLowerCase();
   return joinLines(
-    rawText
-      .replace(/[_*†‡¹²³°^®™"“”§\u00ad\u200b\ufeff]|\b\+{1,3}(?![+\w])/g, '')
+    text
+      .replace(/[†‡¹²³°^®™"“”§\u00ad\u200b\ufeff]|\b\+{1,3}(?![+\w])/g, '')
       .normalize('NFKC')
       .toLowerCase(),
   )
     .replace(/&(#?\w{2,6});/g, (_, name: string) => ENTITY_TEXT.get(name) ?? ' ')
-    .replace(/[[{\]}•·●|、]/g, (symbol) => ('[{'.includes(symbol) ? '(' : ']}'.includes(symbol) ? ')' : ','))
+    .replace(/[{}•·●|、]/g, (symbol) => (symbol === '{' ? '(' : symbol === '}' ? ')' : ','))
     .replace(/[^!-\uffff]+/g, ' ');
 }
 
@@ -47,21 +49,21 @@ type Rewrite = { keywords: string[]; pattern: RegExp; replacement: string };
 const REWRITES: Rewrite[] = [
   { keywords: ['%'], pattern: /(\d),(\d{1,2} ?%)/g, replacement: '$1.$2' },
   {
-    keywords: ['no.', 'vit.', 'min.', 'st.', 'approx.', 'p.', 'l.', 'b.', 's.'],
+    keywords: ['.'],
     pattern: /\b(?=[a-z]{1,6}\.)(no|vit|min|st|approx|spp?|subsp|[lbs])\.(?= ?\w)/g,
     replacement: '$1 ',
   },
   { keywords: ['glycer'], pattern: /\bmono ?-?,? ?(?:and|&) ?-?di/g, replacement: 'mono- and di' },
   { keywords: ['/', '\\'], pattern: / ?(?:and|&) ?[/\\] ?or\b/g, replacement: ' or' },
-  { keywords: [' - ', '–', '—'], pattern: / [-–—] /g, replacement: ',' },
-  { keywords: [' less', 'than', '<'], pattern: TRACE_PATTERN, replacement: TRACE_MARKER },
-  { keywords: [' or more', ' or all', 'any of', 'proportion'], pattern: CHOICE_PATTERN, replacement: ' ' },
+  { keywords: ['- ', '–', '—'], pattern: / [-–—] /g, replacement: ',' },
+  { keywords: ['less', 'than', '<'], pattern: TRACE_PATTERN, replacement: TRACE_MARKER },
+  { keywords: ['more', 'r all', 'y of', 'proportion'], pattern: CHOICE_PATTERN, replacement: ' ' },
   {
-    keywords: ['solids', 'content', 'contains no', 'product of', 'in addition'],
+    keywords: ['solids', 'content', 'contains no', 'product of', 'origine', 'addition'],
     pattern: CLAIM_PATTERN,
     replacement: '',
   },
-  { keywords: ['ed in:'], pattern: /\b(fried|cooked) in:/g, replacement: '$1 in' },
+  { keywords: ['d in:'], pattern: /\b(fried|cooked) in:/g, replacement: '$1 in' },
   // A bracket that follows an item names its contents, unlike the allergen statement that follows the list.
   {
     keywords: ['(contain', '(from', '(includes'],
@@ -112,7 +114,8 @@ export const isAllergenList = memoizeByText(
 
 /** Reduces label text to its ingredient list, in lower case and with `TRACE_MARKER` before traces. */
 export function cleanLabelText(rawText: string): string {
-  const rewrittenText = REWRITES.reduce(applyRewrite, normalizeCharacters(rawText)).replace(LEADING_ADVICE_PATTERN, '');
+  const plainText = normalizeCharacters(rawText.endsWith('.') ? rawText.slice(0, -1) : rawText);
+  const rewrittenText = REWRITES.reduce(applyRewrite, plainText).replace(LEADING_ADVICE_PATTERN, '');
   const text = applyRewrite(extractLists(rewrittenText), STATEMENT_REMOVAL);
   return text.includes('contain')
     ? text.replace(CONTAINS_PATTERN, (_, list: string, offset: number) =>

@@ -1,6 +1,6 @@
 import { getPhraseTrie, type PhraseNode } from '../lexiconIndex';
 import { createLazyGetter, memoizeByText } from '../memoize';
-import { normalizeWord } from '../tokenize';
+import { getIndexForm, normalizeWord } from '../tokenize';
 
 /** Shorter words have too many neighbours; only `OCR_CONFUSIONS` and transpositions apply to them. */
 const MIN_EDIT_WORD_LENGTH = 6;
@@ -54,12 +54,12 @@ const findCorrection = memoizeByText((word): string | null => {
   for (const [misread, intended] of OCR_CONFUSIONS) {
     for (let index = word.indexOf(misread); index >= 0; index = word.indexOf(misread, index + 1)) {
       const candidate = word.slice(0, index) + intended + word.slice(index + misread.length);
-      if (words.has(normalizeWord(candidate))) return candidate;
+      if (words.has(getIndexForm(candidate))) return candidate;
     }
   }
   for (let index = 1; word.length < MIN_EDIT_WORD_LENGTH && index < word.length - 1; index++) {
     const transposed = word.slice(0, index) + word[index + 1] + word[index] + word.slice(index + 2);
-    if (word.length > MIN_PART_LENGTH && words.has(normalizeWord(transposed))) return transposed;
+    if (word.length > MIN_PART_LENGTH && words.has(getIndexForm(transposed))) return transposed;
   }
   if (word.length < MIN_EDIT_WORD_LENGTH || /ed$|[^a-z]/.test(word)) return null;
   const candidates = new Set<string>();
@@ -69,7 +69,7 @@ const findCorrection = memoizeByText((word): string | null => {
   if (candidates.size === 1) return [...candidates][0]!;
   for (let index = MIN_PART_LENGTH; index <= word.length - MIN_PART_LENGTH; index++) {
     const parts = [word.slice(0, index), word.slice(index)];
-    if (parts.every((part) => words.has(normalizeWord(part)))) return parts.join(' ');
+    if (parts.every((part) => words.has(getIndexForm(part)))) return parts.join(' ');
   }
   return null;
 });
@@ -78,7 +78,7 @@ const findCorrection = memoizeByText((word): string | null => {
 function completePhrase(text: string): string {
   const [previousWord = '', lastWord = ''] = text.toLowerCase().split(' ').slice(-2);
   if (!/^[a-z]{2,}$/.test(lastWord) || getVocabulary().words.has(normalizeWord(lastWord))) return text;
-  if (getVocabulary().words.has(normalizeWord(previousWord + lastWord))) {
+  if (getVocabulary().words.has(getIndexForm(previousWord + lastWord))) {
     return text.slice(0, -lastWord.length - 1) + lastWord;
   }
   const nextWords = getPhraseTrie().children?.get(normalizeWord(previousWord))?.children?.keys() ?? [];

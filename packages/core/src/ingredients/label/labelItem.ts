@@ -3,7 +3,7 @@ import { type IngredientMatch, matchBaseName, matchIngredient } from '../matchIn
 import type { FoodGroup, ResolvedIngredient } from '../types';
 
 /** These words end a name, so an unknown word after them is noise: "balsamic vinegar IGP". */
-const FINAL_ID_PATTERN = /(?:water|flour|vinegar|syrup|juice|starch|glucose|chili|^tea)$/;
+const FINAL_ID_PATTERN = /(?:water|flour|vinegar|syrup|juice|starch|glucose|^tea)$/;
 /** A scientific name may follow a plant or a fish: "catfish ictalurus punctatus". */
 const LATIN_ENDING_PATTERN = /\w{3}(?:[alnrt]us|[alnrtv]um|[lnrs]is|ii|ica)$/;
 const SPECIES_GROUPS: readonly FoodGroup[] = ['fish', 'fruit', 'seasoning', 'vegetable'];
@@ -40,8 +40,9 @@ export function resolveLabelIngredient(name: string): ResolvedIngredient | null 
 }
 
 /** Gives a lower-case name sentence case, with capitals for vitamins and additive codes. */
-function formatLabelName(name: string): string {
-  const text = name.replace(ABBREVIATION_PATTERN, (abbreviation) => abbreviation.toUpperCase());
+function formatLabelName(name: string, { ingredient }: IngredientMatch): string {
+  const isPlainFood = ingredient?.isExactMatch && ingredient.group !== 'additive' && ingredient.group !== 'seasoning';
+  const text = isPlainFood ? name : name.replace(ABBREVIATION_PATTERN, (abbreviation) => abbreviation.toUpperCase());
   return (text.charAt(0).toUpperCase() + text.slice(1)).slice(0, MAX_INGREDIENT_NAME_LENGTH).trim();
 }
 
@@ -58,7 +59,7 @@ export function createLabelFood(name: string): LabelFood {
   const match = matchBaseName(name);
   return {
     name,
-    displayName: formatLabelName(name),
+    displayName: formatLabelName(name, match),
     normalizedName: match.normalizedName,
     ingredient: resolveMatch(name, match),
   };

@@ -5,7 +5,7 @@ export const HEADING_PATTERN =
 
 const SMALL_PERCENT = String.raw`(?:[0-2]?\.\d{1,2}|1[/⁄]\d{1,2}(?:(?:th)? of 1)?|[12]|two|one) ?(?:%|percent)`;
 export const TRACE_PATTERN = new RegExp(
-  String.raw`(?:\b(?:and |with |may )?contain(?:s|ing)?:? |\band |\bwith )?` +
+  String.raw`(?=[acmwlnot<.\d])(?:\b(?:(?:and |with |may )?contain(?:s|ing)?:? |and |with ))?` +
     String.raw`(?:(?:less than|not? more than|<) ?${SMALL_PERCENT}(?: or less)?|\b${SMALL_PERCENT} (?:or|of|and) less)` +
     String.raw`(?: of\b| each\b| the\b| following\b| ingredients\b){0,6} ?:?`,
   'g',
@@ -23,9 +23,7 @@ export const CONTAINS_PATTERN = /\b(?:product )?contains?\b:?((?:[^.;()]|\([^.()
 const FACILITY = '(?:in|on|by|for) (?:an?|the|shared|equipment|facilit\\w+)';
 /** Patterns by a keyword that each of their matches includes. */
 const STATEMENT_OPENINGS = {
-  ' contain': '(?:ma?y(?: also)?|can|could|might|does not) contains?',
-  contie: 'contien[te]',
-  ' conten': 'peut contenir|puede contener',
+  cont: '(?:ma?y(?: also)?|can|could|might|does not) contains?|contien[te]|peut contenir|puede contener',
   trace: '(?:contains )?traces? (?:amounts )?of(?! lime)',
   llerg: 'allerg(?:y|ens?|ies|[eè]nes)|for allergens',
   'free from': 'free from',
@@ -60,6 +58,7 @@ export const STATEMENT_PATTERN = new RegExp(
 const CLAIM_OPENINGS = [
   'contains no',
   'product of',
+  'origine',
   '(?:(?:milk |dark |white |plain )?chocolate )?contains:? (?:cocoa solids|milk solids \\d|vegetable fats? in addition)',
   '(?:minimum |min )(?:cocoa|milk) solids',
   '(?:dry )?(?:cocoa|milk) solids:? ?[\\d.]+ ?% ?min\\w*',

@@ -37,6 +37,8 @@ describe('parseLabel', () => {
     ['Filling: apples, sugar. Topping: [oats, butter {cream, salt}', ['apple', 'sugar', 'oats', 'butter', 'cream']],
     ['Oats, vegetable (corn, palm) oil', ['oats', 'vegetable oil']],
     ['Raisins, chocolate flavored coating', ['raisin', undefined]],
+    ['Haricots rouges, pois chiches, cebollas fritas', ['kidney beans', 'chickpeas', 'onion']],
+    ['Herring fillets - Clupea harengus, a blend of onions', ['herring', 'onion']],
     ['Pasta (wheat, egg), tomato', ['pasta', 'egg', 'tomato']],
     ['Reduced fat milk (2% milkfat), vitamin D3', ['semi-skimmed milk', 'vitamin']],
   ])('identifies the ingredients of %j', (text, ids) => {
@@ -72,6 +74,15 @@ describe('parseLabel', () => {
   it('takes the oil on dried fruit to be a glaze', () => {
     expect(getShare('Cranberries, sugar, sunflower oil', 'Sunflower oil')).toBeLessThan(2);
     expect(getShare('Bananas, sugar, sunflower oil', 'Sunflower oil')).toBeGreaterThan(10);
+  });
+
+  it('keeps the weight of a food whose bracket lists only additions', () => {
+    expect(getShare('Almonds (sugar, salt)', 'Almonds')).toBeGreaterThan(60);
+    expect(getShare('Cranberries (sunflower oil), sugar', 'Sunflower oil')).toBeLessThan(2);
+  });
+
+  it('closes an unclosed bracket after the note on an additive', () => {
+    expect(getShare('Flour (wheat, thiamin (vitamin B1, iron), palm oil', 'Palm oil')).toBeGreaterThan(20);
   });
 
   it('ends a trace list at its bracket', () => {

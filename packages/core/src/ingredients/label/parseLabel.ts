@@ -29,6 +29,14 @@ const TREATMENT_GROUPS: readonly FoodGroup[] = ['additive', 'fat', 'seasoning', 
 
 const getAdditiveFood = memoizeByText(createLabelFood);
 
+/** Memoized because a reused string is far cheaper as a cache key than a new one. */
+const getPartNamer = memoizeByText((compoundId) =>
+  memoizeByText((name) => {
+    const partName = `${name}${PART_OF_SEPARATOR}${compoundId})`;
+    return partName.length > MAX_INGREDIENT_NAME_LENGTH ? name : partName;
+  }),
+);
+
 const isOilSourceList = memoizeByText((text) =>
   text.split(/ or |\//).every((source) => isOilSource(tokenizeName(source))),
 );
@@ -140,9 +148,9 @@ function flattenList(
   addIngredient: IngredientSink,
 ): void {
   const shares = totalPercent > 0 ? estimateShares(items, totalPercent) : null;
-  items.forEach((item, index) =>
-    flattenItem(item, shares ? Math.max(MIN_SHARE_PERCENT, shares[index]!) : 0, compoundId, addIngredient),
-  );
+  for (let index = 0; index < items.length; index++) {
+    flattenItem(items[index]!, shares ? Math.max(MIN_SHARE_PERCENT, shares[index]!) : 0, compoundId, addIngredient);
+  }
 }
 
 /** Parses a package's ingredient text into a flat list, in label order, that names each ingredient once. */
@@ -161,8 +169,7 @@ export function parseLabel(text: string): LabelIngredient[] {
       previous.isTrace &&= isTrace;
       return;
     }
-    const partName = compoundId ? `${displayName}${PART_OF_SEPARATOR}${compoundId})` : displayName;
-    const name = partName.length > MAX_INGREDIENT_NAME_LENGTH ? displayName : partName;
+    const name = compoundId ? getPartNamer(compoundId)(displayName) : displayName;
     ingredientsByKey.set(normalizedName, { name, sharePercent, isTrace, ingredient });
   };
   flattenList(splitLabelItems(parseLabelTree(cleanLabelText(text))), 100, undefined, addIngredient);

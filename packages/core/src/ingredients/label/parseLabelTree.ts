@@ -9,13 +9,16 @@ type Cursor = { parts: string[]; index: number; unclosedBracketCount: number };
 
 /** Deeper brackets are read as separators, which bounds the recursion. */
 const MAX_DEPTH = 6;
-const DELIMITERS = `(),;:!.${TRACE_MARKER}`;
-const DELIMITER_PATTERN = new RegExp(`([(),;:!${TRACE_MARKER}]|\\.(?!\\d))`);
+/** Splits a text into items at even indexes, which may be empty, and delimiters at odd indexes. */
+const DELIMITER_PATTERN = new RegExp(`([(),;:!${TRACE_MARKER}]|\\.(?!\\d)) ?`);
+const CONTINUATION_PATTERN = /^(?:oils?|fats?|powder|flour|extract)$/;
 const PERCENT_PATTERN =
   /(\d{1,3}(?:\.\d{1,3})?) ?%(?! ?(?:milk ?fat|fat\b|lean|reduced|low ?fat|less|acidity|cacao|cocoa solids))/;
 
 function createNode(text: string, isTrace: boolean): LabelNode {
-  const node: LabelNode = { text, percent: undefined, isTrace, children: [] };
+  // Without a JIT, an object literal that nests another literal is much slower to create.
+  const children: LabelNode[] = [];
+  const node: LabelNode = { text, percent: undefined, isTrace, children };
   const match = text.includes('%') ? PERCENT_PATTERN.exec(text) : null;
   if (match) {
     const percent = Number(match[1]);
@@ -27,14 +30,14 @@ function createNode(text: string, isTrace: boolean): LabelNode {
 }
 
 function attachBracket(owner: LabelNode, nodes: LabelNode[]): void {
-  for (const node of nodes) {
-    if (/^(?:min|minimum)?$/.test(node.text) && node.children.length === 0) {
+  nodes.forEach((node) => {
+    if ((node.text === '' || node.text === 'min' || node.text === 'minimum') && node.children.length === 0) {
       owner.percent ??= node.percent;
       owner.isTrace ||= node.isTrace && nodes.length === 1;
     } else {
       owner.children.push(node);
     }
-  }
+  });
 }
 
 /** A heading that names an additive class governs one item; any other heading opens a section ("Filling:"). */
@@ -58,21 +61,39 @@ function parseList(cursor: Cursor, depth: number, isInheritedTrace: boolean, own
   let isTrace = isInheritedTrace;
   let classHeading: LabelNode | undefined;
   let lastNode: LabelNode | undefined;
-  let previousPart = '';
+  let previousDelimiter: string | undefined;
 
-  while (cursor.index < cursor.parts.length) {
-    const part = cursor.parts[cursor.index++]!.trim();
-    if (part === '') continue;
-    if (part === ')' && depth > 0) break;
+  const { parts } = cursor;
+  while (cursor.index < parts.length) {
+    const isItem = cursor.index % 2 === 0;
+    const part = parts[cursor.index++]!;
+    if (isItem) {
+      const text = part.trim();
+      if (text === '') continue;
+      const node = createNode(text, isTrace);
+      const followsBracket = previousDelimiter === '(';
+      // "Cream (milk) 28%" and "vegetable (palm) oil" continue after the bracket.
+      if (lastNode && (node.text === '' || (followsBracket && CONTINUATION_PATTERN.test(node.text)))) {
+        lastNode.text = `${lastNode.text} ${node.text}`.trim();
+        lastNode.percent ??= node.percent;
+      } else {
+        // In "filtered (Texas) water" the bracket qualifies an adjective.
+        if (lastNode && followsBracket && isAdjectiveWithRemark(lastNode)) lastNode.children = [];
+        (classHeading?.children ?? siblings).push((lastNode = node));
+      }
+      classHeading = previousDelimiter = undefined;
+      continue;
+    }
     if (cursor.unclosedBracketCount > 0 && owner && isImpliedBracketEnd(part, owner)) {
       cursor.unclosedBracketCount--;
       cursor.index--;
       break;
     }
+    if (part === ')' && depth > 0) break;
     if (part === '(' && depth < MAX_DEPTH) {
       const nodes = parseList(cursor, depth + 1, isTrace, lastNode);
       if (lastNode) attachBracket(lastNode, nodes);
-      else nodes.forEach((node) => siblings.push(node));
+      else for (const node of nodes) siblings.push(node);
     } else if (part === TRACE_MARKER) {
       isTrace = true;
       lastNode = undefined;
@@ -84,26 +105,10 @@ function parseList(cursor: Cursor, depth: number, isInheritedTrace: boolean, own
         siblings = lastNode.children;
         isTrace = lastNode.isTrace = isInheritedTrace;
       }
-    } else if (part.length > 1 || !DELIMITERS.includes(part)) {
-      const node = createNode(part, isTrace);
-      const followsBracket = previousPart === '(';
-      // "Cream (milk) 28%" and "vegetable (palm) oil" continue after the bracket.
-      if (
-        lastNode &&
-        (node.text === '' || (followsBracket && /^(?:oils?|fats?|powder|flour|extract)$/.test(node.text)))
-      ) {
-        lastNode.text = `${lastNode.text} ${node.text}`.trim();
-        lastNode.percent ??= node.percent;
-      } else {
-        // In "filtered (Texas) water" the bracket qualifies an adjective.
-        if (lastNode && followsBracket && isAdjectiveWithRemark(lastNode)) lastNode.children = [];
-        (classHeading?.children ?? siblings).push((lastNode = node));
-      }
-      classHeading = undefined;
     }
-    previousPart = part;
+    previousDelimiter = part;
   }
-  if (previousPart === TRACE_MARKER && rootNodes.length === 0) rootNodes.push(createNode('', true));
+  if (previousDelimiter === TRACE_MARKER && rootNodes.length === 0) rootNodes.push(createNode('', true));
   return rootNodes;
 }
 

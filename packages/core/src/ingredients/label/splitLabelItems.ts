@@ -20,6 +20,8 @@ const NO_ITEMS: readonly LabelItem[] = [];
 /** No single name holds this many foods in a row, so its commas are missing. */
 const MIN_RUN_ON_FOOD_COUNT = 4;
 const FINAL_WORDS = ['oil', 'salt', 'water', 'flour', 'starch', 'sugar'];
+/** Marks a name of known words that may still hold two items. */
+const BOUNDARY_PATTERN = / (?:and|&|with) |\w (?:sugar|salt|water)\b|(?:oil|butter) |\w \w+ oil|(?: \S+){4}/;
 const FAT_CONTENT_PATTERN = /^[\d.]+ ?% ?(?:milk ?)?fat$/;
 const PURPOSE_PATTERN = /^(?:(?:added|used) )?(?:to|for|as|from|an?|derived from|(?:processed|treated) with) /;
 
@@ -96,10 +98,14 @@ function repairName(text: string): string {
   const original = matchBaseName(text);
   if (original.unknownWordCount === 0) return text;
   const translation = translateLabelItem(text);
-  // Many chemical names differ from the English by one letter: "carbonato".
-  if (translation !== null) return correctSpelling(translation);
+  if (translation !== null) {
+    // Many chemical names differ from the English by one letter: "carbonato".
+    const cognateText = correctSpelling(translation);
+    return matchBaseName(cognateText).ingredient?.group === 'additive' ? cognateText : translation;
+  }
   if (original.ingredient?.group === 'additive' && original.confidence === 'certain') return text;
   const correctedText = correctSpelling(text);
+  if (correctedText === text) return text;
   const corrected = matchBaseName(correctedText);
   const isSameFood =
     original.ingredient?.name === corrected.ingredient?.name && original.foods.length === corrected.foods.length;
@@ -111,13 +117,16 @@ function listItemNames(rawText: string): string[] {
     /^(?:[^a-z0-9\u00c0-\uffff]|(?:and|or|with|made (?:with|from|of)|including|includes(?: the)?|containing|consists? of|of|in an?|in) )+/,
     '',
   );
+  const { ingredient, isSingleItem } = matchBaseName(text);
   if (
-    matchBaseName(text).ingredient?.isExactMatch &&
-    !/ (?:and|&|with) |\w (?:sugar|salt|water)\b|(?:oil|butter) |\w \w+ oil|(?: \S+){4}/.test(text)
+    ingredient?.isExactMatch &&
+    text.length <= MAX_INGREDIENT_NAME_LENGTH &&
+    (isSingleItem || !BOUNDARY_PATTERN.test(text))
   ) {
     return isRemark(text) ? [] : [text];
   }
-  return splitAtBoundaries(repairName(text))
+  const repairedText = repairName(text);
+  return (isSingleItem && repairedText === text ? [text] : splitAtBoundaries(repairedText))
     .map((name) => name.slice(0, MAX_INGREDIENT_NAME_LENGTH).trim())
     .filter((name) => !/^[a-z]{0,2}$/.test(name) && !isRemark(name));
 }
@@ -131,7 +140,8 @@ const matchOilChoice = memoizeByText((text) => /^(.{0,60}?) ?(\bor|\band|&) (.{2
 /** Joins "corn, canola or soybean oil", which commas and "and" have split, into one item. */
 function mergeOilChoices(nodes: LabelNode[]): LabelNode[] {
   const mergedNodes: LabelNode[] = [];
-  for (const node of nodes) {
+  for (let index = 0; index < nodes.length; index++) {
+    const node = nodes[index]!;
     const match = node.text.includes(' oil') ? matchOilChoice(node.text) : null;
     const firstSource = match?.[1] ?? '';
     if (!match || (firstSource === '' ? match[2] !== 'or' : !isBareOilSource(firstSource))) {

@@ -140,6 +140,7 @@ export const DAIRY: LexiconSection[] = [
       'cream cheese': { fat: 34.4, cup: 232, aliases: 'soft cheese, philadelphia, boursin, cream cheese spread' },
       neufchatel: { fat: 22.8, cup: 232 },
       mascarpone: { fat: 44, cup: 232 },
+      'farmer cheese': { fat: 10, portion: 60 },
       ricotta: { fat: 13, portion: 60, cup: 246 },
       'cottage cheese': { fat: 4.3, portion: 110, cup: 220 },
     },

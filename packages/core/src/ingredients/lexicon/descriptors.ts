@@ -1,6 +1,6 @@
 const PREPARATION = `fresh, freshly, frozen, thawed, defrosted, chilled, cold, warm, lukewarm, hot, iced, raw, uncooked,
   cooked, precooked, pre, boiled, boiling, parboiled, steamed, grilled, chargrilled, charred, broiled, griddled, barbecue,
-  barbecued, baked, oven, air fried, roasted, roast, toasted, poached, braised, stewed, simmered, seared, blanched, smoked,
+  barbecued, baked, oven, air fried, air fryer, roasted, roast, toasted, poached, braised, stewed, simmered, seared, blanched, smoked,
   unsmoked, cured, uncured, pickled, marinated, seasoned, unseasoned, spiced, salted, unsalted, sweetened, unsweetened,
   candied, crystallized, glace, caramelized, glazed, dried, dry, sun, sundried, freeze, dehydrated, rehydrated, hydrated,
   reconstituted, concentrated, concentrate, evaporated, condensed, canned, tinned, jarred, bottled, packed, packaged,
@@ -53,7 +53,11 @@ const ORIGIN = `american, british, english, scottish, irish, welsh, cornish, fre
   german, turkish, mexican, indian, thai, chinese, japanese, korean, vietnamese, asian, mediterranean, moroccan, cajun,
   creole, sichuan, kashmiri, persian, sicilian, tuscan, modena, california, californian, florida, idaho, hawaiian, alaska,
   alaskan, atlantic, pacific, norwegian, himalayan, madagascar, madagascan, australian, argentinian, colombian, canadian,
-  valencia, concord, medjool, hass, key, imported, country`;
+  valencia, concord, medjool, hass, key, imported, country, france, italy, spain, greece, mexico, canada, usa, india, china, thailand`;
+
+const SPECIES = `clupea harengus, sardina pilchardus, gadus morhua, salmo salar, scomber scombrus, katsuwonus pelamis,
+  thunnus albacares, melanogrammus aeglefinus, theragra chalcogramma, engraulis encrasicolus, penaeus vannamei,
+  litopenaeus vannamei, pandalus borealis, mytilus edulis`;
 
 const CHEMICAL = `sodium, disodium, trisodium, monosodium, tetrasodium, pentasodium, dipotassium, monopotassium, tripotassium,
   monocalcium, dicalcium, tricalcium, ammonium, aluminum, ferrous, ferric, hydrogen, dihydrogen, mono, di, tri, alpha, beta,
@@ -62,4 +66,4 @@ const CHEMICAL = `sodium, disodium, trisodium, monosodium, tetrasodium, pentasod
   agent, ins`;
 
 /** Words that change neither the identity of a food nor its fat. */
-export const DESCRIPTORS = [PREPARATION, FORM, QUALITY, ORIGIN, CHEMICAL].join(',');
+export const DESCRIPTORS = [PREPARATION, FORM, QUALITY, ORIGIN, SPECIES, CHEMICAL].join(',');

@@ -41,7 +41,7 @@ export const FATS: LexiconSection[] = [
     defaults: { group: 'fat', triggerClass: 'addedFat', fat: 100, portion: 13, cup: 205 },
     entries: {
       fat: { role: 'derivative', aliases: 'animal fat, grease' },
-      shortening: { role: 'derivative', aliases: 'vegetable shortening, vegetable fat, crisco, vanaspati' },
+      shortening: { role: 'derivative', aliases: 'vegetable shortening, vegetable fat, shorting, crisco, vanaspati' },
       margarine: { fat: 80.7, portion: 14, cup: 227, piece: 113, aliases: 'oleo, marge, vegan butter, plant butter' },
       'vegetable oil spread': {
         fat: 60,
@@ -65,7 +65,7 @@ export const FATS: LexiconSection[] = [
     defaults: { group: 'fat', parents: 'butter', triggerClass: 'dairyFat', fat: 81.1, portion: 14, cup: 227 },
     entries: {
       butter: { parents: 'dairy', piece: 14, aliases: 'sweet cream butter,  butter spread' },
-      ghee: { fat: 99.5, portion: 13, cup: 205, aliases: 'clarified butter' },
+      ghee: { fat: 99.5, portion: 13, cup: 205, aliases: 'clarified butter, drawn butter' },
       'milk fat': {
         fat: 99.5,
         portion: 10,

@@ -99,9 +99,11 @@ export const GRAINS: LexiconSection[] = [
         fat: 7,
         portion: 200,
         cup: 110,
+        piece: 12,
         parents: 'pasta',
-        aliases: 'ravioli, tortellini, tortelloni, cannelloni, manicotti',
+        aliases: 'ravioli, tortellini, tortelloni',
       },
+      cannelloni: { fat: 7, portion: 250, piece: 100, parents: 'filled pasta', aliases: 'manicotti' },
     },
   },
 ];

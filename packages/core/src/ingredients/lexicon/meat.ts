@@ -12,7 +12,7 @@ export const MEAT: LexiconSection[] = [
       meatball: { fat: 19, piece: 28, aliases: 'meat ball, kofta, kofte' },
       meatloaf: { fat: 13, aliases: 'meat loaf' },
       'doner meat': { fat: 25, portion: 150, aliases: 'doner, donner, gyro meat, kebab meat' },
-      lamb: { fat: 20, aliases: 'mutton, lamb shoulder, shoulder of lamb, lamb neck' },
+      lamb: { fat: 20, aliases: 'mutton, gosht, lamb shoulder, shoulder of lamb, lamb neck' },
       'ground lamb': { fat: 23.4, parents: 'lamb', cup: 225, aliases: 'lamb mince, minced lamb' },
       'lamb chop': {
         fat: 23,
@@ -98,7 +98,7 @@ export const MEAT: LexiconSection[] = [
       'pork tenderloin': { fat: 3.5, piece: 450, aliases: 'pork fillet, pork medallion' },
       'pork shoulder': {
         fat: 18,
-        aliases: 'pork butt, boston butt, pulled pork, carnitas, char siu, pork collar, pig cheek',
+        aliases: 'pork butt, pork shoulder butt, boston butt, pulled pork, carnitas, char siu, pork collar, pig cheek',
       },
       'pork belly': { fat: 53, aliases: 'belly pork' },
       'pork ribs': {
@@ -128,7 +128,13 @@ export const MEAT: LexiconSection[] = [
       pancetta: { fat: 40, portion: 30, piece: 10, parents: 'bacon', aliases: 'guanciale' },
       'salt pork': { fat: 80.5, portion: 20 },
       ham: { fat: 6 },
-      gammon: { fat: 9, portion: 150, piece: 170, parents: 'ham', aliases: 'gammon steak, ham steak' },
+      gammon: {
+        fat: 9,
+        portion: 150,
+        piece: 170,
+        parents: 'ham',
+        aliases: 'gammon steak, ham steak, bacon collar, bacon joint',
+      },
       prosciutto: {
         fat: 15,
         portion: 30,
@@ -171,7 +177,7 @@ export const MEAT: LexiconSection[] = [
     defaults: { group: 'poultry', parents: 'chicken', fat: 7.4, portion: 110, cup: 140, piece: 120 },
     entries: {
       poultry: { parents: '' },
-      chicken: { parents: 'poultry' },
+      chicken: { parents: 'poultry', aliases: 'murgh' },
       'whole chicken': { fat: 15.1, piece: 1000, aliases: 'roasting chicken, capon, broiler, fryer' },
       'rotisserie chicken': { fat: 11, aliases: 'roast chicken' },
       'chicken breast': {

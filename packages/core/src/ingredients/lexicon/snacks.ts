@@ -63,7 +63,10 @@ export const SNACKS_AND_SWEETS: LexiconSection[] = [
       chocolate:
         'choc, chocolate chips, choc chips, couverture, chocolate candy, chocolate coating, truffle, praline, bonbon, gianduja, peanut butter cup',
       'milk chocolate': { fat: 29.7, parents: 'chocolate, dairy', aliases: 'milk chocolate chips' },
-      'dark chocolate': { fat: 38.3, aliases: 'bittersweet chocolate, plain chocolate, dark chocolate chips' },
+      'dark chocolate': {
+        fat: 38.3,
+        aliases: 'bittersweet chocolate, plain chocolate, dark chocolate chips, bittersweet chocolate chips',
+      },
       'white chocolate': { fat: 32.1, parents: 'chocolate, dairy', aliases: 'white chocolate chips' },
       'cocoa mass': {
         fat: 52.3,
@@ -72,6 +75,7 @@ export const SNACKS_AND_SWEETS: LexiconSection[] = [
           'chocolate liquor, cocoa liquor, cacao liquor, cacao mass, cocoa paste, cacao paste, unsweetened chocolate, baking chocolate, cocoa nibs, cacao nibs, cocoa beans, cacao beans',
       },
       'chocolate spread': { fat: 29.7, portion: 30, cup: 296, aliases: 'nutella, hazelnut spread' },
+      'chocolate sauce': { fat: 9, portion: 38, cup: 300 },
       ganache: { fat: 34, parents: 'chocolate, cream' },
       'confectionery coating': {
         fat: 30,
@@ -127,8 +131,9 @@ export const SNACKS_AND_SWEETS: LexiconSection[] = [
         fat: 0.1,
         portion: 20,
         cup: 320,
-        aliases: 'jelly, marmalade, preserves, conserve, fruit spread, apple butter, pumpkin butter, jello, jell o',
+        aliases: 'jelly, marmalade, preserves, conserve, fruit spread, apple butter, pumpkin butter',
       },
+      jello: { fat: 0, portion: 120, cup: 270, aliases: 'jell o, gelatin dessert' },
       'lemon curd': { fat: 6, portion: 20, cup: 300 },
       mincemeat: { fat: 4, cup: 280 },
       'pie filling': { portion: 85, cup: 264 },

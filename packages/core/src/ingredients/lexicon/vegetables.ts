@@ -40,7 +40,7 @@ export const VEGETABLES: LexiconSection[] = [
         cup: 150,
         piece: 175,
         aliases:
-          'spud, russet, yukon gold, maris piper, fingerling, jacket potato, king edward, jersey royal, desiree, red bliss, tatties',
+          'spud, russet, yukon gold, maris piper, fingerling, jacket potato, king edward, jersey royal, desiree, red bliss, tatties, aloo',
       },
       'sweet potato': { fat: 0.1, portion: 150, piece: 150, aliases: 'kumara, batata' },
       yam: { portion: 150, aliases: 'taro, ube, cocoyam, malanga, olluco, yacon' },
@@ -62,7 +62,7 @@ export const VEGETABLES: LexiconSection[] = [
       sauerkraut: { fat: 0.1, portion: 40, parents: 'cabbage', aliases: 'kraut' },
       kimchi: { fat: 0.5, portion: 40, parents: 'cabbage, spicy food' },
       'brussels sprouts': { fat: 0.3, cup: 88, piece: 19, aliases: 'sprouts' },
-      'bok choy': { cup: 70, aliases: 'pak choi, bok choi, pak choy, choy sum' },
+      'bok choy': { cup: 70, aliases: 'pak choi, bok choi, pak choy, choy sum, yu choy' },
       pepper: { fat: 0.3, portion: 10, piece: 119 },
       'bell pepper': {
         fat: 0.3,
@@ -97,7 +97,7 @@ export const VEGETABLES: LexiconSection[] = [
           'butternut, acorn squash, spaghetti squash, kabocha, delicata, gourd, chayote, pattypan, calabaza, buttercup squash',
       },
       pumpkin: { fat: 0.1, piece: 1500 },
-      eggplant: { cup: 82, piece: 450, aliases: 'aubergine, brinjal, egg plant' },
+      eggplant: { cup: 82, piece: 450, aliases: 'aubergine, brinjal, baingan, egg plant' },
       mushroom: {
         fat: 0.3,
         cup: 70,
@@ -211,6 +211,7 @@ export const VEGETABLES: LexiconSection[] = [
       edamame: '',
       tofu: { fat: 5.3, cup: 250, piece: 350, aliases: 'bean curd' },
       'silken tofu': { fat: 2.7, cup: 250, piece: 350, parents: 'tofu' },
+      'tofu puffs': { fat: 20, portion: 60, piece: 13, parents: 'tofu, fried food', triggerClass: 'fried' },
       tempeh: { fat: 10.8, aliases: 'natto' },
       'textured soy protein': { fat: 3.3, portion: 40, aliases: 'tvp, textured vegetable protein, soy mince' },
       seitan: { fat: 1.9, parents: 'wheat' },

@@ -40,6 +40,31 @@ describe('flags', () => {
   });
 });
 
+describe('personal triggers', () => {
+  const hasTrigger = (text, name) =>
+    assessLabel(text, {}, [{ name, weight: 0.8 }]).ingredients.some(({ flagSource }) => flagSource === 'personal');
+
+  it.each([
+    ['Sugar, contains 2% or less of dried egg whites', 'egg'],
+    ['Rice, cheese (milk, rennet (contains egg))', 'egg'],
+    ['Rice, cheese (milk, preservative: lysozyme from egg)', 'egg'],
+    ['Rice, natural flavor [contains wheat and milk], salt', 'dairy'],
+    ['Rice, flavoring (milk)', 'dairy'],
+    ['Sugar, cream, water, cranberries, lemon, cheese culture', 'cheese'],
+    ['Chicken, salt. In a natural pork casing.', 'pork'],
+    ['Sugar, gelatin (from pork)', 'pork'],
+    ['Flour, shortening (lard, BHA)', 'pork'],
+    ['Corn, salt. Fried in: vegetable oil (soybean, corn)', 'fried food'],
+  ])('finds in %j the trigger %s', (text, name) => expect(hasTrigger(text, name)).toBe(true));
+
+  it.each([
+    ['Rice, flavoring (may contain milk), salt', 'dairy'],
+    ['Rice, salt. May contain egg, shrimp.', 'egg'],
+    ['Rice, salt. (Contains: milk)', 'dairy'],
+    ['Rice, non-dairy butter flavor', 'dairy'],
+  ])('does not find in %j the trigger %s', (text, name) => expect(hasTrigger(text, name)).toBe(false));
+});
+
 describe('fat', () => {
   it('prefers the label’s figure, without a margin', () => {
     expect(assessLabel('Water, cream', { fatPer100g: 10, servingGrams: 155 })).toMatchObject({
@@ -134,6 +159,14 @@ describe('missing information', () => {
   it('names what it did not recognize', () => {
     const { ingredients } = assessLabel('Zorblax, quuxle, salt');
     expect(ingredients.filter(({ recognized }) => !recognized).map(({ name }) => name)).toEqual(['Zorblax', 'Quuxle']);
+  });
+
+  it('tells a missing ingredient list from an unrecognized ingredient', () => {
+    const food = createFoodFromProduct({ name: 'Test', ingredientsText: '', fatPer100g: 1 });
+    expect(assessFood(food, []).caps).toEqual([{ kind: 'missingIngredients', maxScore: 85 }]);
+    expect(assessFood({ ...food, ingredients: [createIngredientInput('apple')] }, ONION_TRIGGER).caps).toEqual([
+      { kind: 'missingIngredients', maxScore: 69 },
+    ]);
   });
 
   it.each(['Rice, zorblax', ''])('calls %j lower risk only with a fat figure and no personal trigger', (text) => {

@@ -1,4 +1,10 @@
-import { getTriggerNames, HIGH_FAT_PER_100G, LOW_FAT_PER_100G } from '../../ingredients';
+import {
+  getTriggerNames,
+  HIGH_FAT_PER_100G,
+  LOW_FAT_PER_100G,
+  type ResolvedIngredient,
+  type TriggerClass,
+} from '../../ingredients';
 import { getFatLevelForAmount, getHigherFatLevel } from '../../ingredients/fatLevel';
 import type { Food, FoodLabel } from '../../schemas';
 import { measureMealIngredient, sumFatGrams } from '../measureMeal';
@@ -37,7 +43,11 @@ function hasRecognizedMajority(parts: readonly ProductPart[]): boolean {
 
 function isRuledOut(labelFat: number, title: string, parts: readonly ProductPart[]): boolean {
   const maxPlausibleFat = HIGH_FAT_PER_100G + labelFat * IMPLAUSIBLE_FAT_MULTIPLE;
-  return getMixtureFat(parts) > maxPlausibleFat && estimateFatPer100g(title, parts) > maxPlausibleFat;
+  return (
+    maxPlausibleFat < 100 &&
+    getMixtureFat(parts) > maxPlausibleFat &&
+    estimateFatPer100g(title, parts) > maxPlausibleFat
+  );
 }
 
 function determineFat(title: string, parts: readonly ProductPart[], labelFat: number | undefined): ProductFat {
@@ -62,6 +72,17 @@ function hasUnnamedCheese(parts: readonly ProductPart[]): boolean {
   );
 }
 
+/** `kind` is the product's kind if `ingredient` is its main source of fat. */
+function getTriggerClass(
+  ingredient: ResolvedIngredient,
+  kind: ResolvedIngredient | null,
+  addsMuchFat: boolean,
+): TriggerClass | null {
+  // The label of potato chips lists oil, and only their name says that they are fried.
+  if (kind?.triggerClass === 'fried' && ingredient.group === 'fat') return 'fried';
+  return ingredient.triggerClass ?? (addsMuchFat && ingredient.fatPer100g > LOW_FAT_PER_100G ? 'highFat' : null);
+}
+
 /** Divides the product's fat among its parts, in proportion to what the lexicon expects of each. */
 function measureParts(
   title: string,
@@ -73,7 +94,7 @@ function measureParts(
   const isLowFat = Math.max(fat.maxFatPer100g, (fat.maxFatPer100g * eatenGrams) / 100) <= LOW_FAT_PER_100G;
   const expectedFats = parts.map(getPartFat);
   const expectedTotal = expectedFats.reduce((total, value) => total + value, 0);
-  const mainSourceIndex = findMainFatSourceIndex(parts);
+  const mainSourceIndex = findMainFatSourceIndex(parts, expectedFats);
   const kind = findProductKind(title);
   // Tea, juice and soft drinks are nearly all their first ingredient, whatever follows it.
   const isFatFreeDrink = kind?.group === 'drink' && Math.max(kind.fatPer100g, fat.fatPer100g) < 1;
@@ -85,14 +106,9 @@ function measureParts(
     const isMainSource = index === mainSourceIndex;
     const fatGrams = expectedTotal > 0 ? (productFatGrams * expectedFats[index]!) / expectedTotal : 0;
     const isMainSourceOfHighFat = isMainSource && fat.maxFatPer100g > HIGH_FAT_PER_100G;
-    const fatLevel = isTrace
-      ? 'low'
-      : getHigherFatLevel(getFatLevelForAmount(fatGrams), isMainSourceOfHighFat ? 'medium' : 'low');
-    // The label of potato chips lists oil, and only their name says that they are fried.
-    const isFryingFat = isMainSource && kind?.triggerClass === 'fried' && ingredient?.group === 'fat';
-    const isLean = (ingredient?.fatPer100g ?? 0) <= LOW_FAT_PER_100G;
-    const fallbackClass = !isLean && (fatLevel === 'high' || isMainSourceOfHighFat) ? 'highFat' : null;
-    const triggerClass = isFryingFat ? 'fried' : (ingredient?.triggerClass ?? fallbackClass);
+    const amountLevel = isTrace ? 'low' : getFatLevelForAmount(fatGrams);
+    const fatLevel = isMainSourceOfHighFat && !isTrace ? getHigherFatLevel(amountLevel, 'medium') : amountLevel;
+    const canBeFlagged = ingredient !== null && !isLowFat && fatLevel !== 'low';
     return {
       input,
       identity: ingredient?.id ?? getTriggerNames(input.name)[0] ?? input.name,
@@ -100,7 +116,9 @@ function measureParts(
       isMain: sharePercent >= MIN_MAIN_SHARE_PERCENT && (index === 0 || !isFatFreeDrink),
       isTrace,
       fatLevel,
-      triggerClass: isLowFat || fatLevel === 'low' ? null : triggerClass,
+      triggerClass: canBeFlagged
+        ? getTriggerClass(ingredient, isMainSource ? kind : null, fatLevel === 'high' || isMainSourceOfHighFat)
+        : null,
       matchNames: isMainSource ? [input.name, ingredient?.name ?? input.name, ...impliedNames] : [input.name],
       eatenGrams: sharePercent > 0 ? Math.max(fatGrams, (eatenGrams * sharePercent) / 100) : null,
       fatGrams: sharePercent > 0 && ingredient ? fatGrams : null,
@@ -116,10 +134,13 @@ export function measureProduct({ title, ingredients: inputs, portionCount }: Foo
   const measuredParts = measureParts(title, parts, fat, eatenGrams);
 
   let partIndex = 0;
-  const ingredients = inputs.map((input) =>
-    input.sharePercent === undefined ? measureMealIngredient(input, portionCount) : measuredParts[partIndex++]!,
-  );
-  const additions = ingredients.filter(({ input }) => input.sharePercent === undefined);
+  const additions: MeasuredIngredient[] = [];
+  const ingredients = inputs.map((input) => {
+    if (input.sharePercent !== undefined) return measuredParts[partIndex++]!;
+    const addition = measureMealIngredient(input, portionCount);
+    additions.push(addition);
+    return addition;
+  });
   const addedFatGrams = sumFatGrams(additions);
   return {
     ingredients,

@@ -1,6 +1,7 @@
 import type { FoodGroup, ResolvedIngredient } from '../../ingredients';
-import { matchBaseName } from '../../ingredients/matchIngredient';
+import { matchBaseName, matchTokens } from '../../ingredients/matchIngredient';
 import { memoizeByText } from '../../ingredients/memoize';
+import { tokenizeName } from '../../ingredients/tokenize';
 
 /** In a product name, a made food outranks a raw one, which is often only its flavor. */
 const KIND_RANK_BY_GROUP: Partial<Record<FoodGroup, number>> = {
@@ -41,17 +42,23 @@ export function getKindRank({ id, group }: ResolvedIngredient): number {
   return FLAVORED_KIND_PATTERN.test(id) ? 5 : (KIND_RANK_BY_GROUP[group] ?? 0);
 }
 
+const findPhraseKind = memoizeByText((phrase): { ingredient: ResolvedIngredient; rank: number } | null => {
+  const subject = phrase.toLowerCase().replace(/ (?:with|in) .*/, '');
+  const first = matchTokens(tokenizeName(subject)).ingredient;
+  // The head of "cheese & onion crisps" follows the conjunction; "mac & cheese" is one phrase.
+  const lastPart = first?.componentIds.length ? subject.replace(/^.*(?: and |&)/, '') : subject;
+  const ingredient = (lastPart === subject ? null : matchBaseName(lastPart.trim()).ingredient) ?? first;
+  return ingredient && { ingredient, rank: getKindRank(ingredient) };
+});
+
 /** Finds what a product is from a name such as "Brand, Potato Chips, Sour Cream & Onion". */
 export const findProductKind = memoizeByText((productName): ResolvedIngredient | null => {
-  let kind: ResolvedIngredient | null = null;
-  for (const phrase of productName.toLowerCase().split(/[,(:]| - /)) {
-    const subject = phrase.replace(/ (?:with|in) .*/, '').trim();
-    const isSpray = subject.includes('spray') && /oil|cooking|stick/i.test(productName);
-    const { ingredient } = matchBaseName(isSpray ? 'cooking spray' : subject);
-    // The head of "cheese & onion crisps" follows the conjunction; "mac & cheese" is one phrase.
-    const lastPart = ingredient?.componentIds.length ? subject.split(/ and |&/).pop()! : subject;
-    const candidate = (lastPart === subject ? null : matchBaseName(lastPart).ingredient) ?? ingredient;
-    if (candidate && (!kind || getKindRank(candidate) > getKindRank(kind))) kind = candidate;
+  if (/\bspray\b/i.test(productName) && /oil|cooking|stick/i.test(productName))
+    return matchBaseName('cooking spray').ingredient;
+  let kind: ReturnType<typeof findPhraseKind> = null;
+  for (const phrase of productName.split(/[,(:]| - /)) {
+    const candidate = findPhraseKind(phrase);
+    if (candidate && (!kind || candidate.rank > kind.rank)) kind = candidate;
   }
-  return kind && matchBaseName(kind.name).ingredient;
+  return kind && matchBaseName(kind.ingredient.name).ingredient;
 });

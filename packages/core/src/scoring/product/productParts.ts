@@ -48,7 +48,13 @@ export function getMixtureFat(parts: readonly ProductPart[]): number {
 }
 
 /** Returns the index of the part, other than a trace, that adds the most fat; -1 if there are no parts. */
-export function findMainFatSourceIndex(parts: readonly ProductPart[]): number {
-  const fats = parts.map((part) => (part.input.isLabelTrace ? -1 : getPartFat(part)));
-  return fats.indexOf(Math.max(...fats));
+export function findMainFatSourceIndex(parts: readonly ProductPart[], partFats = parts.map(getPartFat)): number {
+  let mainIndex = parts.length > 0 ? 0 : -1;
+  let maxFat = -1;
+  for (let index = 0; index < parts.length; index++) {
+    if (partFats[index]! <= maxFat || parts[index]!.input.isLabelTrace) continue;
+    mainIndex = index;
+    maxFat = partFats[index]!;
+  }
+  return mainIndex;
 }

@@ -35,12 +35,10 @@ const DRY_SERVING_GRAMS_BY_GROUP: Partial<Record<FoodGroup, number>> = { dish: 8
 const PROTEIN_GROUPS: readonly FoodGroup[] = ['meat', 'poultry', 'fish'];
 
 function isReadyMeal(parts: readonly ProductPart[]): boolean {
-  const mainIngredients = parts.flatMap(({ ingredient, sharePercent }) =>
-    ingredient && sharePercent >= MIN_READY_MEAL_PART_PERCENT ? ingredient : [],
-  );
+  const mainParts = parts.filter(({ sharePercent }) => sharePercent >= MIN_READY_MEAL_PART_PERCENT);
   return (
-    mainIngredients.some(({ group }) => PROTEIN_GROUPS.includes(group)) &&
-    mainIngredients.some(({ id }) => /(?:rice|pasta|noodles|potato|semolina)$/.test(id))
+    mainParts.some(({ ingredient }) => ingredient && PROTEIN_GROUPS.includes(ingredient.group)) &&
+    mainParts.some(({ ingredient }) => ingredient && /(?:rice|pasta|noodles|potato|semolina)$/.test(ingredient.id))
   );
 }
 
@@ -83,7 +81,8 @@ export function getUsualServingGrams(productName: string, parts: readonly Produc
   if (kind.id === 'water' && fatPer100g > LOW_FAT_PER_100G && fatPer100g <= HIGH_FAT_PER_100G)
     return SAUCE_OR_SOUP_GRAMS;
 
-  const maxGrams = (isDryMix(parts) ? DRY_SERVING_GRAMS_BY_GROUP[kind.group] : undefined) ?? Infinity;
+  const maxGrams =
+    (kind.id !== 'filled pasta' && isDryMix(parts) ? DRY_SERVING_GRAMS_BY_GROUP[kind.group] : undefined) ?? Infinity;
   // Starch or spice as the first ingredient of a fatty product says nothing of the portion.
   const minGrams =
     !isNamed && kind.group !== 'fat' && fatPer100g > MAX_WATERY_FAT_PER_100G && parts.length > 1 ? SNACK_GRAMS : 0;
