@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { createMemoryStorage } from '@/services/storage/testing/memoryStorage';
 import {
   createAttack,
   createDinnerDiary,
@@ -12,6 +13,7 @@ const HOUR_MS = 3_600_000;
 const SHRIMP = { name: 'shrimp', weight: 1, source: 'learned', painfulMealCount: 2, mealCount: 2 };
 
 let controller;
+let storage;
 
 function createStores(overrides = {}) {
   const { meals, attacks } = createDinnerDiary(repeatRow(2, [['shrimp'], true]));
@@ -27,7 +29,10 @@ function createStores(overrides = {}) {
       set((state) => ({ [collection]: state[collection].filter((record) => record.id !== id) })),
     ...overrides,
   }));
-  return { diaryStore, store: createAnalysisStore({ diaryStore, signal: controller.signal }) };
+  return {
+    diaryStore,
+    store: createAnalysisStore({ diaryStore, signal: controller.signal, storage, userId: 'user-1', crashReporter: {} }),
+  };
 }
 
 const waitForAnalysis = () => jest.advanceTimersByTimeAsync(5000);
@@ -35,6 +40,7 @@ const waitForAnalysis = () => jest.advanceTimersByTimeAsync(5000);
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse(getTimestamp(3, 20)) });
   controller = new AbortController();
+  storage = createMemoryStorage();
 });
 
 afterEach(() => {
@@ -144,4 +150,21 @@ test('nothing is published or scheduled after the signal aborts', async () => {
   await waitForAnalysis();
   expect(listener).not.toHaveBeenCalled();
   expect(jest.getTimerCount()).toBe(0);
+});
+
+test('after a restart, the last analysis serves until the history has loaded or a newer attack appears', async () => {
+  createStores();
+  await waitForAnalysis();
+  const { diaryStore, store } = createStores({ loadState: 'recent', meals: [] });
+  await waitForAnalysis();
+  expect(store.getState()).toMatchObject({ isReady: true, scoringTriggers: [SHRIMP] });
+
+  diaryStore.setState(({ attacks }) => ({ attacks: [createAttack(getTimestamp(3, 19)), ...attacks] }));
+  expect(store.getState().isReady).toBe(false);
+});
+
+test('the analysis of a partly downloaded diary is not cached', async () => {
+  createStores({ syncStatus: { phase: 'offline', restoreProgress: { loadedCount: 4, totalCount: 900 } } });
+  await waitForAnalysis();
+  expect(storage.values.size).toBe(0);
 });

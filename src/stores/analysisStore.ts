@@ -29,12 +29,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { runTaskInSlices } from './analysisScheduler';
 import type { DiaryState } from './diaryState';
+import { createLearnedTriggerCache, type LearnedTriggerCacheOptions } from './learnedTriggerCache';
 
 /** All fields derive from the diary snapshot `index`. */
 export type Patterns = TriggerRows & { index: StoredDiaryIndex; fatTolerance: FatTolerance | null };
 
 export type AnalysisState = {
-  /** True once the whole history is loaded, downloaded and analysed. Until then, `scoringTriggers` is incomplete. */
+  /** True once `scoringTriggers` reflects the whole history: from its analysis, or from the cached last one. */
   isReady: boolean;
   /** Declared triggers, then `learnedTriggers`. The identity changes only with the content. */
   scoringTriggers: TriggerWeight[];
@@ -56,7 +57,7 @@ export type AnalysisState = {
   refresh: () => void;
 };
 
-type AnalysisStoreOptions = { diaryStore: StoreApi<DiaryState>; signal: AbortSignal };
+type AnalysisStoreOptions = LearnedTriggerCacheOptions & { diaryStore: StoreApi<DiaryState>; signal: AbortSignal };
 
 function reuseIfEqual<Item>(previous: Item[], next: Item[]): Item[] {
   const isEqual = previous.length === next.length && previous.every((item, index) => shallow(item, next[index]));
@@ -85,7 +86,12 @@ function createLinkQueries(
 }
 
 /** Derives links, outcomes and triggers from `diaryStore` until `signal` aborts. */
-export function createAnalysisStore({ diaryStore, signal }: AnalysisStoreOptions): StoreApi<AnalysisState> {
+export function createAnalysisStore({
+  diaryStore,
+  signal,
+  ...cacheOptions
+}: AnalysisStoreOptions): StoreApi<AnalysisState> {
+  const triggerCache = createLearnedTriggerCache(cacheOptions);
   let index: StoredDiaryIndex | null = null;
   /** Null while `index` is outdated or its evidence is not yet weighed. */
   let evidence: Evidence | null = null;
@@ -110,7 +116,7 @@ export function createAnalysisStore({ diaryStore, signal }: AnalysisStoreOptions
     const declared = triggers.map(({ name, weight }): TriggerWeight => ({ name, weight, source: 'user' }));
     const learned = index
       ? findLearnedTriggers(index).filter(({ name }) => !isTriggerDismissed(index!, name, dismissals))
-      : [];
+      : (triggerCache.getTriggers(diaryStore.getState()) ?? []);
     return {
       learnedTriggers: reuseIfEqual(store.getState().learnedTriggers, learned),
       scoringTriggers: reuseIfEqual(store.getState().scoringTriggers, [...declared, ...learned]),
@@ -121,13 +127,23 @@ export function createAnalysisStore({ diaryStore, signal }: AnalysisStoreOptions
     if (!index || !evidence) {
       index = yield* indexDiary({ meals: diary.meals, attacks: diary.attacks, currentTime: new Date().toISOString() });
       store.setState({ isReady: true, ...selectTriggers() });
-      yield;
-      evidence = yield* weighEvidence(index);
     }
+    triggerCache.saveTriggers(diary, store.getState().learnedTriggers);
+    yield;
+    evidence ??= yield* weighEvidence(index);
     const rows = yield* createTriggerRows(index, evidence, diary);
     store.setState({
       patterns: { ...rows, index, fatTolerance: findFatTolerance(index, evidence) },
       arePatternsStale: false,
+    });
+  }
+
+  function applyCachedTriggers(): void {
+    if (index || signal.aborted) return;
+    store.setState({
+      isReady: triggerCache.getTriggers(diaryStore.getState()) !== null,
+      patterns: null,
+      ...selectTriggers(),
     });
   }
 
@@ -136,7 +152,8 @@ export function createAnalysisStore({ diaryStore, signal }: AnalysisStoreOptions
     analysisController.abort();
     analysisController = new AbortController();
     if (isHistoryAvailable(diary)) void runTaskInSlices(analyzeHistory(diary), analysisController.signal);
-    else store.setState({ isReady: false, patterns: null });
+    else index = null;
+    applyCachedTriggers();
   }
 
   function scheduleOutcomeTimer(): void {
@@ -200,5 +217,6 @@ export function createAnalysisStore({ diaryStore, signal }: AnalysisStoreOptions
   });
   updateTriggers();
   updateOutcomes();
+  void triggerCache.loadEntry().then(applyCachedTriggers);
   return store;
 }
