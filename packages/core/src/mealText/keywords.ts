@@ -13,7 +13,7 @@ export type Keyword =
   | { kind: 'size'; factor: number }
   | { kind: 'unit'; unitId: string }
   | ({ kind: 'venue' } & Venue)
-  | { kind: 'and' | 'article' | 'combo' | 'cuisine' | 'extra' | 'filler' | 'negation' | 'or' | 'whole' | 'with' };
+  | { kind: 'and' | 'article' | 'combo' | 'extra' | 'filler' | 'negation' | 'or' | 'variety' | 'whole' | 'with' };
 
 /** Each keyword with its comma-separated spellings. */
 export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
@@ -68,7 +68,8 @@ export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
     microwave, mums, moms, grandmas, size, sized, x, from, at, very, really, nice, air fryer, airfryer,
     in the air fryer, slow cooker, crockpot, instant pot, in the oven, in brine, in spring water, poached in water, with all the trimmings, style, fat cut off,
     fat trimmed off, no fat on it, no fat on the meat, wifes, husbands, usual, another, probably, i think,
-    thinking of, planning, tomorrow, earlier, later, this evening, this afternoon, now, ok, at work, ish`,
+    thinking of, planning, tomorrow, earlier, later, this evening, this afternoon, now, ok, at work, ish,
+    all boiled, all grilled, all steamed`,
   ],
   [
     { kind: 'venue', isFried: true },
@@ -86,10 +87,12 @@ export const KEYWORDS: readonly (readonly [Keyword, string])[] = [
     from chipotle, ready meal, hospital, school, party, wedding, buffet, cinema`,
   ],
   [
-    { kind: 'cuisine' },
+    { kind: 'variety' },
     `goan, keralan, punjabi, bengali, gujarati, hyderabadi, sri lankan, nepalese, pakistani, malaysian, indonesian,
     filipino, cantonese, hong kong, szechuan, hunan, taiwanese, lebanese, tunisian, egyptian, ethiopian, nigerian, ghanaian,
     jamaican, caribbean, cuban, peruvian, brazilian, tex mex, neapolitan, provencal, portuguese, polish, hungarian,
-    russian, ukrainian, swedish, middle eastern, southwest`,
+    russian, ukrainian, swedish, middle eastern, southwest, southern, texas, new york, kerala, oriental, wiltshire,
+    scotch, special, supreme, luxury, indulgent, birthday, stonebaked, stone baked, crinkle cut, skillet, fingers,
+    dippers, pocket, layer, marble, trio`,
   ],
 ];

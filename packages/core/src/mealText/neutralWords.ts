@@ -10,7 +10,9 @@ const RECIPE_WORDS = `size, sized, refrigerated, crusty, crustless, day old, day
   brined, rods, parts, silken, readymade, ready made, if desired, as needed, as required, friendly, fodmap, tiny, cut up, cut-up, boston, kirby, bartlett, anjou, bosc, jersey, royal, hydration`;
 
 const MENU_WORDS = `nest, nests, stack, boats, open, peri, signature, ultimate, house, chefs, herby, garlicky, lemony,
-  tangy, healthy, bland, reheated, finest, value, own brand, christmas, thanksgiving, easter, sunday`;
+  tangy, healthy, bland, reheated, finest, value, own brand, christmas, thanksgiving, easter, sunday,
+  minted, peppered, smokey, oaty, multiseed, tropical, authentic, handmade, proper, simply, old fashioned, assortment,
+  allsorts`;
 
 const BRANDS = `pillsbury, nestle, toll house, carnation, hellmann's, hellmanns, smucker's, knudsen, breakstone's, bush's,
   campbell's, swanson, kraft, pepperidge, old el paso, dole, barilla, karo, buitoni, sara lee, progresso, goya,

@@ -162,4 +162,10 @@ export const BREAKFAST_DISHES: readonly DishDefinition[] = [
     grams: { potato: 160, onion: 20, 'frying oil': 14 },
   },
   { name: 'cheese grits', synonyms: ['cheesy grits'], grams: { grits: 36, water: 170, cheddar: 25, butter: 8 } },
+  {
+    name: 'Scotch pancakes',
+    synonyms: ['drop scones'],
+    pieceCount: 2,
+    grams: { flour: 30, 'whole milk': 22, egg: 8, sugar: 8, butter: 4 },
+  },
 ];

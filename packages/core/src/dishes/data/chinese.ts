@@ -248,4 +248,9 @@ export const CHINESE_DISHES: readonly DishDefinition[] = [
     name: 'lemon chicken',
     grams: { 'chicken breast': 150, cornstarch: 32, 'frying oil': 22, sugar: 24, 'lemon juice': 20 },
   },
+  {
+    name: 'salt and pepper ribs',
+    synonyms: ['salt and chilli ribs'],
+    grams: { 'pork ribs': 190, cornstarch: 15, 'frying oil': 12 },
+  },
 ];

@@ -104,7 +104,14 @@ export const ITALIAN_DISHES: readonly DishDefinition[] = [
   },
   {
     name: 'vegetable lasagna',
-    synonyms: ['vegetable lasagne', 'veggie lasagna', 'veggie lasagne'],
+    synonyms: [
+      'spinach and ricotta lasagna',
+      'spinach lasagna',
+      'mushroom lasagna',
+      'vegetable lasagne',
+      'veggie lasagna',
+      'veggie lasagne',
+    ],
     grams: { pasta: 110, 'mixed vegetables': 110, 'tomato sauce': 90, ricotta: 50, mozzarella: 40, 'olive oil': 5 },
   },
   {

@@ -138,4 +138,9 @@ export const SOUP_AND_SALAD_DISHES: readonly DishDefinition[] = [
   },
   { name: 'shrimp cocktail', sliceCount: 6, grams: { shrimp: 90, 'cocktail sauce': 35 } },
   { name: 'rice noodle soup', grams: { 'rice noodles': 170, 'vegetable broth': 320, 'green onion': 8 } },
+  {
+    name: 'red pepper soup',
+    synonyms: ['tomato and red pepper soup', 'roasted red pepper soup'],
+    grams: { 'bell pepper': 110, tomato: 90, 'vegetable broth': 110, 'olive oil': 4 },
+  },
 ];

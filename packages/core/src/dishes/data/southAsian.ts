@@ -114,7 +114,11 @@ export const SOUTH_ASIAN_DISHES: readonly DishDefinition[] = [
     synonyms: ['veg biryani'],
     grams: { rice: 260, 'mixed vegetables': 110, ghee: 17, onion: 35, yogurt: 25 },
   },
-  { name: 'pilau rice', synonyms: ['pulao', 'pilaf', 'rice pilaf', 'pilau'], grams: { rice: 195, ghee: 8, onion: 14 } },
+  {
+    name: 'pilau rice',
+    synonyms: ['biryani rice', 'pulao', 'pilaf', 'rice pilaf', 'pilau'],
+    grams: { rice: 195, ghee: 8, onion: 14 },
+  },
   { name: 'jeera rice', synonyms: ['lemon rice'], grams: { rice: 195, ghee: 7, spices: 2 } },
   { name: 'curd rice', grams: { rice: 160, yogurt: 110, 'vegetable oil': 3 } },
   { name: 'khichdi', synonyms: ['khichri', 'kitchari'], grams: { rice: 150, lentils: 105, ghee: 6 } },

@@ -34,10 +34,10 @@ export function composeItem(item: MealItem, isFollowedByWith: boolean, lineVenue
     typedPhrases.push(...scanPhrases(defaultDishName));
   }
   const head = findHead(typedPhrases);
-  // A cuisine adds nothing to a known dish or a fatty food, but "goan prawns" are an unknown dish.
-  const isCuisineKnown = head !== undefined || typedPhrases.some(({ text }) => guessIngredient(text)?.triggerClass);
+  // A region or style adds nothing to a known dish or a fatty food, but "goan prawns" are an unknown dish.
+  const isVarietyKnown = head !== undefined || typedPhrases.some(({ text }) => guessIngredient(text)?.triggerClass);
   const phrases = typedPhrases.filter(
-    (phrase) => !(isCuisineKnown && phrase.keyword?.kind === 'cuisine' && isUnknownPhrase(phrase)),
+    (phrase) => !(isVarietyKnown && phrase.keyword?.kind === 'variety' && isUnknownPhrase(phrase)),
   );
   const unknownText = joinPhrases(phrases.filter(isUnknownPhrase));
   const knownPhrases = phrases.filter((phrase) => !isUnknownPhrase(phrase));
