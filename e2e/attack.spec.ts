@@ -108,7 +108,7 @@ test('an open attack has a timer, warns after 5 hours, briefs medical staff and 
   await page.getByTestId('save-attack').click();
   await page.getByRole('button', { name: 'Show to medical staff' }).click();
   for (const text of [
-    'Today, 3:00',
+    'Today, 03:00',
     '5 out of 10',
     'Nausea',
     'Ibuprofen 400 mg at 4',

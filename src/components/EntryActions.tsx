@@ -6,10 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { useUndoableDeletion } from '@/hooks/useUndoableDeletion';
 import { Button, Row, useConfirmation } from './kit';
 
-type EntryActionsProps = { collection: 'meals' | 'attacks'; id: string; onEdit: () => void };
+type EntryActionsProps = {
+  collection: 'meals' | 'attacks' | 'recipes';
+  id: string;
+  editLabel?: string;
+  onEdit: () => void;
+};
 
 /** Edit and Delete, for the action bar of a detail screen. */
-export function EntryActions({ collection, id, onEdit }: EntryActionsProps): ReactNode {
+export function EntryActions({ collection, id, editLabel, onEdit }: EntryActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -29,7 +34,7 @@ export function EntryActions({ collection, id, onEdit }: EntryActionsProps): Rea
 
   return (
     <Row gap="none" wrap>
-      <Button fill isCompact variant="ghost" icon={Pencil} label={t('common.edit')} onPress={onEdit} />
+      <Button fill isCompact variant="ghost" icon={Pencil} label={editLabel ?? t('common.edit')} onPress={onEdit} />
       <Button
         fill
         isCompact

@@ -12,7 +12,15 @@ export function createTimestampFormatter(options: Intl.DateTimeFormatOptions): (
     );
 }
 
-export const formatTime = createTimestampFormatter({ hour: 'numeric', minute: '2-digit' });
+const formatPaddedTime = createTimestampFormatter({ hour: '2-digit', minute: '2-digit' });
+const formatUnpaddedTime = createTimestampFormatter({ hour: 'numeric', minute: '2-digit' });
+
+/** Returns "03:00" or "3:00 AM". A bare "3:00" could be read as the afternoon. */
+export function formatTime(timestamp: string): string {
+  const time = formatUnpaddedTime(timestamp);
+  return /^\d\D\d\d$/.test(time) ? formatPaddedTime(timestamp) : time;
+}
+
 export const formatDate = createTimestampFormatter({ year: 'numeric', month: 'short', day: 'numeric' });
 export const formatMonthAndDay = createTimestampFormatter({ month: 'short', day: 'numeric' });
 const formatWeekdayAndDate = createTimestampFormatter({ weekday: 'short', month: 'short', day: 'numeric' });

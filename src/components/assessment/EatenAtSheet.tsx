@@ -1,17 +1,21 @@
-import { createTimestamp } from '@gallwise/core';
+import { createTimestamp, type Attack } from '@gallwise/core';
 import { subMinutes } from 'date-fns/subMinutes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDuration } from '@/locales/formatters';
-import { Button, Chip, DateTimeField, Notice, Row, Sheet } from '../kit';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useTargetAttack } from '@/hooks/useTargetAttack';
+import { formatDayAndTime, formatDuration } from '@/locales/formatters';
+import { Button, Chip, DateTimeField, Notice, Row, Sheet, Text } from '../kit';
 
-const PRESET_MINUTES = [0, 30, 60, 120, 180];
+/** Minutes before now, or before the start of the attack that the meal is added to. The first is preselected. */
+const PRESET_MINUTES = { ago: [0, 30, 60, 120, 180], beforePain: [60, 120, 180, 240, 360] } as const;
 
-/** `minutesAgo` is null for a time from the picker. */
-type Selection = { eatenAt: string; minutesAgo: number | null; failure?: 'future' | 'storage' };
+/** `presetMinutes` is null for a time from the picker. */
+type Selection = { eatenAt: string; presetMinutes: number | null; failure?: 'future' | 'storage' };
 
-function createPresetSelection(minutesAgo: number): Selection {
-  return { eatenAt: createTimestamp(subMinutes(Date.now(), minutesAgo)), minutesAgo };
+function createPresetSelection(presetMinutes: number, attack: Attack | undefined): Selection {
+  const referenceTimeMs = attack ? Date.parse(attack.startedAt) : Date.now();
+  return { eatenAt: createTimestamp(subMinutes(referenceTimeMs, presetMinutes)), presetMinutes };
 }
 
 type EatenAtSheetProps = {
@@ -22,10 +26,14 @@ type EatenAtSheetProps = {
 
 export function EatenAtSheet({ onConfirm, onClose }: EatenAtSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [selection, setSelection] = useState(() => createPresetSelection(0));
+  const currentTimeMs = useCurrentTime();
+  const attack = useTargetAttack();
+  const presetKind = attack ? 'beforePain' : 'ago';
+  const [selection, setSelection] = useState(() => createPresetSelection(PRESET_MINUTES[presetKind][0], attack));
 
   async function confirmSelection(): Promise<void> {
-    const { eatenAt } = selection.minutesAgo === null ? selection : createPresetSelection(selection.minutesAgo);
+    const { eatenAt } =
+      selection.presetMinutes === null ? selection : createPresetSelection(selection.presetMinutes, attack);
     if (Date.parse(eatenAt) > Date.now()) return setSelection({ ...selection, failure: 'future' });
     await onConfirm(eatenAt).catch(() => setSelection({ ...selection, failure: 'storage' }));
   }
@@ -42,18 +50,23 @@ export function EatenAtSheet({ onConfirm, onClose }: EatenAtSheetProps): ReactNo
         </>
       }
     >
+      {attack && (
+        <Text color="muted">
+          {t('assessment.eatenAt.painStart', { time: formatDayAndTime(attack.startedAt, currentTimeMs) })}
+        </Text>
+      )}
       <Row gap="sm" wrap role="radiogroup" aria-label={t('assessment.eatenAt.title')}>
-        {PRESET_MINUTES.map((minutesAgo) => (
+        {PRESET_MINUTES[presetKind].map((minutes) => (
           <Chip
-            key={minutesAgo}
+            key={minutes}
             role="radio"
             label={
-              minutesAgo === 0
+              minutes === 0
                 ? t('assessment.eatenAt.now')
-                : t('assessment.eatenAt.ago', { duration: formatDuration(minutesAgo) })
+                : t(`assessment.eatenAt.${presetKind}`, { duration: formatDuration(minutes) })
             }
-            isSelected={minutesAgo === selection.minutesAgo}
-            onPress={() => setSelection(createPresetSelection(minutesAgo))}
+            isSelected={minutes === selection.presetMinutes}
+            onPress={() => setSelection(createPresetSelection(minutes, attack))}
           />
         ))}
       </Row>
@@ -61,7 +74,7 @@ export function EatenAtSheet({ onConfirm, onClose }: EatenAtSheetProps): ReactNo
         label={t('assessment.eatenAt.field')}
         value={selection.eatenAt}
         error={selection.failure === 'future' ? t('assessment.eatenAt.future') : undefined}
-        onChange={(eatenAt) => setSelection({ eatenAt, minutesAgo: null })}
+        onChange={(eatenAt) => setSelection({ eatenAt, presetMinutes: null })}
         testID="eaten-at"
       />
     </Sheet>

@@ -57,7 +57,9 @@ export function IngredientRow({
             <Pill label={t(`assessment.ingredients.flagSources.${flagSource}`)} {...SOURCE_APPEARANCES[flagSource]} />
             {triggerClass && (
               <Text variant="caption" color="muted">
-                {EVIDENCE_SOURCES[GENERAL_REASONS[triggerClass].sourceId].shortName}
+                {t('assessment.ingredients.source', {
+                  name: EVIDENCE_SOURCES[GENERAL_REASONS[triggerClass].sourceId].shortName,
+                })}
               </Text>
             )}
           </Row>

@@ -1,17 +1,17 @@
 import { matchesTrigger, type AssessedIngredient } from '@gallwise/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnalysis } from '@/stores/hooks';
+import { useSuspects } from '@/hooks/useSuspects';
 import { Notice } from '../kit';
 
 /** Warns of foods that the diary's evidence points to but that are no triggers, and so do not lower the score. */
 export function SuspectNotice({ ingredients }: { ingredients: AssessedIngredient[] }): ReactNode {
   const { t } = useTranslation();
-  const rows = useAnalysis((state) => state.patterns?.rows) ?? [];
+  const suspects = useSuspects();
   const isInMeal = (name: string): boolean =>
     ingredients.some((ingredient) => ingredient.flagSource !== 'personal' && matchesTrigger(ingredient.name, name));
-  return rows.map(({ foods, evidenceGrade, painfulMealCount, mealCount }) => {
-    const name = evidenceGrade === 'weak' ? undefined : foods.map((food) => food.name).find(isInMeal);
+  return suspects.map(({ names, painfulMealCount, mealCount }) => {
+    const name = names.find(isInMeal);
     return name ? (
       <Notice
         key={name}

@@ -1,8 +1,7 @@
 export const assessment = {
   outOf: 'out of 100',
   checkingHistory: 'Checking this against your diary…',
-  partialHistory:
-    "Your diary hasn't fully downloaded to this phone, so this score may miss a trigger from older meals.",
+  partialHistory: "Your diary hasn't fully downloaded to this phone, so scores may miss a trigger from older meals.",
   suspect: {
     title: 'Your diary points to {{name}}',
     message:
@@ -43,6 +42,7 @@ export const assessment = {
     add: 'Add an ingredient',
     showAll: 'Show all {{count}}',
     trace: 'Trace',
+    source: 'Source: {{name}}',
     fat: '{{grams}} fat',
     fatLevels: { medium: 'Medium fat', high: 'High fat' },
     flagSources: { general: 'General knowledge', personal: 'Your history' },
@@ -85,6 +85,8 @@ export const assessment = {
     title: 'When did you eat it?',
     now: 'Just now',
     ago: '{{duration}} ago',
+    beforePain: '{{duration}} before',
+    painStart: 'Pain began: {{time}}',
     field: 'Date and time',
     future: "That time hasn't come yet. Pick an earlier one.",
     confirm: 'Log meal',

@@ -18,7 +18,7 @@ export const dataTransfer = {
     doneTitle: 'Your file is ready',
     done: 'It is called {{fileName}}.',
     deviceOnly:
-      "Gallwise couldn't be reached, so {{fileName}} holds everything on this phone, but not your plan, scan counts or the latest changes from other phones.",
+      "Gallwise couldn't be reached. {{fileName}} has this phone's diary, without your plan, scan counts or recent changes from other phones.",
     failedTitle: "Couldn't export",
     fileFailed: "The file couldn't be saved. Free up some space and try again.",
   },

@@ -1,6 +1,6 @@
 export const history = {
   title: 'History',
-  search: { label: 'Search history', placeholder: 'Search meals and attacks', clear: 'Clear search' },
+  search: { label: 'Search history', placeholder: 'Search', clear: 'Clear search' },
   filtersLabel: 'Show',
   filters: {
     all: 'All',
@@ -50,6 +50,11 @@ export const history = {
       title: 'Delete this attack?',
       message: 'Its meals stay in your diary, and will no longer be linked to it.',
       done: 'Attack deleted',
+    },
+    recipes: {
+      title: 'Delete this recipe?',
+      message: 'Meals that you logged from it stay in your diary.',
+      done: 'Recipe deleted',
     },
   },
   meal: {

@@ -9,7 +9,7 @@ export const patterns = {
     title: 'No patterns yet',
     message:
       'Log your meals, including those that go well, and any attacks. Foods that pain keeps following will show here.',
-    action: 'Log a meal',
+    action: 'Add a meal',
   },
   unlock: 'Unlock with Premium',
   span: '{{from}} to {{to}}',

@@ -5,6 +5,7 @@ export const result = {
   makeSafer: 'Make it safer',
   saveForLater: 'Save for later',
   logged: 'Meal logged',
+  savedOutsideHistory: 'Meal saved. Entries older than {{dayCount}} days show in History with Premium.',
   savedForLater: 'Saved for later',
   leave: { title: 'Discard this result?', message: "It isn't in your diary yet." },
   scanLabel: "Doesn't match? Scan the label",

@@ -77,8 +77,5 @@ export const swaps = {
     share: 'Share',
     shareFailed: "Couldn't share it. Please try again.",
     shareFooter: 'A lower-fat version from Gallwise. For information only, not medical advice.',
-    deleteTitle: 'Delete this recipe?',
-    deleteMessage: 'Meals that you logged from it stay in your diary.',
-    deleted: 'Recipe deleted',
   },
 } as const;

@@ -11,6 +11,7 @@ import { Button, Card, Column, IconTile, ListGroup, Row, Screen, ScreenHeader, S
 import { MealRow } from '@/components/meal';
 import { MissingEntryScreen } from '@/components/MissingEntryScreen';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useOpenLinkedEntry } from '@/hooks/useOpenLinkedEntry';
 import { useLinkedMeals, useVisibleRecord } from '@/hooks/useVisibleRecords';
 import { formatDayAndTime, formatDuration, formatTime } from '@/locales/formatters';
 import type { ScreenProps } from '@/navigation/routes';
@@ -58,6 +59,7 @@ function AttackSummary({ attack, currentTimeMs }: { attack: Attack; currentTimeM
 function LinkedMeals({ attack }: { attack: Attack }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openEntry = useOpenLinkedEntry();
   const linkedMeals = useLinkedMeals(attack);
   const hint = t(`attack.detail.${linkedMeals.length > 0 ? 'mealsHint' : 'noMeals'}`, { hours: LINK_WINDOW_HOURS });
   return (
@@ -68,7 +70,7 @@ function LinkedMeals({ attack }: { attack: Attack }): ReactNode {
             key={meal.id}
             meal={meal}
             hint={formatTime(meal.eatenAt ?? meal.createdAt)}
-            onPress={() => navigation.navigate('MealDetail', { mealId: meal.id })}
+            onPress={() => openEntry('MealDetail', { mealId: meal.id })}
           >
             <Text variant="label" color="accent">
               {t('attack.detail.mealDelay', { duration: formatDuration(delayMinutes) })}

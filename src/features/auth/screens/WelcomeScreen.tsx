@@ -53,6 +53,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  brand: { flexGrow: 1, paddingTop: spacing.lg },
-  footer: { flexGrow: 1 },
+  brand: { flexGrow: 1 },
+  // The margin keeps "When to get help" in view on a 640-point screen.
+  footer: { flexGrow: 1, marginTop: -spacing.lg },
 }));

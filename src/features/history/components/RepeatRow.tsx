@@ -7,6 +7,7 @@ import { v4 as createUuid } from 'uuid';
 import { Column, IconButton, ListRow, Row, Text, useToast } from '@/components/kit';
 import { ScoreBadge } from '@/components/meal';
 import { useAssessment } from '@/hooks/useAssessment';
+import { useOpenMealResult } from '@/hooks/useOpenMealResult';
 import { useAnalysis } from '@/stores/hooks';
 import { useLogRepeat } from '../hooks/useLogRepeat';
 import { createRepeatDraft, type MealSeries } from '../repeatMeals';
@@ -21,6 +22,7 @@ export function RepeatRow({ series, hint }: { series: MealSeries; hint: string }
   const navigation = useNavigation();
   const showToast = useToast();
   const logRepeat = useLogRepeat();
+  const openMealResult = useOpenMealResult();
   const getMealLink = useAnalysis((state) => state.getMealLink);
   // The id is fixed, so a double tap saves one meal.
   const draft = useMemo(() => createRepeatDraft(meal, createUuid()), [meal]);
@@ -43,7 +45,7 @@ export function RepeatRow({ series, hint }: { series: MealSeries; hint: string }
             meal.portionCount === 1 ? hint : `${hint} · ${t('history.repeat.portions', { count: meal.portionCount })}`
           }
           trailing={<ScoreBadge score={score} band={band} />}
-          onPress={() => navigation.navigate('MealResult', { draft })}
+          onPress={() => openMealResult(draft)}
         >
           {painfulCount / series.length >= MIN_PAINFUL_RATIO && (
             <Text variant="small" color="accent">

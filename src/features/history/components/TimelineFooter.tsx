@@ -38,7 +38,7 @@ function EmptyTimeline({ timeline, onClearCriteria }: TimelineFooterProps): Reac
   });
   return (
     <EmptyState icon={CalendarDays} title={title} message={t('history.empty.message')} testID="history-empty">
-      <Button variant="secondary" label={t('history.empty.action')} onPress={() => navigation.navigate('TypeMeal')} />
+      <Button label={t('history.empty.action')} onPress={() => navigation.navigate('TypeMeal')} />
     </EmptyState>
   );
 }

@@ -1,7 +1,7 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AssessmentPending } from '@/components/assessment';
+import { AssessmentPending, PartialHistoryNotice } from '@/components/assessment';
 import { Button, Column, EmptyState, ListGroup, Screen, ScreenHeader, SegmentedControl, Text } from '@/components/kit';
 import { DisclaimerFooter } from '@/components/meal';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -32,16 +32,13 @@ export function EatAgainScreen({ navigation }: ScreenProps<'EatAgain'>): ReactNo
     if (allSeries.length === 0) {
       return (
         <EmptyState icon={Repeat} title={t('history.repeat.empty.title')} message={t('history.repeat.empty.message')}>
-          <Button
-            variant="secondary"
-            label={t('history.empty.action')}
-            onPress={() => navigation.replace('TypeMeal')}
-          />
+          <Button label={t('history.empty.action')} onPress={() => navigation.replace('TypeMeal')} />
         </EmptyState>
       );
     }
     return (
       <Column>
+        <PartialHistoryNotice />
         <SegmentedControl
           accessibilityLabel={t('history.repeat.ordersLabel')}
           options={REPEAT_ORDERS.map((value) => ({ value, label: t(`history.repeat.orders.${value}`) }))}

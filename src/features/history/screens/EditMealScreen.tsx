@@ -6,21 +6,12 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { AssessmentPending, AssessmentView } from '@/components/assessment';
-import {
-  Button,
-  Column,
-  DateTimeField,
-  FormTextField,
-  Notice,
-  Screen,
-  ScreenHeader,
-  Text,
-  useToast,
-} from '@/components/kit';
+import { Button, Column, DateTimeField, FormTextField, Notice, Screen, ScreenHeader, Text } from '@/components/kit';
 import { MissingEntryScreen } from '@/components/MissingEntryScreen';
 import { useAssessment } from '@/hooks/useAssessment';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSaveEdit } from '@/hooks/useSaveEdit';
+import { useMealSavedToast } from '@/hooks/useSaveMeal';
 import type { ScreenProps } from '@/navigation/routes';
 import { useSession } from '@/stores/hooks';
 import { applyMealForm, createMealFormSchema, getMealFormValues, type MealFormValues } from '../mealForm';
@@ -28,7 +19,7 @@ import { applyMealForm, createMealFormSchema, getMealFormValues, type MealFormVa
 function MealEditor({ original }: { original: Meal }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showSavedToast = useMealSavedToast();
   const saveEdit = useSaveEdit('meals');
   const [formOptions] = useState(() => ({
     mode: 'onChange' as const,
@@ -52,7 +43,7 @@ function MealEditor({ original }: { original: Meal }): ReactNode {
     }
     allowLeave();
     if (navigation.isFocused()) navigation.goBack();
-    showToast({ message: t('history.edit.saved') });
+    showSavedToast(values.eatenAt, t('history.edit.saved'));
   }
 
   return (

@@ -3,13 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { AssessmentPending, AssessmentView, EatenAtSheet } from '@/components/assessment';
+import { AssessmentPending, AssessmentView, EatenAtSheet, MealActions } from '@/components/assessment';
 import { EntryActions } from '@/components/EntryActions';
-import { Button, Column, Row, Screen, ScreenHeader, Text, useToast } from '@/components/kit';
+import { Column, Row, Screen, ScreenHeader, Text } from '@/components/kit';
 import { MealPhoto } from '@/components/meal';
 import { MissingEntryScreen } from '@/components/MissingEntryScreen';
 import { useAssessment } from '@/hooks/useAssessment';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
+import { useMealSavedToast } from '@/hooks/useSaveMeal';
 import { useVisibleRecord } from '@/hooks/useVisibleRecords';
 import { formatDayAndTime } from '@/locales/formatters';
 import type { ScreenProps } from '@/navigation/routes';
@@ -22,7 +24,8 @@ import { createRepeatDraft } from '../repeatMeals';
 function MealDetail({ meal }: { meal: Meal }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showSavedToast = useMealSavedToast();
+  const isTextLarge = useIsTextLarge();
   const currentTimeMs = useCurrentTime();
   const saveRecord = useDiary((state) => state.saveRecord);
   const logRepeat = useLogRepeat();
@@ -34,10 +37,14 @@ function MealDetail({ meal }: { meal: Meal }): ReactNode {
     if (meal.eatenAt) await logRepeat(createRepeatDraft(meal, createUuid()), eatenAt);
     else {
       await saveRecord('meals', { ...meal, eatenAt });
-      showToast({ message: t('result.logged') });
+      showSavedToast(eatenAt, t('result.logged'));
     }
     setIsAskingTime(false);
   }
+
+  const entryActions = (
+    <EntryActions collection="meals" id={meal.id} onEdit={() => navigation.navigate('EditMeal', { mealId: meal.id })} />
+  );
 
   return (
     <Screen
@@ -45,27 +52,13 @@ function MealDetail({ meal }: { meal: Meal }): ReactNode {
       header={<ScreenHeader title={t('history.meal.title')} />}
       actions={
         <Column gap="xxs">
-          <Row gap="sm" wrap>
-            <Button
-              fill
-              label={t(meal.eatenAt ? 'history.repeat.title' : 'result.ate')}
-              isDisabled={!assessment}
-              onPress={() => setIsAskingTime(true)}
-            />
-            {assessment?.status === 'scored' && assessment.score < 100 && (
-              <Button
-                fill
-                variant="secondary"
-                label={t('result.makeSafer')}
-                onPress={() => navigation.navigate('Swap', { draft: createRepeatDraft(meal, meal.id) })}
-              />
-            )}
-          </Row>
-          <EntryActions
-            collection="meals"
-            id={meal.id}
-            onEdit={() => navigation.navigate('EditMeal', { mealId: meal.id })}
+          <MealActions
+            assessment={assessment}
+            eatLabel={t(meal.eatenAt ? 'history.repeat.title' : 'result.ate')}
+            onEat={() => setIsAskingTime(true)}
+            onMakeSafer={() => navigation.navigate('Swap', { draft: createRepeatDraft(meal, meal.id) })}
           />
+          {!isTextLarge && entryActions}
         </Column>
       }
     >
@@ -87,6 +80,7 @@ function MealDetail({ meal }: { meal: Meal }): ReactNode {
         <ScoreChange meal={meal} assessment={assessment} />
         {assessment ? <AssessmentView food={food} assessment={assessment} /> : <AssessmentPending />}
       </Column>
+      {isTextLarge && entryActions}
       {isAskingTime && <EatenAtSheet onConfirm={logMeal} onClose={() => setIsAskingTime(false)} />}
     </Screen>
   );

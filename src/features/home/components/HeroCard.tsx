@@ -1,4 +1,4 @@
-import { createTimestamp } from '@gallwise/core';
+import { createTimestamp, type Meal } from '@gallwise/core';
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
@@ -11,13 +11,16 @@ import { useStartScan } from '@/hooks/useStartScan';
 import { formatGrams, formatTime } from '@/locales/formatters';
 import { createStyles } from '@/theme';
 
-export function HeroCard({ fatGramsToday }: { fatGramsToday: number }): ReactNode {
+export function HeroCard({ todaysMeals }: { todaysMeals: readonly Meal[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const { startPhotoScan, startBarcodeScan } = useStartScan();
   const { usedCount, limit, isExhausted, resetsAt } = useQuota('photoScans');
   const usageText = limit === null ? t('home.scansUnlimited') : t('home.scansUsed', { usedCount, limit });
+  const fatGramsToday = todaysMeals.reduce((total, { fatGrams }) => total + (fatGrams ?? 0), 0);
+  const isFatComplete = todaysMeals.every(({ fatGrams }) => fatGrams !== null);
+  const fatKey = isFatComplete ? 'fatToday' : fatGramsToday > 0 ? 'partialFatToday' : 'unknownFatToday';
   const actions = [
     { name: 'photo', icon: Camera, onPress: startPhotoScan },
     { name: 'barcode', icon: ScanBarcode, onPress: startBarcodeScan },
@@ -35,7 +38,7 @@ export function HeroCard({ fatGramsToday }: { fatGramsToday: number }): ReactNod
             {usageText}
           </Text>
           <Text variant="label" testID="fat-today">
-            {t('home.fatToday', { grams: formatGrams(fatGramsToday) })}
+            {t(`home.${fatKey}`, { grams: formatGrams(fatGramsToday) })}
           </Text>
         </Row>
         {limit !== null && (

@@ -9,6 +9,7 @@ import { AttackButton } from '@/components/AttackButton';
 import { Button, Card, Column, EmptyState, IconButton, ListGroup, Screen, Section, TabHeader } from '@/components/kit';
 import { MealRow } from '@/components/meal';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useHistoryStartMs } from '@/hooks/usePlan';
 import { useVisibleRecords } from '@/hooks/useVisibleRecords';
 import { formatDayAndTime } from '@/locales/formatters';
@@ -28,14 +29,14 @@ export function HomeScreen(): ReactNode {
   const currentTimeMs = useCurrentTime();
   const historyStartMs = useHistoryStartMs();
   const openAttack = useOpenAttack();
+  // Neither a forgotten attack nor large text may push the way to log a new one off the screen.
+  const isAttackButtonFirst = useIsTextLarge() || openAttack?.isStale;
   const allMeals = useVisibleRecords('meals');
   const meals = allMeals
     .slice(0, SCANNED_MEAL_COUNT)
     .filter((meal) => Date.parse(meal.eatenAt ?? meal.createdAt) >= historyStartMs);
   const todayKey = getDayKey(createTimestamp(currentTimeMs));
-  const fatGramsToday = meals
-    .filter(({ eatenAt }) => eatenAt && getDayKey(eatenAt) === todayKey)
-    .reduce((total, meal) => total + (meal.fatGrams ?? 0), 0);
+  const todaysMeals = meals.filter(({ eatenAt }) => eatenAt && getDayKey(eatenAt) === todayKey);
 
   return (
     <Screen
@@ -56,10 +57,9 @@ export function HomeScreen(): ReactNode {
     >
       <Column>
         {openAttack && <OpenAttackCard key={openAttack.attack.id} {...openAttack} />}
-        {/* A forgotten attack must not hide the way to log a new one. */}
-        {openAttack?.isStale && <AttackButton />}
-        <HeroCard fatGramsToday={fatGramsToday} />
-        {!openAttack?.isStale && <AttackButton />}
+        {isAttackButtonFirst && <AttackButton />}
+        <HeroCard todaysMeals={todaysMeals} />
+        {!isAttackButtonFirst && <AttackButton />}
         <SyncNotice />
         <RetryPhotos />
       </Column>

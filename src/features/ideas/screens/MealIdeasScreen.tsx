@@ -1,10 +1,11 @@
 import { getMealOccasion, listMealIdeas, MEAL_OCCASIONS } from '@gallwise/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AssessmentPending } from '@/components/assessment';
+import { AssessmentPending, PartialHistoryNotice } from '@/components/assessment';
 import { Button, Chip, ListGroup, ListRow, Notice, Row, Screen, ScreenHeader, Section, Text } from '@/components/kit';
 import { DisclaimerFooter, ScoreBadge } from '@/components/meal';
 import { useOpenMealResult } from '@/hooks/useOpenMealResult';
+import { useSuspects } from '@/hooks/useSuspects';
 import { formatGrams } from '@/locales/formatters';
 import { useAnalysis } from '@/stores/hooks';
 import { useNoPainMeals, type NoPainMeal } from '../hooks/useNoPainMeals';
@@ -42,7 +43,12 @@ function IdeaList(): ReactNode {
   const openMealResult = useOpenMealResult();
   const triggers = useAnalysis((state) => state.scoringTriggers);
   const [occasion, setOccasion] = useState(() => getMealOccasion(new Date().getHours()));
-  const { ideas, hiddenCount } = useMemo(() => listMealIdeas(occasion, triggers), [occasion, triggers]);
+  const suspects = useSuspects();
+  const { ideas, hiddenCount } = useMemo(() => {
+    // An idea with any listed food is hidden, whatever its weight.
+    const suspectWeights = suspects.flatMap(({ names }) => names.map((name) => ({ name, weight: 0 })));
+    return listMealIdeas(occasion, [...triggers, ...suspectWeights]);
+  }, [occasion, suspects, triggers]);
   return (
     <Section title={t('ideas.list.title')} hint={t('ideas.list.hint')}>
       <Row role="radiogroup" aria-label={t('ideas.occasionLabel')} gap="sm" wrap>
@@ -92,6 +98,7 @@ export function MealIdeasScreen(): ReactNode {
     <Screen testID="meal-ideas-screen" header={<ScreenHeader title={t('ideas.title')} />}>
       {isReady ? (
         <>
+          <PartialHistoryNotice />
           {ownMeals && ownMeals.length > 0 && <OwnMeals meals={ownMeals} />}
           <IdeaList />
           {ownMeals?.length === 0 && (

@@ -2,9 +2,10 @@ import type { PlanId } from '@gallwise/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { Button, Column, LoadingState, Notice, Screen, ScreenHeader, Text, useToast } from '@/components/kit';
 import { useAnnouncement } from '@/components/kit/useAnnouncement';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useIsPremium } from '@/hooks/usePlan';
 import type { ScreenProps } from '@/navigation/routes';
 import type { BillingOutcome } from '@/services/billing/BillingService';
@@ -28,16 +29,13 @@ const NOTICE_KINDS = {
   error: 'error',
 } as const satisfies Record<BillingOutcome, string>;
 
-/** Above this font scale the footer would fill a small screen, so it scrolls with the plans. */
-const MAX_PINNED_FOOTER_FONT_SCALE = 1.3;
-
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
   const { billing } = useSession();
   const showToast = useToast();
   const isPremium = useIsPremium();
   const isFocused = useIsFocused();
-  const isFooterPinned = useWindowDimensions().fontScale <= MAX_PINNED_FOOTER_FONT_SCALE;
+  const isFooterPinned = !useIsTextLarge();
   const subscriptionStatus = useAccount((state) => state.entitlement?.subscription?.status);
   const { offers, loadOffers } = useOffers();
   const [chosenPlanId, setChosenPlanId] = useState<PlanId>();

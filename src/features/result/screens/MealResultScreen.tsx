@@ -1,29 +1,46 @@
+import type { Food } from '@gallwise/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AssessmentPending, AssessmentView, EatenAtSheet } from '@/components/assessment';
-import { Column, Notice, Row, Screen, ScreenHeader, Text, useToast } from '@/components/kit';
+import { AssessmentPending, AssessmentView, EatenAtSheet, MealActions } from '@/components/assessment';
+import { Button, Column, Notice, Row, Screen, ScreenHeader, Text, useToast } from '@/components/kit';
 import { MealPhoto } from '@/components/meal';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useSaveMeal } from '@/hooks/useSaveMeal';
+import { useFinishMealLogging, useSaveMeal } from '@/hooks/useSaveMeal';
 import type { ScreenProps } from '@/navigation/routes';
 import { usePhotos } from '@/stores/hooks';
 import { ProductSource } from '../components/ProductSource';
-import { ResultActions } from '../components/ResultActions';
 import { useExplainedAssessment } from '../hooks/useExplainedAssessment';
 
+/** Keeps the score in view below a long title. */
+const MAX_TITLE_LINE_COUNT = 3;
+
 export function MealResultScreen(props: ScreenProps<'MealResult'>): ReactNode {
-  // Navigating to an open Meal Result only changes its params; the key drops the previous draft's edits.
-  return <DraftResult key={props.route.params.draft.id} {...props} />;
+  const { draft } = props.route.params;
+  // A label correction replaces the draft in the params. The key drops the previous draft's edits, but for the portions.
+  const [portionCount, setPortionCount] = useState(draft.food.portionCount);
+  return (
+    <DraftResult key={draft.id} {...props} initialPortionCount={portionCount} onPortionCountChange={setPortionCount} />
+  );
 }
 
-function DraftResult({ navigation, route }: ScreenProps<'MealResult'>): ReactNode {
+type DraftResultProps = ScreenProps<'MealResult'> & {
+  initialPortionCount: number;
+  onPortionCountChange: (portionCount: number) => void;
+};
+
+function DraftResult({ navigation, route, initialPortionCount, onPortionCountChange }: DraftResultProps): ReactNode {
   const { draft } = route.params;
   const { photoKey, barcode } = draft;
   const { t } = useTranslation();
   const showToast = useToast();
   const saveMeal = useSaveMeal();
+  const finishLogging = useFinishMealLogging();
+  const isTextLarge = useIsTextLarge();
   const discardPhoto = usePhotos((state) => state.discardPhoto);
-  const [food, setFood] = useState(draft.food);
+  const [food, setFood] = useState(
+    initialPortionCount === draft.food.portionCount ? draft.food : { ...draft.food, portionCount: initialPortionCount },
+  );
   const [isAskingTime, setIsAskingTime] = useState(false);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const assessment = useExplainedAssessment(draft, food);
@@ -35,18 +52,41 @@ function DraftResult({ navigation, route }: ScreenProps<'MealResult'>): ReactNod
   // `discardPhoto` keeps a photo that a saved meal uses.
   useEffect(() => () => void (photoKey && discardPhoto(photoKey)), [discardPhoto, photoKey]);
 
-  async function saveDraft(eatenAt: string | undefined): Promise<void> {
+  function changeFood(nextFood: Food): void {
+    setFood(nextFood);
+    onPortionCountChange(nextFood.portionCount);
+  }
+
+  /** Returns to the screen on which this check began, which may be a list or the swaps of another unsaved result. */
+  function closeResult(): void {
+    if (!navigation.isFocused()) return;
+    allowLeave();
+    navigation.pop(navigation.getState().routes.at(-2)?.name === 'TypeMeal' ? 2 : 1);
+  }
+
+  async function logMeal(eatenAt: string): Promise<void> {
     await saveMeal({ ...draft, food }, eatenAt, assessment ?? undefined);
     setIsAskingTime(false);
     allowLeave();
-    navigation.popToTop();
-    showToast({ message: t(eatenAt ? 'result.logged' : 'result.savedForLater') });
+    finishLogging(eatenAt);
   }
 
-  function discardDraft(): void {
-    allowLeave();
-    navigation.popToTop();
+  async function saveForLater(): Promise<void> {
+    try {
+      await saveMeal({ ...draft, food }, undefined, assessment ?? undefined);
+    } catch {
+      return setHasSaveFailed(true);
+    }
+    closeResult();
+    showToast({ message: t('result.savedForLater') });
   }
+
+  const secondaryActions = assessment && (
+    <Row gap="none" wrap>
+      <Button fill isCompact variant="ghost" label={t('result.saveForLater')} onPress={saveForLater} />
+      <Button fill isCompact variant="ghost" label={t('common.discard')} onPress={closeResult} />
+    </Row>
+  );
 
   return (
     <Screen
@@ -55,13 +95,15 @@ function DraftResult({ navigation, route }: ScreenProps<'MealResult'>): ReactNod
       banner={hasSaveFailed && <Notice kind="error" message={t('common.saveFailed')} />}
       actions={
         assessment && (
-          <ResultActions
-            assessment={assessment}
-            onEat={() => setIsAskingTime(true)}
-            onMakeSafer={() => navigation.navigate('Swap', { draft: { ...draft, food } })}
-            onSaveForLater={() => saveDraft(undefined).catch(() => setHasSaveFailed(true))}
-            onDiscard={discardDraft}
-          />
+          <Column gap="xxs">
+            <MealActions
+              assessment={assessment}
+              eatLabel={t('result.ate')}
+              onEat={() => setIsAskingTime(true)}
+              onMakeSafer={() => navigation.navigate('Swap', { draft: { ...draft, food } })}
+            />
+            {!isTextLarge && secondaryActions}
+          </Column>
         )
       }
     >
@@ -69,7 +111,7 @@ function DraftResult({ navigation, route }: ScreenProps<'MealResult'>): ReactNod
         <Row>
           {photoKey && <MealPhoto meal={draft} size={72} />}
           <Column gap="xxs" fill>
-            <Text variant="heading" role="heading" testID="meal-title">
+            <Text variant="heading" role="heading" numberOfLines={MAX_TITLE_LINE_COUNT} testID="meal-title">
               {food.title}
             </Text>
             {photoKey && (
@@ -80,14 +122,15 @@ function DraftResult({ navigation, route }: ScreenProps<'MealResult'>): ReactNod
           </Column>
         </Row>
         {assessment ? (
-          <AssessmentView food={food} assessment={assessment} onFoodChange={setFood}>
+          <AssessmentView food={food} assessment={assessment} onFoodChange={changeFood}>
             {barcode && <ProductSource barcode={barcode} name={food.title} />}
           </AssessmentView>
         ) : (
           <AssessmentPending />
         )}
       </Column>
-      {isAskingTime && <EatenAtSheet onConfirm={saveDraft} onClose={() => setIsAskingTime(false)} />}
+      {isTextLarge && secondaryActions}
+      {isAskingTime && <EatenAtSheet onConfirm={logMeal} onClose={() => setIsAskingTime(false)} />}
     </Screen>
   );
 }

@@ -1,11 +1,10 @@
 import type { Assessment, SavedRecipe } from '@gallwise/core';
-import { useNavigation } from '@react-navigation/native';
 import BookX from 'lucide-react-native/icons/book-x';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EntryActions } from '@/components/EntryActions';
 import {
-  Button,
   Card,
   Column,
   EmptyState,
@@ -16,12 +15,10 @@ import {
   Section,
   Stepper,
   Text,
-  useConfirmation,
   useToast,
 } from '@/components/kit';
 import { BAND_APPEARANCES, DisclaimerFooter, ScoreBadge } from '@/components/meal';
 import { useAssessment } from '@/hooks/useAssessment';
-import { useUndoableDeletion } from '@/hooks/useUndoableDeletion';
 import { formatDate, formatGrams } from '@/locales/formatters';
 import type { ScreenProps } from '@/navigation/routes';
 import { useDiary, useServices } from '@/stores/hooks';
@@ -72,10 +69,7 @@ function RecipeScore({ assessment, savedScore }: { assessment: Assessment; saved
 
 function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { documents } = useServices();
-  const requestConfirmation = useConfirmation();
-  const deleteWithUndo = useUndoableDeletion();
   const showToast = useToast();
   const assessment = useAssessment(recipe.food);
   const [servingCount, setServingCount] = useState(1);
@@ -85,18 +79,6 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
     documents
       .shareText(formatRecipeText(recipe, servingCount))
       .catch(() => showToast({ message: t('swaps.recipes.shareFailed') }));
-  }
-
-  async function deleteRecipe(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('swaps.recipes.deleteTitle'),
-      message: t('swaps.recipes.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    navigation.goBack();
-    deleteWithUndo('recipes', recipe.id, t('swaps.recipes.deleted'));
   }
 
   return (
@@ -111,16 +93,12 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
       actions={
         <Column gap="xxs">
           <LogVersionButton food={recipe.food} isDisabled={assessment === null} />
-          <Row gap="none">
-            <Button
-              fill
-              isCompact
-              variant="ghost"
-              label={t('swaps.recipes.rename')}
-              onPress={() => setIsRenaming(true)}
-            />
-            <Button fill isCompact variant="ghost" label={t('common.delete')} onPress={() => void deleteRecipe()} />
-          </Row>
+          <EntryActions
+            collection="recipes"
+            id={recipe.id}
+            editLabel={t('swaps.recipes.rename')}
+            onEdit={() => setIsRenaming(true)}
+          />
         </Column>
       }
     >

@@ -2,7 +2,7 @@ import type { SavedRecipe } from '@gallwise/core';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AssessmentPending } from '@/components/assessment';
+import { AssessmentPending, PartialHistoryNotice } from '@/components/assessment';
 import { Button, EmptyState, ListGroup, ListRow, Screen, ScreenHeader, Text, TextField } from '@/components/kit';
 import { DisclaimerFooter, ScoreBadge } from '@/components/meal';
 import { useAssessment } from '@/hooks/useAssessment';
@@ -59,6 +59,7 @@ export function SavedRecipesScreen({ navigation }: ScreenProps<'SavedRecipes'>):
       )}
       {isReady && recipes.length > 0 && (
         <>
+          <PartialHistoryNotice />
           {(recipes.length >= MIN_SEARCHABLE_COUNT || query !== '') && (
             <TextField label={t('swaps.recipes.search')} inputMode="search" value={query} onChangeText={setQuery} />
           )}

@@ -8,10 +8,15 @@ import { capitalizeFirstLetter, formatGrams } from '@/locales/formatters';
 const MAX_ROW_COUNT = 30;
 const MAX_CORRECTION_COUNT = 5;
 
-type MealPreviewProps = { parsed: ParsedMealText; onCorrect: (correction: SpellingCorrection) => void };
+type MealPreviewProps = {
+  parsed: ParsedMealText;
+  /** True while completions are offered, when a half-typed word is no reason for a spelling warning. */
+  isCompleting: boolean;
+  onCorrect: (correction: SpellingCorrection) => void;
+};
 
 /** Lists the ingredients that the text was read as, unrecognized ones first. */
-export const MealPreview = memo(function MealPreview({ parsed, onCorrect }: MealPreviewProps): ReactNode {
+export const MealPreview = memo(function MealPreview({ parsed, isCompleting, onCorrect }: MealPreviewProps): ReactNode {
   const { t } = useTranslation();
   const { ingredients } = assessFood(parsed.food, []);
   const unrecognized = ingredients.filter(({ recognized }) => !recognized);
@@ -29,7 +34,7 @@ export const MealPreview = memo(function MealPreview({ parsed, onCorrect }: Meal
       testID="meal-preview"
     >
       {correctionText ? <Notice kind="info" message={correctionText} /> : null}
-      {unrecognized.length > 0 && (
+      {unrecognized.length > 0 && (!isCompleting || suggestedCorrections.length > 0) && (
         <Notice kind="warning" message={t('typeMeal.preview.unrecognizedNotice')}>
           {suggestedCorrections.length > 0 && (
             <Row gap="sm" wrap>

@@ -73,7 +73,9 @@ export function TypeMealScreen(): ReactNode {
         {!isErrorShown && <CompletionStrip completions={completions} onSelect={acceptCompletion} />}
       </Column>
       {text === '' && <ExampleList onSelect={changeText} />}
-      {preview.status === 'parsed' && <MealPreview parsed={preview} onCorrect={applyCorrection} />}
+      {preview.status === 'parsed' && (
+        <MealPreview parsed={preview} isCompleting={completions.length > 0} onCorrect={applyCorrection} />
+      )}
     </Screen>
   );
 }
