@@ -1,7 +1,5 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { assessMeal, createIngredientInput, listIngredientNames, resolveIngredient } from '@gallwise/core';
-import Papa from 'papaparse';
+import { readCsvRows } from './support/dataFiles';
 
 type UsdaFood = { description: string; fatPer100g: number };
 
@@ -12,10 +10,10 @@ const TEST_PORTION_GRAMS = 200;
 const MIN_RISKY_FAT_PER_100G = 10.5;
 
 function readUsdaFoods(dataDirectory: string, fileName: string): UsdaFood[] {
-  const text = readFileSync(path.join(dataDirectory, 'generic', fileName), 'utf8');
-  return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true })
-    .data.filter((row) => row.fat_g_per_100g)
-    .map((row) => ({ description: row.description!, fatPer100g: Number(row.fat_g_per_100g) }));
+  return readCsvRows<{ description: string; fat_g_per_100g: number | null }>(
+    dataDirectory,
+    `generic/${fileName}`,
+  ).flatMap(({ description, fat_g_per_100g: fatPer100g }) => (fatPer100g === null ? [] : { description, fatPer100g }));
 }
 
 /** Compares each entry with the USDA foods whose descriptions resolve to it alone. */

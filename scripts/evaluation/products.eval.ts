@@ -1,16 +1,20 @@
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
-import { type Assessment, assessProduct, CAUTION_FAT_GRAMS, HIGH_FAT_PER_100G, LOW_FAT_PER_100G } from '@gallwise/core';
+import {
+  type Assessment,
+  assessProduct,
+  CAUTION_FAT_GRAMS,
+  HIGH_FAT_PER_100G,
+  LOW_FAT_PER_100G,
+  sumValues,
+} from '@gallwise/core';
+import { getMean, getMedian } from '../../bench/support/timing';
 import { hasFatFigure, isHeldOut, type ProductSample, readProductSamples } from './products/productSamples';
+import { importTool } from './support/dataFiles';
+import { formatShare, formatTrueShare } from './support/formatShare';
 
 type Scorer = typeof assessProduct;
 
-const sumValues = (values: number[]): number => values.reduce((total, value) => total + value, 0);
-const getMedian = (values: number[]): number =>
-  [...values].sort((first, second) => first - second)[values.length >> 1]!;
-const formatRatio = (count: number, total: number): string => `${((100 * count) / total).toFixed(2)}% of ${total}`;
-const formatShare = (outcomes: boolean[]): string => formatRatio(outcomes.filter(Boolean).length, outcomes.length);
-const formatMeanGrams = (values: number[]): string => `${(sumValues(values) / values.length).toFixed(2)} g`;
+const formatOutcomes = (outcomes: boolean[]): string => formatTrueShare(outcomes, 2);
+const formatMeanGrams = (values: number[]): string => `${getMean(values).toFixed(2)} g`;
 const isLowerRisk = (assessment: Assessment): boolean => assessment.status === 'scored' && assessment.band === 'safe';
 const isWarning = (assessment: Assessment): boolean => assessment.status === 'scored' && assessment.band !== 'safe';
 const assessTextOnly = (assess: Scorer, { name, ingredientsText }: ProductSample): Assessment =>
@@ -23,23 +27,23 @@ function measureBands(assess: Scorer, samples: ProductSample[]): Record<string, 
     .filter(hasFatFigure)
     .filter(({ fatPer100g, servingGrams = 0 }) => (fatPer100g * servingGrams) / 100 > CAUTION_FAT_GRAMS);
   return {
-    'High fat called lower risk, text only': formatShare(
+    'High fat called lower risk, text only': formatOutcomes(
       highFatSamples.map((sample) => isLowerRisk(assessTextOnly(assess, sample))),
     ),
-    'High fat called lower risk, full label': formatShare(
+    'High fat called lower risk, full label': formatOutcomes(
       highFatSamples.map((sample) => isLowerRisk(assess(sample, []))),
     ),
-    'Over 10 g a serving called lower risk, text only': formatShare(
+    'Over 10 g a serving called lower risk, text only': formatOutcomes(
       fattyServingSamples.map((sample) => isLowerRisk(assessTextOnly(assess, sample))),
     ),
-    'Low fat not called lower risk, text only': formatShare(
+    'Low fat not called lower risk, text only': formatOutcomes(
       lowFatSamples.map((sample) => !isLowerRisk(assessTextOnly(assess, sample))),
     ),
-    'Low fat called caution or risky, text only': formatShare(
+    'Low fat called caution or risky, text only': formatOutcomes(
       lowFatSamples.map((sample) => isWarning(assessTextOnly(assess, sample))),
     ),
-    'No score, text only': formatShare(samples.map((sample) => assessTextOnly(assess, sample).status !== 'scored')),
-    'No score, full label': formatShare(samples.map((sample) => assess(sample, []).status !== 'scored')),
+    'No score, text only': formatOutcomes(samples.map((sample) => assessTextOnly(assess, sample).status !== 'scored')),
+    'No score, full label': formatOutcomes(samples.map((sample) => assess(sample, []).status !== 'scored')),
   };
 }
 
@@ -58,8 +62,8 @@ function measureGallwise(samples: ProductSample[]): Record<string, string> {
   return {
     ...measureBands(assessProduct, samples),
     'Mean error of fat per 100 g': formatMeanGrams(fatErrors),
-    'Ingredients unrecognized, en-2026': formatShare(unrecognizedOutcomes),
-    'Usual portion within 2x of the serving': formatShare(servingRatios.map(isWithinFactorTwo)),
+    'Ingredients unrecognized, en-2026': formatOutcomes(unrecognizedOutcomes),
+    'Usual portion within 2x of the serving': formatOutcomes(servingRatios.map(isWithinFactorTwo)),
   };
 }
 
@@ -77,16 +81,15 @@ function measureBaselines(assessKeywords: Scorer, samples: ProductSample[]): Rec
   return {
     ...measureBands(assessKeywords, samples),
     'Mean error of fat per 100 g': formatMeanGrams(fats.map((fat) => Math.abs(fat - medianFat))),
-    'Ingredients unrecognized, en-2026': formatRatio(parsedCount - recognizedCount, parsedCount),
-    'Usual portion within 2x of the serving': formatShare(
+    'Ingredients unrecognized, en-2026': formatShare(parsedCount - recognizedCount, parsedCount, 2),
+    'Usual portion within 2x of the serving': formatOutcomes(
       servings.map((grams) => isWithinFactorTwo(medianServing / grams)),
     ),
   };
 }
 
 export async function evaluate(dataDirectory: string): Promise<void> {
-  const baselineUrl = pathToFileURL(path.join(dataDirectory, '../tools/keyword-baseline.mjs'));
-  const baseline = (await import(baselineUrl.href)) as { assessProduct: Scorer };
+  const baseline = await importTool<{ assessProduct: Scorer }>(dataDirectory, 'keyword-baseline.mjs');
   const samples = readProductSamples(dataDirectory);
   const baselines = measureBaselines(baseline.assessProduct, samples);
   const heldOutFigures = measureGallwise(samples.filter(isHeldOut));

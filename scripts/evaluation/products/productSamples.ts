@@ -1,8 +1,6 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import type { ProductInput } from '@gallwise/core';
+import { readJsonLines } from '../support/dataFiles';
 
 export type ProductSample = ProductInput & {
   set: string;
@@ -16,12 +14,9 @@ const FOLD_COUNT = 5;
 
 /** Reads the products that have ingredient text. */
 export function readProductSamples(dataDirectory: string): ProductSample[] {
-  return gunzipSync(readFileSync(path.join(dataDirectory, 'products/products.jsonl.gz')))
-    .toString()
-    .trim()
-    .split('\n')
-    .map((line) => JSON.parse(line) as ProductSample)
-    .filter(({ ingredientsText }) => ingredientsText.trim() !== '');
+  return readJsonLines<ProductSample>(dataDirectory, 'products/products.jsonl.gz').filter(
+    ({ ingredientsText }) => ingredientsText.trim() !== '',
+  );
 }
 
 export function getCompanyPrefix(barcode: string): string {

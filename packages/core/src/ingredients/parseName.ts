@@ -89,10 +89,6 @@ export function scanTermSpans(tokens: readonly string[]): TermSpan[] {
   return spans;
 }
 
-export function scanTerms(tokens: readonly string[]): Term[] {
-  return scanTermSpans(tokens).map(({ term }) => term);
-}
-
 function isDerivativeWord(token: string): boolean {
   const term = getPhraseTrie().children?.get(token)?.term;
   return term?.kind === 'food' && term.entry.role === 'derivative';

@@ -19,7 +19,7 @@ export const TRACE_MARKER = '§';
 const ENTITY_TEXT = new Map(Object.entries({ amp: '&', lt: '<', apos: "'", '#39': "'" }));
 const MAX_KEYWORD_OFFSET = 50;
 const LEADING_ADVICE_PATTERN = /^(?:(?:keep|store|refrigerate)\b[^.,]{0,60}\.|\([^(),]{0,60}\) ?:)/;
-const PLAIN_TEXT_PATTERN = /^[ !#-),-Za-z]*$/;
+const SPECIAL_CHARACTER_PATTERN = /[^ !#-),-Za-z]/;
 
 function joinLines(text: string): string {
   const joinedText = text.replace(/([a-z])-[ \t]*\r?\n\s*(?=[a-z])/g, '$1');
@@ -30,7 +30,7 @@ function joinLines(text: string): string {
 /** Returns lower-case text on one line, with round brackets and without markup. */
 function normalizeCharacters(rawText: string): string {
   const text = rawText.replaceAll('*', '').replaceAll('_', '').replaceAll('[', '(').replaceAll(']', ')');
-  if (PLAIN_TEXT_PATTERN.test(text) && !text.includes('  ') && !(text.includes('&') && text.includes(';')))
+  if (!SPECIAL_CHARACTER_PATTERN.test(text) && !text.includes('  ') && !(text.includes('&') && text.includes(';')))
     return text.toLowerCase();
   return joinLines(
     text
@@ -67,7 +67,8 @@ const REWRITES: Rewrite[] = [
   // A bracket that follows an item names its contents, unlike the allergen statement that follows the list.
   {
     keywords: ['(contain', '(from', '(includes'],
-    pattern: /([a-z] ?\()(?:contains|from|includes):? (?=[a-z, ]{0,30}\b(?:milk|dairy|eggs?|pork|beef|fish|shrimp)\b)/g,
+    pattern:
+      /([a-z)%] ?\()(?:contains|from|includes):? (?=[a-z, ]{0,30}\b(?:milk|dairy|eggs?|pork|beef|fish|shrimp)\b)/g,
     replacement: '$1',
   },
 ];

@@ -1,4 +1,5 @@
 import { MAX_INGREDIENT_NAME_LENGTH } from '../../schemas';
+import { capitalizeFirstLetter } from '../../text/capitalizeFirstLetter';
 import { type IngredientMatch, matchBaseName, matchIngredient } from '../matchIngredient';
 import type { FoodGroup, ResolvedIngredient } from '../types';
 
@@ -43,7 +44,7 @@ export function resolveLabelIngredient(name: string): ResolvedIngredient | null 
 function formatLabelName(name: string, { ingredient }: IngredientMatch): string {
   const isPlainFood = ingredient?.isExactMatch && ingredient.group !== 'additive' && ingredient.group !== 'seasoning';
   const text = isPlainFood ? name : name.replace(ABBREVIATION_PATTERN, (abbreviation) => abbreviation.toUpperCase());
-  return (text.charAt(0).toUpperCase() + text.slice(1)).slice(0, MAX_INGREDIENT_NAME_LENGTH).trim();
+  return capitalizeFirstLetter(text).slice(0, MAX_INGREDIENT_NAME_LENGTH).trim();
 }
 
 /** All that depends only on the name of a label's item, so that one cache lookup serves the whole parser. */

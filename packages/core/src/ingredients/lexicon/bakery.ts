@@ -98,7 +98,8 @@ export const BAKERY: LexiconSection[] = [
       muffin: { fat: 16, portion: 110, piece: 110, parents: 'cake' },
       'banana bread': { fat: 10.5, parents: 'cake', aliases: 'gingerbread, pumpkin bread, zucchini bread' },
       scone: 'cream tea',
-      biscuit: { fat: 19, portion: 45, piece: 25, aliases: 'digestive, hobnob' },
+      biscuit: { fat: 19, portion: 45, piece: 25 },
+      digestive: { fat: 21, portion: 30, piece: 15, parents: 'biscuit', aliases: 'hobnob' },
       cookie: {
         fat: 22,
         portion: 35,

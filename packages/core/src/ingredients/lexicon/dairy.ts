@@ -112,7 +112,7 @@ export const DAIRY: LexiconSection[] = [
       mozzarella: {
         fat: 22.4,
         piece: 28,
-        aliases: 'bocconcini, string cheese, fior di latte, buffalo mozzarella, oaxaca',
+        aliases: 'bocconcini, string cheese, cheese string, fior di latte, buffalo mozzarella, oaxaca',
       },
       burrata: { fat: 25, portion: 60, piece: 125 },
       provolone: { fat: 26.6, aliases: 'scamorza' },

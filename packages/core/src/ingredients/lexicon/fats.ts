@@ -32,7 +32,7 @@ export const FATS: LexiconSection[] = [
         portion: 0.5,
         piece: 0.3,
         aliases:
-          'oil spray, spray oil, nonstick spray, baking spray, olive oil spray, vegetable oil spray, canola oil spray, cooking oil spray, vegetable spray, pan spray, non stick spray, no stick spray',
+          'oil spray, spray oil, nonstick spray, baking spray, olive oil spray, vegetable oil spray, canola oil spray, cooking oil spray, vegetable spray, pan spray, non stick spray, no stick spray, frylight',
         role: 'derivative',
       },
     },
@@ -47,7 +47,7 @@ export const FATS: LexiconSection[] = [
         fat: 60,
         portion: 10,
         cup: 229,
-        aliases: 'spread, buttery spread, olive spread, sunflower spread',
+        aliases: 'spread, buttery spread, olive spread, sunflower spread, benecol',
       },
       lard: {
         sources: 'pork',

@@ -40,8 +40,9 @@ export const GRAINS: LexiconSection[] = [
         fat: 3,
         cup: 35,
         aliases:
-          'breakfast cereal, cornflakes, corn flakes, bran flakes, rice krispies, weetabix, cheerios, shredded wheat, crisp rice, rice crisps, crispy rice, rice crispies, grape nuts',
+          'breakfast cereal, cornflakes, corn flakes, bran flakes, all bran, raisin bran, rice krispies, cheerios, crisp rice, rice crisps, crispy rice, rice crispies, grape nuts',
       },
+      'shredded wheat': { fat: 2, cup: 50, piece: 20, parents: 'cereal, wheat', aliases: 'weetabix' },
       muesli: { fat: 6, portion: 50, cup: 85, parents: 'oats' },
       granola: { fat: 17, portion: 50, cup: 115, parents: 'oats' },
     },

@@ -69,7 +69,7 @@ export const SAUCES: LexiconSection[] = [
       },
       'buffalo sauce': { fat: 25, parents: 'hot sauce, butter', aliases: 'wing sauce' },
       'peanut sauce': { fat: 20, portion: 45, parents: 'peanut', aliases: 'satay sauce' },
-      gravy: { fat: 4, portion: 70 },
+      gravy: { fat: 4, portion: 70, aliases: 'bisto' },
       dip: { fat: 25 },
       taramasalata: { fat: 50, portion: 45, parents: 'dip', sources: 'fish' },
     },
@@ -121,7 +121,7 @@ export const SAUCES: LexiconSection[] = [
         aliases: 'harissa, tikka paste, masala paste, korma paste, tandoori paste',
       },
       miso: { fat: 6, parents: 'soy', aliases: 'doenjang' },
-      chutney: 'relish, piccalilli, cranberry sauce, mint sauce',
+      chutney: 'relish, branston, piccalilli, cranberry sauce, mint sauce',
       vinegar: { fat: 0, portion: 10, cup: 239, role: 'derivative', aliases: 'balsamic, verjus' },
       stock: {
         fat: 0.5,

@@ -4,10 +4,11 @@ export const SNACKS_AND_SWEETS: LexiconSection[] = [
   {
     defaults: { group: 'snack', fat: 17, portion: 30, cup: 60, piece: 5 },
     entries: {
-      cracker: 'cream cracker, oatcake, ritz, pita chips, bagel chips, cracker sandwich',
+      cracker: 'cream cracker, ritz, pita chips, bagel chips, cracker sandwich',
+      oatcake: { piece: 11, parents: 'cracker, oats' },
       'water cracker': { fat: 8.6, parents: 'cracker', aliases: 'saltine, water biscuit, oyster cracker' },
       'graham cracker': { fat: 10.6, cup: 84, piece: 14, parents: 'cracker', aliases: 'graham, graham cracker crumbs' },
-      crispbread: { fat: 1.4, piece: 10, aliases: 'matzo, matzoh, melba toast, ryvita' },
+      crispbread: { fat: 1.4, piece: 10, aliases: 'matzo, matzoh, melba toast, ryvita, crackerbread' },
       'rice cake': { fat: 2.8, portion: 18, piece: 9, parents: 'rice', aliases: 'rice cracker, mochi' },
       pretzel: { fat: 2.9, parents: 'wheat' },
       popcorn: { fat: 26, cup: 11, parents: 'corn', aliases: 'kettle corn, pop corn' },

@@ -42,6 +42,7 @@ export const VEGETABLES: LexiconSection[] = [
         aliases:
           'spud, russet, yukon gold, maris piper, fingerling, jacket potato, king edward, jersey royal, desiree, red bliss, tatties, aloo',
       },
+      'new potato': { fat: 0.1, portion: 175, cup: 150, piece: 45, parents: 'potato', aliases: 'baby potato' },
       'sweet potato': { fat: 0.1, portion: 150, piece: 150, aliases: 'kumara, batata' },
       yam: { portion: 150, aliases: 'taro, ube, cocoyam, malanga, olluco, yacon' },
       cassava: { fat: 0.3, portion: 150, aliases: 'yuca, manioc, fufu' },
@@ -70,7 +71,7 @@ export const VEGETABLES: LexiconSection[] = [
         piece: 119,
         parents: 'pepper',
         aliases:
-          'red pepper, green pepper, yellow pepper, orange pepper, orange bell pepper, sweet pepper, capsicum, pimento, pimiento, piquillo, romano pepper, banana pepper, red bell, green bell',
+          'red pepper, green pepper, yellow pepper, orange pepper, orange bell pepper, sweet pepper, roasted pepper, capsicum, pimento, pimiento, piquillo, romano pepper, banana pepper, red bell, green bell',
       },
       chili: {
         fat: 0.4,
