@@ -1,4 +1,11 @@
-import { assessFood, createIngredientInput, createMeal, findDishByName, type Meal } from '@gallwise/core';
+import {
+  assessFood,
+  capitalizeFirstLetter,
+  createIngredientInput,
+  createMeal,
+  findDishByName,
+  type Meal,
+} from '@gallwise/core';
 import { v4 as createUuid } from 'uuid';
 
 const mealsByDishName = new Map<string, Meal>();
@@ -7,7 +14,7 @@ function createFirstMeal(dishName: string, id: string, createdAt: string): Meal 
   const dish = findDishByName(dishName);
   if (!dish) throw new Error(`dishName "${dishName}" is not in the dish catalog.`);
   const food = {
-    title: dishName.replace(/^./, (letter) => letter.toUpperCase()),
+    title: capitalizeFirstLetter(dishName),
     ingredients: dish.ingredients.map(({ name, portionGrams }) => createIngredientInput(name, portionGrams)),
     portionCount: 1,
   };

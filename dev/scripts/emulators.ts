@@ -77,8 +77,6 @@ export async function startEmulators({ host, dataDirectory }: EmulatorOptions): 
     env: {
       DEV_FUNCTIONS_URL: describeStack(getReachableHostname(host), localStack.ports.app).functionsUrl,
       DEV_ROOT_DIRECTORY: ROOT_DIRECTORY,
-      // The default of 10 s is too short on a busy computer.
-      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       DEV_DATA_DIRECTORY: dataDirectory ?? temporaryDataDirectory,
     },
   });

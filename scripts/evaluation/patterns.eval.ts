@@ -1,7 +1,7 @@
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 import { analyzeDiary, createRandom, type DiaryAnalysis } from '@gallwise/core';
 import { DIARY_VARIANTS, type DiaryVariant, type Scenario, type SimulatedDiary } from './patterns/diaryVariants';
+import { importTool } from './support/dataFiles';
+import { formatTrueShare } from './support/formatShare';
 
 type Simulator = (options: { seed: number; dayCount: number; scenario: Scenario }) => SimulatedDiary;
 
@@ -44,45 +44,44 @@ function collectSamples(simulateDiary: Simulator, variant: DiaryVariant, diaryCo
   return { none: collectScenario('none'), ingredient: collectScenario('ingredient'), fat: collectScenario('fat') };
 }
 
-function formatShare(outcomes: boolean[]): string {
-  return outcomes.length === 0 ? 'n/a' : `${((100 * outcomes.filter(Boolean).length) / outcomes.length).toFixed(1)}%`;
-}
-
-/** A named parent class counts as innocent unless it is the trigger itself. */
+/** A named parent class counts as a false positive unless it is the trigger itself. */
 function computeMeasures(samples: Samples, getFindings: (analysis: DiaryAnalysis) => Findings): Record<string, string> {
   const [none, ingredient, fat] = [samples.none, samples.ingredient, samples.fat].map((scenarioSamples) =>
     scenarioSamples.map(({ analysis, triggers }) => ({ ...getFindings(analysis), triggers })),
   );
   return {
-    innocent: formatShare(ingredient!.flatMap((user) => user.namedFoods.map((name) => !user.triggers.includes(name)))),
-    named: formatShare(ingredient!.flatMap((user) => user.triggers.map((name) => user.namedFoods.includes(name)))),
-    ranked: formatShare(ingredient!.flatMap((user) => user.triggers.map((name) => user.rankedFoods.includes(name)))),
-    'top wrong': formatShare(
+    'false positives': formatTrueShare(
+      ingredient!.flatMap((user) => user.namedFoods.map((name) => !user.triggers.includes(name))),
+    ),
+    named: formatTrueShare(ingredient!.flatMap((user) => user.triggers.map((name) => user.namedFoods.includes(name)))),
+    ranked: formatTrueShare(
+      ingredient!.flatMap((user) => user.triggers.map((name) => user.rankedFoods.includes(name))),
+    ),
+    'top wrong': formatTrueShare(
       ingredient!.flatMap((user) => user.rankedFoods.slice(0, 1).map((name) => !user.triggers.includes(name))),
     ),
-    'strong (none)': formatShare(none!.map((user) => user.hasStrongFood)),
-    'strong (fat)': formatShare(fat!.map((user) => user.hasStrongFood)),
-    'tolerance (fat)': formatShare(fat!.map((user) => user.hasFatTolerance)),
-    'tolerance (none)': formatShare(none!.map((user) => user.hasFatTolerance)),
+    'strong (none)': formatTrueShare(none!.map((user) => user.hasStrongFood)),
+    'strong (fat)': formatTrueShare(fat!.map((user) => user.hasStrongFood)),
+    'tolerance (fat)': formatTrueShare(fat!.map((user) => user.hasFatTolerance)),
+    'tolerance (none)': formatTrueShare(none!.map((user) => user.hasFatTolerance)),
   };
 }
 
 export async function evaluate(dataDirectory: string): Promise<void> {
-  const simulatorUrl = pathToFileURL(path.join(dataDirectory, '../tools/simulate-diary.mjs')).href;
-  const { simulateDiary } = (await import(simulatorUrl)) as { simulateDiary: Simulator };
+  const { simulateDiary } = await importTool<{ simulateDiary: Simulator }>(dataDirectory, 'simulate-diary.mjs');
 
   const samples = collectSamples(simulateDiary, ({ simulate, scenario }) => simulate(scenario), DIARY_COUNT);
   console.log(
     `Simulated diaries, not clinical data: ${DIARY_COUNT} per scenario, ${DAY_COUNT} days, from seed ${FIRST_SEED}`,
   );
-  console.log('innocent: named foods that are no trigger; named: true triggers graded moderate or strong');
+  console.log('false positives: named foods that are no trigger; named: true triggers graded moderate or strong');
   console.log('ranked: true triggers anywhere in the ranking; foods always eaten together are ranked, but not named');
   console.log('top wrong: non-empty rankings; strong: users with a strong food (learning rule: any learned trigger)');
   console.table({
     'Learning rule': computeMeasures(samples, getRuleFindings),
     'Evidence grade': computeMeasures(samples, getEvidenceFindings),
     Target: {
-      innocent: '<= 10%',
+      'false positives': '<= 10%',
       named: '>= 60%',
       ranked: '',
       'top wrong': '<= 15%',

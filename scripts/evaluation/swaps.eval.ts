@@ -10,7 +10,8 @@ import {
   type Product,
   type SuggestedSwap,
 } from '@gallwise/core';
-import { getPercentile } from '../../bench/support/timing';
+import { getMedian } from '../../bench/support/timing';
+import { formatShare } from './support/formatShare';
 import { indexProductsByKind, readCatalogProducts, readRecipeFoods } from './swaps/swapSamples';
 
 const MIN_PRODUCT_FAT_PER_100G = 10;
@@ -18,8 +19,6 @@ const PRODUCT_SAMPLE_SIZE = 1000;
 const PRINTED_PRODUCT_COUNT = 30;
 const SAMPLE_SEED = 'alternatives';
 
-const formatShare = (count: number, total: number): string =>
-  `${((100 * count) / total).toFixed(1)}% (${count}/${total})`;
 const formatProduct = ({ name, fatPer100g }: Product): string => `${name} (${Math.round(fatPer100g!)} g)`;
 
 function measureSwaps(
@@ -32,12 +31,12 @@ function measureSwaps(
     const after = assessFood(applySwaps(food, planSwaps(food, []).swaps.filter(isUsed)), []);
     return { before, after: after.status === 'scored' ? after : before };
   });
-  const getMedian = (getValue: (row: (typeof rows)[number]) => number): string =>
-    getPercentile(rows.map(getValue), 0.5).toFixed(0);
+  const formatMedian = (getValue: (row: (typeof rows)[number]) => number): string =>
+    getMedian(rows.map(getValue)).toFixed(0);
   return {
     'score raised': formatShare(rows.filter(({ before, after }) => after.score > before.score).length, rows.length),
-    'median fat cut': `${getMedian(({ before, after }) => 100 * (1 - after.fatGrams! / before.fatGrams!))}%`,
-    'median score': `${getMedian(({ before }) => before.score)} to ${getMedian(({ after }) => after.score)}`,
+    'median fat cut': `${formatMedian(({ before, after }) => 100 * (1 - after.fatGrams! / before.fatGrams!))}%`,
+    'median score': `${formatMedian(({ before }) => before.score)} to ${formatMedian(({ after }) => after.score)}`,
     'no longer risky': formatShare(rows.filter(({ after }) => after.band !== 'risky').length, rows.length),
     'lower risk': formatShare(rows.filter(({ after }) => after.band === 'safe').length, rows.length),
   };

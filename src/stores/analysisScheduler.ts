@@ -1,4 +1,5 @@
 import type { Task } from '@gallwise/core';
+import { yieldToEventLoop } from '@/services/storage/timeSlicer';
 
 /** Half of a 60 Hz frame. */
 const TIME_SLICE_MS = 8;
@@ -9,7 +10,7 @@ const TIME_SLICE_MS = 8;
  */
 export async function runTaskInSlices<Result>(task: Task<Result>, signal?: AbortSignal): Promise<Result | null> {
   while (!signal?.aborted) {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     const deadlineMs = performance.now() + TIME_SLICE_MS;
     while (!signal?.aborted && performance.now() < deadlineMs) {
       const step = task.next();

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 import { createMemoryStorage } from '@/services/storage/testing/memoryStorage';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../../packages/core/src/diary/testing/records';
 import { createAnalysisStore } from './analysisStore';
 
-const HOUR_MS = 3_600_000;
 const SHRIMP = { name: 'shrimp', weight: 1, source: 'learned', painfulMealCount: 2, mealCount: 2 };
 
 let controller;
@@ -103,7 +103,7 @@ test('the 24-hour mark updates outcomes and weights', async () => {
   const { diaryStore, store } = createStores();
   const meal = createMeal(getTimestamp(3, 20), ['shrimp']);
   await diaryStore.getState().saveRecord('meals', meal);
-  await jest.advanceTimersByTimeAsync(24 * HOUR_MS - 1);
+  await jest.advanceTimersByTimeAsync(24 * millisecondsInHour - 1);
   expect(store.getState().getMealLink(meal).outcome).toBe('unknown');
   expect(store.getState().learnedTriggers).toEqual([SHRIMP]);
   await waitForAnalysis();
@@ -126,7 +126,7 @@ test('a dismissed trigger leaves the score and returns with its next painful mea
   await store.getState().dismissTrigger('shrimp');
   expect(store.getState().scoringTriggers).toEqual([]);
 
-  await jest.advanceTimersByTimeAsync(30 * HOUR_MS);
+  await jest.advanceTimersByTimeAsync(30 * millisecondsInHour);
   await diaryStore.getState().saveRecord('meals', createMeal(getTimestamp(4, 19), ['shrimp']));
   await diaryStore.getState().saveRecord('attacks', createAttack(getTimestamp(4, 22)));
   await waitForAnalysis();

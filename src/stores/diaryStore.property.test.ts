@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
+import { millisecondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
 import { createAttack, createMeal } from '@gallwise/core/src/sync/testing/records';
 import { createSimulation } from '@/services/sync/testing/simulation';
 import { createMemoryRecordStore, startDevice } from '@/services/sync/testing/testDevice';
 
 const SCHEDULE_COUNT = 1000;
-const DAY_MS = 86_400_000;
 const TRUE_TIME_MS = Date.parse('2027-01-20T12:00:00Z');
 /** Meals that no step touches. They fill the first load, so that older months load in the background. */
 const FILLER_MEALS = Array.from({ length: 20 }, (_, index) => createMeal(1000 + index));
@@ -87,7 +87,7 @@ function createOracle() {
 }
 
 function runUserAction(oracle, device, { action, collection, selector, clockErrorDays }, stepIndex) {
-  const clockTimeMs = TRUE_TIME_MS + clockErrorDays * DAY_MS + stepIndex * 1000;
+  const clockTimeMs = TRUE_TIME_MS + clockErrorDays * millisecondsInDay + stepIndex * 1000;
   jest.setSystemTime(clockTimeMs);
   const timestamp = new Date(clockTimeMs).toISOString();
   const state = device.store.getState();

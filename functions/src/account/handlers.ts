@@ -1,4 +1,5 @@
 import type { accountEndpoints } from '@gallwise/core';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { getCurrentEntitlement } from '../billing/recheckPurchases';
 import type { Dependencies } from '../dependencies';
 import type { Handlers } from '../http/handler';
@@ -19,7 +20,7 @@ export function createAccountHandlers(dependencies: Dependencies): Handlers<keyo
     },
 
     deleteAccount: async (_request, { userId, signedInAtMs }) => {
-      if (dependencies.getCurrentTimeMs() - signedInAtMs > RECENT_SIGN_IN_MINUTES * 60_000) {
+      if (dependencies.getCurrentTimeMs() - signedInAtMs > RECENT_SIGN_IN_MINUTES * millisecondsInMinute) {
         throw new HttpError(
           'recentSignInRequired',
           `The sign-in must be at most ${RECENT_SIGN_IN_MINUTES} minutes old.`,

@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
 import type { Entitlement, StoreName, SubscriptionStatus } from '@gallwise/core';
+import { millisecondsInHour } from 'date-fns/constants';
 import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
 import type { Subscription } from './PurchaseVerifier';
 
-const HOUR_MS = 60 * 60 * 1000;
 /** Bounds how long a refunded purchase keeps Premium. */
-const RECHECK_INTERVAL_MS = 12 * HOUR_MS;
+const RECHECK_INTERVAL_MS = 12 * millisecondsInHour;
 /** Delay between checks while a renewal is overdue. */
 const RENEWAL_RECHECK_DELAY_MS = 60_000;
 

@@ -6,14 +6,13 @@
 import { open, type FileHandle } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, brotliDecompressSync, constants } from 'node:zlib';
-import type { Product } from '@gallwise/core';
+import { BARCODE_LENGTH, type Product } from '@gallwise/core';
 
 export const SHARD_COUNT = 64;
 const FORMAT_VERSION = 1;
 const PRODUCTS_PER_BLOCK = 150;
 const FIELD_BYTE_COUNT = 4;
 const FIXED_FIELD_COUNT = 2;
-const BARCODE_LENGTH = 13;
 const COMPRESSION_OPTIONS = { params: { [constants.BROTLI_PARAM_QUALITY]: 6, [constants.BROTLI_PARAM_LGWIN]: 17 } };
 
 type ProductFields = [

@@ -18,7 +18,7 @@ const DEFAULT_LIMITS: EndpointLimits = {
   concurrency: 40,
 };
 
-const LIMIT_OVERRIDES: Partial<Record<EndpointName | 'exportData', Partial<EndpointLimits>>> = {
+const LIMIT_OVERRIDES: Partial<Record<EndpointName, Partial<EndpointLimits>>> = {
   analyzePhoto: { memory: '1GiB', concurrency: 20 },
   deleteAccount: { timeoutMs: 110_000, memory: '512MiB', concurrency: 4 },
   exportData: { memory: '1GiB', concurrency: 4 },

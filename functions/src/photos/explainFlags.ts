@@ -1,4 +1,4 @@
-import { assessFood, reasonSchema, type EndpointRequest, type EndpointResponse } from '@gallwise/core';
+import { assessFood, type EndpointRequest, type EndpointResponse } from '@gallwise/core';
 import { z } from 'zod';
 import type { Caller } from '../http/handler';
 import { isAcceptableReason } from '../model/isAcceptableReason';
@@ -41,7 +41,7 @@ export async function explainFlags(
   );
   for (const { index, reason } of reply.reasons) {
     const entry = reasons[index];
-    if (entry?.flagSource === 'general' && reasonSchema.safeParse(reason).success && isAcceptableReason(reason)) {
+    if (entry?.flagSource === 'general' && isAcceptableReason(reason)) {
       entry.reason = reason.trim();
     }
   }

@@ -1,10 +1,11 @@
 import { photoKeySchema } from '@gallwise/core';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Dependencies } from '../dependencies';
 import { forEachConcurrently } from '../forEachConcurrently';
-import { isPhotoAttached } from '../sync';
+import { isPhotoAttached } from '../sync/isPhotoAttached';
 import { getPhotoOwnerId } from './photoKeys';
 
-export const UNATTACHED_PHOTO_LIFETIME_MS = 24 * 60 * 60 * 1000;
+export const UNATTACHED_PHOTO_LIFETIME_MS = millisecondsInDay;
 
 /** Resolves with false if a meal refers to the photo, which is then kept. */
 export async function removePhotoUnlessAttached(

@@ -1,7 +1,8 @@
 import type { QuotaKind } from '@gallwise/core';
+import { millisecondsInDay } from 'date-fns/constants';
 import { HttpError } from '../http/HttpError';
 
-const WINDOW_MS = 24 * 60 * 60 * 1000;
+const WINDOW_MS = millisecondsInDay;
 
 /** Metered requests per 24 hours. Failures and replays count here, because they cost as much as a result. */
 export const ATTEMPT_LIMITS: Record<'free' | 'premium', Record<QuotaKind, number>> = {

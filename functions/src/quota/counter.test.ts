@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { ATTEMPT_LIMITS } from './abuseLimits';
 import {
   addReservation,
@@ -8,7 +9,6 @@ import {
 } from './counter';
 
 const NOON_MS = Date.parse('2027-03-10T12:00Z');
-const DAY_MS = 86_400_000;
 
 const createAttempt = (chargeKey, attemptId = chargeKey) => ({ chargeKey, attemptId });
 
@@ -36,7 +36,7 @@ test.each([
 ])('a free user gets %s %d times, and again after %d days', (kind, limit, dayCount) => {
   const counter = chargeUnits(limit, { kind });
   const reserveAfter = (days) =>
-    reserveUnit(counter, createAttempt('next'), { kind, currentTimeMs: NOON_MS + days * DAY_MS });
+    reserveUnit(counter, createAttempt('next'), { kind, currentTimeMs: NOON_MS + days * millisecondsInDay });
   expect(() => reserveAfter(dayCount - 1)).toThrow(expect.objectContaining({ code: 'quotaExceeded' }));
   expect(reserveAfter(dayCount).usedCount).toBe(0);
 });
@@ -67,7 +67,8 @@ test('Premium is limited only by the abuse limit, for 24 hours', () => {
     expect.objectContaining({ code: 'rateLimited', status: 429, message: expect.stringContaining('2027-03-11T12:00') }),
   );
   expect(
-    reserveUnit(counter, createAttempt('next'), { isPremium: true, currentTimeMs: NOON_MS + DAY_MS }).usedCount,
+    reserveUnit(counter, createAttempt('next'), { isPremium: true, currentTimeMs: NOON_MS + millisecondsInDay })
+      .usedCount,
   ).toBe(0);
 });
 

@@ -1,12 +1,13 @@
 import { PROFILE_ID, type Food, type swapEndpoints } from '@gallwise/core';
 import type { Firestore } from 'firebase-admin/firestore';
+import { getUserReference } from '../account/userDocument';
 import type { Dependencies } from '../dependencies';
 import type { Handlers } from '../http/handler';
 import { runMetered } from '../quota';
 import { findSuggestions } from './findSuggestions';
 
 async function hasAiConsent(firestore: Firestore, userId: string): Promise<boolean> {
-  const profile = await firestore.collection('users').doc(userId).collection('profile').doc(PROFILE_ID).get();
+  const profile = await getUserReference(firestore, userId).collection('profile').doc(PROFILE_ID).get();
   return typeof profile.get('record.aiConsentAt') === 'string';
 }
 

@@ -1,4 +1,4 @@
-import { reasonSchema, type Food, type SwapProposal } from '@gallwise/core';
+import type { Food, SwapProposal } from '@gallwise/core';
 import { z } from 'zod';
 import type { Caller } from '../http/handler';
 import { isAcceptableReason } from '../model/isAcceptableReason';
@@ -22,10 +22,6 @@ const replySchema = z.object({
 export type SwapModelReply = z.infer<typeof replySchema>;
 export type SwapModelInput = { dish: string; ingredients: string[]; replace: string[] };
 
-function isShowable(sentence: string): boolean {
-  return reasonSchema.safeParse(sentence).success && isAcceptableReason(sentence);
-}
-
 /** Asks the model for substitutes for `names`. It gets no triggers; `planSwaps` checks and scores what it proposes. */
 export async function proposeSwaps(
   model: MealRecognitionModel,
@@ -44,5 +40,7 @@ export async function proposeSwaps(
   );
   return reply.swaps
     .slice(0, MAX_PROPOSAL_COUNT)
-    .filter(({ to, reason, hint }) => to.length <= MAX_SUBSTITUTE_LENGTH && [to, reason, hint].every(isShowable));
+    .filter(
+      ({ to, reason, hint }) => to.length <= MAX_SUBSTITUTE_LENGTH && [to, reason, hint].every(isAcceptableReason),
+    );
 }

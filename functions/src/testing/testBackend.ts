@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { millisecondsInHour } from 'date-fns/constants';
 import express from 'express';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
@@ -124,7 +125,7 @@ export async function startTestBackend() {
     },
     setModelAnswer: (answer) => (state.modelAnswer = answer),
     setTime: (timestamp) => (state.clockOffsetMs = Date.parse(timestamp) - Date.now()),
-    advanceHours: (hourCount) => (state.clockOffsetMs += hourCount * 3_600_000),
+    advanceHours: (hourCount) => (state.clockOffsetMs += hourCount * millisecondsInHour),
     /** Returns every Firestore document by path, and every key of the media store. */
     readAllData: async () => {
       const photoKeys = [];

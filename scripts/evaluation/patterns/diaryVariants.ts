@@ -1,4 +1,5 @@
 import type { IngredientInput } from '@gallwise/core';
+import { millisecondsInHour } from 'date-fns/constants';
 
 export type Scenario = 'none' | 'ingredient' | 'fat' | 'mixed';
 
@@ -20,8 +21,6 @@ type VariantContext = {
 
 export type DiaryVariant = (context: VariantContext) => SimulatedDiary;
 
-const HOUR_MS = 3_600_000;
-
 const LABEL_INGREDIENTS = (
   'sugar,citric acid,natural flavor,soy lecithin,xanthan gum,corn starch,dextrose,yeast,vinegar,maltodextrin,' +
   'niacin,riboflavin,folic acid,ascorbic acid,baking soda,guar gum,potassium sorbate,caramel color,corn syrup,pectin'
@@ -32,7 +31,7 @@ function mapMeals(diary: SimulatedDiary, getChanges: (meal: SimulatedMeal) => Pa
 }
 
 function shiftTimestamp(timestamp: string, hours: number): string {
-  return new Date(Date.parse(timestamp) + hours * HOUR_MS).toISOString();
+  return new Date(Date.parse(timestamp) + hours * millisecondsInHour).toISOString();
 }
 
 function sampleNormal(getRandom: () => number): number {

@@ -1,6 +1,6 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { findWarningSigns } from './warningSigns';
 
-const HOUR_MS = 3_600_000;
 const startedAt = '2027-01-05T03:00:00+01:00';
 const mildAttack = { startedAt, isOngoing: true, pain: 3, symptoms: [] };
 const findSigns = (overrides, elapsedMs = 0) =>
@@ -26,20 +26,20 @@ test.each([8, 9, 10])('pain of %i is a warning sign at once', (pain) => {
 });
 
 test('any pain becomes a warning sign after more than 5 hours', () => {
-  expect(findSigns({ pain: 1 }, 5 * HOUR_MS)).toEqual([]);
-  expect(findSigns({ pain: 1 }, 5 * HOUR_MS + 1)).toEqual(['prolongedPain']);
+  expect(findSigns({ pain: 1 }, 5 * millisecondsInHour)).toEqual([]);
+  expect(findSigns({ pain: 1 }, 5 * millisecondsInHour + 1)).toEqual(['prolongedPain']);
 });
 
 test('pain of 8 for more than 5 hours gives both signs', () => {
-  expect(findSigns({ pain: 8 }, 6 * HOUR_MS)).toEqual(['severePain', 'prolongedPain']);
+  expect(findSigns({ pain: 8 }, 6 * millisecondsInHour)).toEqual(['severePain', 'prolongedPain']);
 });
 
 test('an ended attack is judged by its length, not by its age', () => {
-  expect(findSigns({ isOngoing: false, endedAt: '2027-01-05T04:00:00+01:00' }, 48 * HOUR_MS)).toEqual([]);
-  expect(findSigns({ isOngoing: false, endedAt: '2027-01-05T08:01:00+01:00' }, 48 * HOUR_MS)).toEqual([
+  expect(findSigns({ isOngoing: false, endedAt: '2027-01-05T04:00:00+01:00' }, 48 * millisecondsInHour)).toEqual([]);
+  expect(findSigns({ isOngoing: false, endedAt: '2027-01-05T08:01:00+01:00' }, 48 * millisecondsInHour)).toEqual([
     'prolongedPain',
   ]);
-  expect(findSigns({ isOngoing: false }, 48 * HOUR_MS)).toEqual([]);
+  expect(findSigns({ isOngoing: false }, 48 * millisecondsInHour)).toEqual([]);
 });
 
 test('the 5 hours are elapsed time across a daylight-saving change', () => {

@@ -5,7 +5,7 @@ export type BarcodeParseResult =
   | { status: 'valid'; barcode: string }
   | { status: 'empty' | 'invalidCharacter' | 'invalidLength' | 'invalidCheckDigit' };
 
-const BARCODE_LENGTH = 13;
+export const BARCODE_LENGTH = 13;
 
 /** Returns the GS1 check digit for `payload`, the digits before it. */
 export function computeCheckDigit(payload: string): number {

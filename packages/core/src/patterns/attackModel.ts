@@ -3,6 +3,7 @@ import { LINK_WINDOW_MS } from '../diary/links';
 import { getQuantile } from '../diary/statistics';
 import { TASK_BATCH_SIZE, type Task } from '../diary/task';
 import type { DiaryIndex, IndexedAttack, IndexedMeal } from '../diary/types';
+import { sumValues } from '../numbers';
 import type { FatLevel } from '../schemas';
 import { getWallClockDate } from '../time';
 
@@ -106,7 +107,7 @@ function createBackgrounds(index: DiaryIndex, episodes: IndexedAttack[]): Hypoth
     const hourWeights = Array.from({ length: 24 }, (_, hour) =>
       Math.exp(concentration * Math.cos(((hour + 0.5) * Math.PI) / 12)),
     );
-    const totalWeight = loggedDays.size * hourWeights.reduce((total, weight) => total + weight);
+    const totalWeight = loggedDays.size * sumValues(hourWeights);
     return BACKGROUND_SHARES.map(([share, sharePrior]) => ({
       prior: concentrationPrior * sharePrior,
       values: onsetHours.map((hour) => (share * episodes.length * hourWeights[hour]!) / totalWeight),

@@ -3,6 +3,7 @@ import { isInertFood } from '../diary/learnedTriggers';
 import type { Task } from '../diary/task';
 import type { DiaryIndex, IndexedFood, IndexedMeal, MealSet } from '../diary/types';
 import { resolveIngredient } from '../ingredients';
+import { sumValues } from '../numbers';
 
 /** A possible cause: one food, or several that occur in exactly the same meals. */
 export type Candidate = {
@@ -57,7 +58,7 @@ export function* findCandidates(index: DiaryIndex): Task<Candidate[]> {
       if (resolveIngredient(id)?.group === 'additive') return ADDITIVE_WEIGHT;
       return classIds.has(id) && mealSets[0]!.mealCount === mealSet.mealCount ? CLASS_WEIGHT : 1;
     });
-    const totalWeight = weights.reduce((total, weight) => total + weight, 0);
+    const totalWeight = sumValues(weights);
     const priorWeight = Math.min(MAX_GROUP_WEIGHT, totalWeight);
     dietWeight += priorWeight;
     if (mealSet.painfulMealCount > 0) {

@@ -1,4 +1,5 @@
 import type { Task } from '../diary/task';
+import { sumValues } from '../numbers';
 import type { AttackModel, Hypothesis } from './attackModel';
 import type { Candidate } from './candidates';
 import { createRandom } from './random';
@@ -58,7 +59,7 @@ function sumLogarithms(values: number[], offset: number, scale: number): number 
 function normalizeLogWeights(logWeights: number[]): number[] {
   const maxLogWeight = logWeights.reduce((max, logWeight) => (logWeight > max ? logWeight : max));
   const weights = logWeights.map((logWeight) => Math.exp(logWeight - maxLogWeight));
-  const totalWeight = weights.reduce((total, weight) => total + weight);
+  const totalWeight = sumValues(weights);
   return weights.map((weight) => weight / totalWeight);
 }
 

@@ -4,7 +4,7 @@ import { timestampSchema } from './primitives';
 export const quotaKindSchema = z.enum(['photoScans', 'barcodeScans', 'modifications']);
 export type QuotaKind = z.infer<typeof quotaKindSchema>;
 
-export const quotaUsageSchema = z.object({
+const quotaUsageSchema = z.object({
   /** Day key (`2027-01-31`) or month key (`2027-01`) in the user's time zone. */
   period: z.string(),
   usedCount: z.int().min(0),

@@ -4,7 +4,7 @@ import { bandSchema, barcodeSchema, idSchema, photoKeySchema, scoreSchema, times
 
 export const reasonSchema = z.string().max(500);
 
-export const mealKindSchema = z.enum(['photo', 'barcode', 'typed']);
+const mealKindSchema = z.enum(['photo', 'barcode', 'typed']);
 export type MealKind = z.infer<typeof mealKindSchema>;
 
 export const mealIngredientSchema = ingredientInputSchema.extend({
@@ -12,7 +12,6 @@ export const mealIngredientSchema = ingredientInputSchema.extend({
   reason: reasonSchema.optional(),
   flagSource: flagSourceSchema.optional(),
 });
-export type MealIngredient = z.infer<typeof mealIngredientSchema>;
 
 /** A `Food` with the assessment it was saved with. `score` and `band` are null for an unscored meal. */
 export const mealSchema = foodSchema.extend({

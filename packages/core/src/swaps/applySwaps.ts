@@ -1,5 +1,6 @@
 import { matchesTrigger } from '../ingredients';
 import type { Food, IngredientInput, SuggestedSwap } from '../schemas';
+import { capitalizeFirstLetter } from '../text';
 
 const FRYING_WORDS_PATTERN = /\b(?:(?:deep|shallow|pan|stir)[- ])?fried |\b(?:beer[- ])?battered /gi;
 
@@ -9,8 +10,7 @@ function hasFriedFood(ingredients: readonly IngredientInput[]): boolean {
 
 /** Scoring reads the cooking method from the title too. */
 function removeFryingWords(title: string): string {
-  const plainTitle = title.replace(FRYING_WORDS_PATTERN, '');
-  return plainTitle.charAt(0).toUpperCase() + plainTitle.slice(1);
+  return capitalizeFirstLetter(title.replace(FRYING_WORDS_PATTERN, ''));
 }
 
 /** Returns `food` with `swaps` made. They must have been suggested for this `food`; any subset is valid. */

@@ -1,6 +1,7 @@
 import { createIngredientInput, resolveIngredient } from '../ingredients';
 import { type IngredientInput, MAX_PORTION_GRAMS, type SuggestedSwap } from '../schemas';
 import { roundToTenth } from '../scoring/measurement';
+import { capitalizeFirstLetter } from '../text';
 import { KEPT_AMOUNTS, PLAIN_FOOD, type SwapOption, type SwapRule } from './rule';
 import type { SwapTarget } from './swapTargets';
 import { formatAmountHint, formatTriggerReason, LOWER_FAT_REASON, OMISSION_LABEL } from './table/fallbacks';
@@ -28,8 +29,7 @@ function isOversizedMeat([name, grams]: readonly [string, number]): boolean {
 
 function formatLabel({ keep, method }: SwapOption, substituteNames: readonly string[]): string {
   const parts = [keep && KEPT_AMOUNTS[keep].label, substituteNames.join(' and ')].filter(Boolean);
-  const label = method ?? (parts.join(', plus ') || OMISSION_LABEL);
-  return label.charAt(0).toUpperCase() + label.slice(1);
+  return capitalizeFirstLetter(method ?? (parts.join(', plus ') || OMISSION_LABEL));
 }
 
 function getReason({ triggerName }: SwapTarget, { reason, options }: SwapRule, option: SwapOption): string {

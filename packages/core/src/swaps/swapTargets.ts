@@ -1,5 +1,6 @@
 import { getTriggerNames, resolveIngredient, type ResolvedIngredient } from '../ingredients';
 import { getFatLevelPer100g, getHigherFatLevel } from '../ingredients/fatLevel';
+import { sumValues } from '../numbers';
 import type { Food, IngredientInput, TriggerWeight } from '../schemas';
 import { assessFood, type AssessedIngredient, type ScoredAssessment } from '../scoring';
 import { listProductParts } from '../scoring/product/productParts';
@@ -23,10 +24,6 @@ export type SwapTarget = {
   hasHiddenFat: boolean;
   roles: ReadonlySet<Role>;
 };
-
-function sumValues(values: readonly (number | null)[]): number {
-  return values.reduce<number>((total, value) => total + (value ?? 0), 0);
-}
 
 function findTriggerName(members: readonly AssessedIngredient[]): string | undefined {
   return members
@@ -77,7 +74,7 @@ export function listSwapTargets(food: Food, triggers: readonly TriggerWeight[]):
     const input = food.ingredients[indexes[memberFats.indexOf(Math.max(...memberFats))]!]!;
     const ingredient = resolveIngredient(input.name);
     const densityLevel = getFatLevelPer100g(ingredient?.fatPer100g ?? 0);
-    const grams = sumValues(members.map(({ eatenGrams }) => eatenGrams));
+    const grams = sumValues(members.map(({ eatenGrams }) => eatenGrams ?? 0));
     const fatGrams = sumValues(memberFats);
     return {
       indexes,

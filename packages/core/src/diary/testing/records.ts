@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { millisecondsInHour } from 'date-fns/constants';
 
 const START_TIME_MS = Date.UTC(2027, 0, 1);
 
 /** Returns the UTC timestamp `hour` hours into day `dayIndex` of the test diary. */
 export function getTimestamp(dayIndex, hour = 0) {
-  return new Date(START_TIME_MS + Math.round((dayIndex * 24 + hour) * 3_600_000)).toISOString();
+  return new Date(START_TIME_MS + Math.round((dayIndex * 24 + hour) * millisecondsInHour)).toISOString();
 }
 
 export function createMeal(eatenAt, ingredientNames, overrides = {}) {

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { Attack, DeclaredTrigger, Meal, Profile } from '../../schemas';
 
 const CREATED_AT = '2027-01-05T12:00:00+01:00';
@@ -38,7 +39,7 @@ export function createMeal(index: number, overrides: Partial<Meal> = {}): Meal {
 
 /** Returns four meals a day up to 2027-01-05, newest first. */
 export function createMealSeries(count: number): Meal[] {
-  const intervalMs = 6 * 3_600_000;
+  const intervalMs = 6 * millisecondsInHour;
   return Array.from({ length: count }, (_, index) =>
     createMeal(index, { eatenAt: new Date(Date.parse(CREATED_AT) - index * intervalMs).toISOString() }),
   );

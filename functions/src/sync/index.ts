@@ -1,1 +1,0 @@
-export { isPhotoAttached } from './isPhotoAttached';
