@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { getShelfKind } from '@gallwise/core';
+import { getAlternativeKind } from '@gallwise/core';
 import { createShardedCatalog, type ProductCatalog } from '../../functions/src/catalog';
 import { DEMO_PRODUCTS } from '../demoProducts';
 
@@ -11,7 +11,7 @@ export function createDevelopmentCatalog(directory: string): ProductCatalog {
       DEMO_PRODUCTS.find((product) => product.barcode === barcode) ??
       (existsSync(directory) ? builtCatalog.findProduct(barcode) : null),
     listProductsOfKind: async (kind) => [
-      ...DEMO_PRODUCTS.filter((product) => getShelfKind(product) === kind),
+      ...DEMO_PRODUCTS.filter((product) => getAlternativeKind(product) === kind),
       ...(await builtCatalog.listProductsOfKind(kind)),
     ],
   };

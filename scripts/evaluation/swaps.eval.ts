@@ -4,7 +4,7 @@ import {
   assessFood,
   createFoodFromProduct,
   findAlternatives,
-  getShelfKind,
+  getAlternativeKind,
   planSwaps,
   type Food,
   type Product,
@@ -57,7 +57,7 @@ function printAlternatives(products: readonly Product[]): void {
     .slice(0, PRODUCT_SAMPLE_SIZE)
     .map(({ product }) => {
       const food = createFoodFromProduct(product);
-      const kind = getShelfKind(product);
+      const kind = getAlternativeKind(product);
       const alternatives = kind
         ? findAlternatives({ food, kind, barcode: product.barcode, triggers: [] }, productsByKind.get(kind) ?? [])
         : [];

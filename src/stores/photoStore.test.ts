@@ -77,12 +77,12 @@ async function startApp({ storage = createMemoryStorage(), files = new Map(), fa
     await device.getState().deleteRecord('meals', id);
     await advanceTime();
   }
-  function stop() {
+  function stopApp() {
     controller.abort();
     device.stop();
   }
-  function restart(options = {}) {
-    stop();
+  function restartApp(options = {}) {
+    stopApp();
     return startApp({ storage, files, ...options });
   }
   const countCopies = () => ({ device: files.size, server: server.uploads.size });
@@ -93,11 +93,11 @@ async function startApp({ storage = createMemoryStorage(), files = new Map(), fa
     device,
     files,
     getState,
-    restart,
+    restartApp,
     saveMeal,
     scanNewPhoto,
     scanPhoto,
-    stop,
+    stopApp,
     storage,
   };
 }
@@ -109,7 +109,7 @@ test('a failed scan deletes the upload and keeps the photo for a retry with the 
   expect(firstApp.countCopies()).toEqual({ device: 1, server: 0 });
   expect(firstApp.getState().mayBeCharged(photoKey)).toBe(false);
 
-  const app = await firstApp.restart();
+  const app = await firstApp.restartApp();
   expect(app.getState().retryPhotoKeys).toEqual([photoKey]);
   await app.scanPhoto(photoKey);
   expect(app.getState().retryPhotoKeys).toEqual([]);
@@ -125,7 +125,7 @@ test('a scan uploads again when a late cleanup has deleted its upload', async ()
 test('after a kill on the result, the upload goes and the photo can be scanned again without quota', async () => {
   const firstApp = await startApp();
   const photoKey = await firstApp.scanNewPhoto();
-  const app = await firstApp.restart();
+  const app = await firstApp.restartApp();
   expect(app.countCopies()).toEqual({ device: 1, server: 0 });
   expect(app.getState().retryPhotoKeys).toEqual([photoKey]);
   expect(app.getState().mayBeCharged(photoKey)).toBe(true);
@@ -136,7 +136,7 @@ test('an offline discard deletes the file at once and the upload when it can, ac
   const photoKey = await firstApp.scanNewPhoto();
   firstApp.device.failureCode = 'offline';
   await firstApp.getState().discardPhoto(photoKey);
-  const app = await firstApp.restart({ failureCode: 'internal' });
+  const app = await firstApp.restartApp({ failureCode: 'internal' });
   await advanceTime(60 * 60_000);
   expect(app.countCopies()).toEqual({ device: 0, server: 1 });
   expect(app.call.mock.calls.length).toBeLessThan(60);
@@ -155,7 +155,7 @@ test("a saved meal's photo stays until the server has the meal, and is uploaded 
   expect(await firstApp.getState().getPhotoUri(photoKey)).toBe(`file:${photoKey}`);
   server.uploads.clear();
 
-  const app = await firstApp.restart();
+  const app = await firstApp.restartApp();
   expect(app.countCopies()).toEqual({ device: 0, server: 1 });
   expect(app.getState().retryPhotoKeys).toEqual([]);
 });
@@ -168,7 +168,7 @@ test('a photo is deleted with the last meal that uses it, also offline', async (
   app.device.failureCode = 'offline';
   await app.deleteMeal(meals[2]);
   expect(app.countCopies()).toEqual({ device: 0, server: 1 });
-  expect((await app.restart()).countCopies()).toEqual({ device: 0, server: 0 });
+  expect((await app.restartApp()).countCopies()).toEqual({ device: 0, server: 0 });
 });
 
 test('a meal that is deleted before its first sync leaves no photo', async () => {
@@ -176,7 +176,7 @@ test('a meal that is deleted before its first sync leaves no photo', async () =>
   const photoKey = await app.scanNewPhoto();
   app.device.failureCode = 'offline';
   await app.deleteMeal(await app.saveMeal(1, photoKey));
-  expect((await app.restart()).countCopies()).toEqual({ device: 0, server: 0 });
+  expect((await app.restartApp()).countCopies()).toEqual({ device: 0, server: 0 });
 });
 
 test('a meal in a quarantined shard keeps its photo', async () => {
@@ -187,7 +187,7 @@ test('a meal in a quarantined shard keeps its photo', async () => {
   await app.saveMeal(2, unsentKey);
   for (const key of app.storage.values.keys()) if (key.includes('meals')) app.storage.values.set(key, '{broken');
 
-  const restartedApp = await app.restart();
+  const restartedApp = await app.restartApp();
   expect(restartedApp.device.getState().meals).toHaveLength(1);
   expect(restartedApp.countCopies()).toEqual({ device: 1, server: 2 });
 });
@@ -200,7 +200,7 @@ test('without its registry, the store deletes only the files that no meal uses',
   app.storage.values.set('gallwise/users/user-1/photos', '{broken');
   server.uploads.delete(savedKey);
 
-  expect((await app.restart()).files.size).toBe(0);
+  expect((await app.restartApp()).files.size).toBe(0);
   expect([...server.uploads]).toEqual([savedKey]);
 });
 
@@ -220,7 +220,7 @@ test('a signed URL is shared until it nears its expiry, and a failure is not cac
 test('after the session ends, a running scan writes and requests nothing', async () => {
   const app = await startApp();
   server.analyze.mockImplementation(async () => {
-    app.stop();
+    app.stopApp();
     app.storage.values.clear();
     app.call.mockClear();
     throw new ApiError('accountDeleted', 'Simulated failure');

@@ -11,9 +11,10 @@ const MEAL = { title: 'Toast', ingredients: [{ name: 'butter', portionGrams: 20,
 
 const formatReply = (changes = {}) =>
   JSON.stringify({ isFood: true, title: 'Toast', ingredients: [BUTTER], ...changes });
-const answerWithChoice = (choice) => (response) => response.end(JSON.stringify({ choices: [choice] }));
-const answerWithContent = (content) => answerWithChoice({ finish_reason: 'stop', message: { content, refusal: null } });
-const answerWithStatus = (status) => (response) => response.writeHead(status).end('{"error":{"message":"butter"}}');
+const respondWithChoice = (choice) => (response) => response.end(JSON.stringify({ choices: [choice] }));
+const respondWithContent = (content) =>
+  respondWithChoice({ finish_reason: 'stop', message: { content, refusal: null } });
+const respondWithStatus = (status) => (response) => response.writeHead(status).end('{"error":{"message":"butter"}}');
 
 let server, model, requests, answers, controller;
 
@@ -34,7 +35,7 @@ function recognizeWith(...serverAnswers) {
 }
 
 test('sends the photo as base64 with a plain schema, and no user id', async () => {
-  expect(await recognizeWith(answerWithContent(formatReply()))).toEqual(MEAL);
+  expect(await recognizeWith(respondWithContent(formatReply()))).toEqual(MEAL);
   const [{ url, headers, body }] = requests;
   expect([url, headers.authorization, body.model]).toEqual(['/v1/chat/completions', 'Bearer key', 'vision']);
   expect(body.messages[1].content[0].image_url.url).toBe('data:image/jpeg;base64,/9j/2Q==');
@@ -50,33 +51,33 @@ test.each([
   ['JSON after a reasoning block', `<think>Maybe {"isFood": false}?</think>${formatReply()}`],
   ['a capitalized fat level', formatReply({ ingredients: [{ ...BUTTER, fatLevel: 'High' }] })],
 ])('reads %s', async (_description, content) => {
-  expect(await recognizeWith(answerWithContent(content))).toEqual(MEAL);
+  expect(await recognizeWith(respondWithContent(content))).toEqual(MEAL);
 });
 
 test.each([0, -5, null, undefined])('treats %s grams as an unknown amount', async (grams) => {
-  const meal = await recognizeWith(answerWithContent(formatReply({ ingredients: [{ ...BUTTER, grams }] })));
+  const meal = await recognizeWith(respondWithContent(formatReply({ ingredients: [{ ...BUTTER, grams }] })));
   expect(meal.ingredients).toEqual([{ name: 'butter', fatLevel: 'high' }]);
 });
 
 test.each(['{"isFood":false}', formatReply({ isFood: false }), formatReply({ ingredients: [] })])(
   'sees no meal in %s',
   async (content) => {
-    expect(await recognizeWith(answerWithContent(content))).toBeNull();
+    expect(await recognizeWith(respondWithContent(content))).toBeNull();
   },
 );
 
 test.each([
-  ['invalid JSON', answerWithContent('{"title": butter'), 2],
-  ['a refusal in prose', answerWithContent("I can't help with butter."), 2],
-  ['one malformed ingredient', answerWithContent(formatReply({ ingredients: [BUTTER, { name: 'lard' }] })), 2],
-  ['a truncated reply', answerWithChoice({ finish_reason: 'length', message: { content: formatReply() } }), 2],
+  ['invalid JSON', respondWithContent('{"title": butter'), 2],
+  ['a refusal in prose', respondWithContent("I can't help with butter."), 2],
+  ['one malformed ingredient', respondWithContent(formatReply({ ingredients: [BUTTER, { name: 'lard' }] })), 2],
+  ['a truncated reply', respondWithChoice({ finish_reason: 'length', message: { content: formatReply() } }), 2],
   ['an HTML page', (response) => response.end('<html>'), 2],
   ['a dropped connection', (response) => response.destroy(), 2],
-  ['a refusal', answerWithChoice({ finish_reason: 'stop', message: { content: null, refusal: 'No butter.' } }), 1],
-  ['a content filter', answerWithChoice({ finish_reason: 'content_filter', message: {} }), 1],
-  ['status 401', answerWithStatus(401), 1],
-  ['status 429', answerWithStatus(429), 2],
-  ['status 500', answerWithStatus(500), 2],
+  ['a refusal', respondWithChoice({ finish_reason: 'stop', message: { content: null, refusal: 'No butter.' } }), 1],
+  ['a content filter', respondWithChoice({ finish_reason: 'content_filter', message: {} }), 1],
+  ['status 401', respondWithStatus(401), 1],
+  ['status 429', respondWithStatus(429), 2],
+  ['status 500', respondWithStatus(500), 2],
 ])('%s is an upstream failure that quotes nothing', async (_description, answer, requestCount) => {
   await expect(recognizeWith(answer)).rejects.toMatchObject({
     code: 'upstreamFailure',
@@ -86,16 +87,16 @@ test.each([
 });
 
 test.each([429, 500])('recovers from one reply with status %d', async (status) => {
-  expect(await recognizeWith(answerWithStatus(status), answerWithContent(formatReply()))).toEqual(MEAL);
+  expect(await recognizeWith(respondWithStatus(status), respondWithContent(formatReply()))).toEqual(MEAL);
 });
 
 test('a late answer ends in a timeout and closes the connection', async () => {
   let connectionClosed;
-  const withholdAnswer = (response) => {
+  const suspendResponse = (response) => {
     connectionClosed = new Promise((resolve) => response.on('close', resolve));
     controller.abort(new HttpError('timeout', 'Timed out.'));
   };
-  await expect(recognizeWith(withholdAnswer)).rejects.toMatchObject({ code: 'timeout' });
+  await expect(recognizeWith(suspendResponse)).rejects.toMatchObject({ code: 'timeout' });
   await connectionClosed;
   expect(requests).toHaveLength(1);
 });
@@ -105,7 +106,7 @@ describe('explainFlags', () => {
   const ingredients = ['rice', 'butter', 'shrimp'].map((name) => ({ name, fatLevel: 'low', portionGrams: 30 }));
 
   async function explainWith(reasons) {
-    answers = [answerWithContent(JSON.stringify({ reasons }))];
+    answers = [respondWithContent(JSON.stringify({ reasons }))];
     return (await explainFlags(model, { title, ingredients, triggers: [{ name: 'shrimp', weight: 1 }] }, controller))
       .reasons;
   }

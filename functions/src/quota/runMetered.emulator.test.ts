@@ -71,11 +71,11 @@ test.each([
 ])('an operation that %s is not counted', async (_description, getResult) => {
   await scanPhotos(2);
   const controller = new AbortController();
-  const run = () => {
+  const runOperation = () => {
     controller.abort(new HttpError('timeout', 'Timed out.'));
     return getResult();
   };
-  const operation = { kind: 'photoScans', requestId: randomUUID(), timeZone: 'UTC', input: 1, run };
+  const operation = { kind: 'photoScans', requestId: randomUUID(), timeZone: 'UTC', input: 1, run: runOperation };
   await expect(runMetered(backend.dependencies, { ...account, signal: controller.signal }, operation)).rejects.toThrow(
     'Timed out.',
   );

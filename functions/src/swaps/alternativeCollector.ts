@@ -1,4 +1,4 @@
-import { getMarket, getMaxAlternativeFat, getShelfKind, hasLowerFatClaim, type Product } from '@gallwise/core';
+import { getMarket, getMaxAlternativeFat, getAlternativeKind, hasLowerFatClaim, type Product } from '@gallwise/core';
 import { hashBarcode } from '../catalog/shardFormat';
 
 /** Products kept per kind, market, fat range and claim, until `maxCharacterCount` forces a smaller number. */
@@ -44,7 +44,7 @@ export function createAlternativeCollector(maxCharacterCount = DEFAULT_MAX_CHARA
       // Finding the kind takes most of the time, and this skips it for about a third of a catalog.
       const hasClaim = hasLowerFatClaim(name);
       if (fatPer100g < MIN_UNCLAIMED_FAT_PER_100G && !hasClaim) return;
-      const kind = getShelfKind(product);
+      const kind = getAlternativeKind(product);
       if (kind === null || fatPer100g > getMaxAlternativeFat(kind)) return;
 
       const entries = getBucket(kind, `${getMarket(barcode)} ${Math.round(Math.sqrt(fatPer100g))} ${hasClaim}`);

@@ -1,6 +1,6 @@
 import {
   findAlternatives,
-  getShelfKind,
+  getAlternativeKind,
   planSwaps,
   type Food,
   type Product,
@@ -47,7 +47,7 @@ async function findSwaps(
 async function findProducts(catalog: ProductCatalog, { food, triggers, barcode }: SuggestionQuery): Promise<Product[]> {
   if (!food.label) return [];
   const catalogProduct = barcode === undefined ? null : await catalog.findProduct(barcode);
-  const kind = getShelfKind({ name: food.title, category: catalogProduct?.category });
+  const kind = getAlternativeKind({ name: food.title, category: catalogProduct?.category });
   return kind === null
     ? []
     : findAlternatives({ food, kind, barcode, triggers }, await catalog.listProductsOfKind(kind));

@@ -67,14 +67,14 @@ async function isAllowed(operation) {
   }
 }
 
-/** Returns the operations that `client` may run on `path`. `write` creates the document and then updates it. */
-async function listAllowedOperations(client, path, storedData, write) {
-  const results = { create: await isAllowed(write()) };
+/** Returns the operations that `client` may run on `path`. `writeDocument` creates the document and then updates it. */
+async function listAllowedOperations(client, path, storedData, writeDocument) {
+  const results = { create: await isAllowed(writeDocument()) };
   await writeAsServer(path, storedData);
   await writeAsServer(`users/${userId}/sync/head`, { revision: HEAD_REVISION });
   results.read = await isAllowed(client.doc(path).get());
   results.list = await isAllowed(client.doc(path).parent.get());
-  results.update = await isAllowed(write());
+  results.update = await isAllowed(writeDocument());
   results.delete = await isAllowed(client.doc(path).delete());
   return OPERATIONS.filter((operation) => results[operation]);
 }
@@ -128,8 +128,8 @@ describe.each(['owner', 'other user', 'signed out'])('%s', (role) => {
     const client = connectAs(role);
     const path = `users/${userId}/sync/head`;
     await writeAsServer(path, null);
-    const write = () => client.doc(path).set({ revision: HEAD_REVISION + 1, lastRecordKey: 'profile/profile' });
-    expect(await listAllowedOperations(client, path, { revision: HEAD_REVISION }, write)).toEqual(
+    const writeHead = () => client.doc(path).set({ revision: HEAD_REVISION + 1, lastRecordKey: 'profile/profile' });
+    expect(await listAllowedOperations(client, path, { revision: HEAD_REVISION }, writeHead)).toEqual(
       selectExpected(['read', 'update']),
     );
   });

@@ -16,7 +16,7 @@ export type ImportPlan = {
 };
 
 /** A file holds no photos, so a meal keeps only the photo that the account has for it. */
-function adoptPhoto(meal: Meal, current: Meal | undefined): Meal {
+function applyCurrentPhotoKey(meal: Meal, current: Meal | undefined): Meal {
   if (meal.photoKey === current?.photoKey) return meal;
   const { photoKey, ...mealFields } = meal;
   if (!current?.photoKey) return mealFields;
@@ -53,7 +53,8 @@ export function* planImport(
     const currentById = new Map<string, DiaryRecord>(current[collection].map((record) => [record.id, record]));
     for (const [index, candidate] of candidates[collection].entries()) {
       const existing = currentById.get(candidate.id);
-      const record = collection === 'meals' ? adoptPhoto(candidate as Meal, existing as Meal | undefined) : candidate;
+      const record =
+        collection === 'meals' ? applyCurrentPhotoKey(candidate as Meal, existing as Meal | undefined) : candidate;
       let group: DiaryRecordSet;
       if (existing) group = isJsonEqual(record, existing) ? plan.unchanged : plan.changed;
       else group = isDeleted(collection, record.id) ? plan.deleted : plan.added;

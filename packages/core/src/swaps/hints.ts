@@ -6,7 +6,7 @@ import { isAvoidedFood } from './isAvoidedFood';
 import type { SwapContext } from './swapChecks';
 
 /** Foods that a written recipe lists, and a photo or a dish name does not. */
-const PANTRY_IDS = ['salt', 'black pepper', 'baking powder', 'baking soda', 'vanilla'];
+const RECIPE_INDICATOR_IDS = ['salt', 'black pepper', 'baking powder', 'baking soda', 'vanilla'];
 /** A clause that names a food in order to advise against it. */
 const NEGATED_CLAUSE_PATTERN = /\b(?:no|not|without|rather than|in place of) [^,.]*/gi;
 
@@ -23,7 +23,9 @@ function removeAvoidedAdvice(text: string | undefined, from: string, avoidedName
 
 /** Fits the hints to the user. Each ordering hint is kept once, and none for a recipe that the user will cook. */
 export function pruneHints({ food, avoidedNames }: SwapContext, swaps: readonly SuggestedSwap[]): SuggestedSwap[] {
-  const isRecipe = food.ingredients.some(({ name }) => PANTRY_IDS.includes(resolveIngredient(name)?.id ?? ''));
+  const isRecipe = food.ingredients.some(({ name }) =>
+    RECIPE_INDICATOR_IDS.includes(resolveIngredient(name)?.id ?? ''),
+  );
   return swaps.map(({ hint: fullHint, orderingHint: fullOrderingHint, ...swap }, index) => {
     const isRepeated = swaps.findIndex((other) => other.orderingHint === fullOrderingHint) < index;
     const hint = removeAvoidedAdvice(fullHint, swap.from, avoidedNames);

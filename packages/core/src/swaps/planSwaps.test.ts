@@ -152,9 +152,9 @@ describe('amounts', () => {
   });
 
   test('a smaller portion is offered only while the fat stays risky', () => {
-    const kinds = (food) => planSwaps(food, []).swaps.map(({ change }) => change.kind);
-    expect(kinds(createFood('Cake', { ...CAKE, butter: 60 }))).toContain('portion');
-    expect(kinds(createFood('Cake', CAKE))).not.toContain('portion');
+    const listChangeKinds = (food) => planSwaps(food, []).swaps.map(({ change }) => change.kind);
+    expect(listChangeKinds(createFood('Cake', { ...CAKE, butter: 60 }))).toContain('portion');
+    expect(listChangeKinds(createFood('Cake', CAKE))).not.toContain('portion');
   });
 
   test('fat that only a photo shows is removed by a change of method', () => {
@@ -203,12 +203,12 @@ describe('packaged food', () => {
 
 describe('proposals', () => {
   const food = createFood('Breakfast', { ackee: 150, cod: 80, butter: 10 });
-  const propose = (from, to) => ({ from, to, reason: 'It is leaner.', hint: 'Warm it through.' });
+  const createProposal = (from, to) => ({ from, to, reason: 'It is leaner.', hint: 'Warm it through.' });
   const listSubstitutes = (proposals, triggers = []) => planSwaps(food, triggers, proposals).swaps.map(({ to }) => to);
 
   test('serve only for what the table lacks', () => {
     expect(planSwaps(food, []).unmatchedNames).toEqual(['ackee']);
-    expect(listSubstitutes([propose('ackee', 'egg whites'), propose('butter', 'water')])).toEqual([
+    expect(listSubstitutes([createProposal('ackee', 'egg whites'), createProposal('butter', 'water')])).toEqual([
       'Egg whites',
       '½ teaspoon a portion',
     ]);
@@ -219,6 +219,6 @@ describe('proposals', () => {
     ['a fattier food', 'cheddar', []],
     ['a trigger', 'egg whites', createTriggers('Eggs')],
   ])('are refused for %s', (_kind, to, triggers) => {
-    expect(listSubstitutes([propose('ackee', to)], triggers)).toEqual(listSubstitutes([], triggers));
+    expect(listSubstitutes([createProposal('ackee', to)], triggers)).toEqual(listSubstitutes([], triggers));
   });
 });

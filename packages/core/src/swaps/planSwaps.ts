@@ -8,7 +8,7 @@ import { listExcludedFoods } from './diet';
 import { findFallbackRule, findRule } from './findRule';
 import { pruneHints } from './hints';
 import type { SwapRule } from './rule';
-import { isWorthwhile, keepsScore, type SwapContext } from './swapChecks';
+import { isSwapEffective, keepsMinScore, type SwapContext } from './swapChecks';
 import { listSwapTargets, type SwapTarget } from './swapTargets';
 import { PORTION_SWAPS } from './table/fallbacks';
 
@@ -60,12 +60,13 @@ export function planSwaps(
   );
   const swaps: SuggestedSwap[] = [];
   const unmatchedNames: string[] = [];
-  const isHarmless = (swap: SuggestedSwap): boolean => keepsScore(food, presentTriggers, original.score, swap, swaps);
+  const keepsOriginalScore = (swap: SuggestedSwap): boolean =>
+    keepsMinScore(food, presentTriggers, original.score, swap, swaps);
 
   function addSwap(target: SwapTarget, rule: SwapRule | undefined): boolean {
     for (const option of rule?.options.slice(0, target.isFlagged ? undefined : 1) ?? []) {
       const swap = createSwap(target, rule!, option);
-      if (!swap || !isWorthwhile(context, target, swap) || !isHarmless(swap)) continue;
+      if (!swap || !isSwapEffective(context, target, swap) || !keepsOriginalScore(swap)) continue;
       swaps.push(swap);
       return true;
     }
@@ -89,7 +90,7 @@ export function planSwaps(
     assessFood(applySwaps(food, [...swaps, ...extraSwaps]), triggers);
   if (!food.label && hasRiskyFat(assessWith())) {
     const portionSwap = PORTION_SWAPS.find((swap) => !hasRiskyFat(assessWith(swap))) ?? PORTION_SWAPS.at(-1)!;
-    if (isHarmless(portionSwap)) swaps.push(portionSwap);
+    if (keepsOriginalScore(portionSwap)) swaps.push(portionSwap);
   }
   const result = assessWith();
   const isImproved = result.status === 'scored' && result.score > original.score;

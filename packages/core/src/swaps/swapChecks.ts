@@ -22,7 +22,7 @@ function getFormulaScore(assessment: Assessment): number {
 }
 
 /** Tests whether `swap` removes a trigger, a deduction or enough fat, and adds nothing that must be avoided. */
-export function isWorthwhile(
+export function isSwapEffective(
   { food, triggers, avoidedNames }: SwapContext,
   target: SwapTarget,
   swap: SuggestedSwap,
@@ -51,7 +51,7 @@ export function isWorthwhile(
 }
 
 /** Tests that `swap`, with each subset of `otherSwaps`, leaves a valid food that scores at least `minScore`. */
-export function keepsScore(
+export function keepsMinScore(
   food: Food,
   triggers: readonly TriggerWeight[],
   minScore: number,

@@ -4,7 +4,7 @@ import { sumValues } from '../numbers';
 import type { Food, IngredientInput, TriggerWeight } from '../schemas';
 import { assessFood, type AssessedIngredient, type ScoredAssessment } from '../scoring';
 import { listProductParts } from '../scoring/product/productParts';
-import { findTypicalKind } from './products/shelfKind';
+import { findTypicalKind } from './products/alternativeKind';
 import { createRoleFinder, type Role } from './roles';
 
 /** What one swap replaces: all ingredients of one identity, or a packaged food as a whole. */

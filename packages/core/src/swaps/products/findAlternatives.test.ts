@@ -1,7 +1,7 @@
 import { createFoodFromProduct } from '../../scoring';
 import { createTriggers } from '../testing/foods';
 import { findAlternatives } from './findAlternatives';
-import { getShelfKind, selectFoodCategory } from './shelfKind';
+import { getAlternativeKind, selectFoodCategory } from './alternativeKind';
 
 let serialNumber = 0;
 function createProduct(name, fatPer100g, ingredientsText, fields = {}) {
@@ -16,8 +16,8 @@ function createProduct(name, fatPer100g, ingredientsText, fields = {}) {
 }
 
 function listNames(product, catalog, triggers = []) {
-  const kind = getShelfKind(product);
-  const candidates = catalog.filter((candidate) => getShelfKind(candidate) === kind);
+  const kind = getAlternativeKind(product);
+  const candidates = catalog.filter((candidate) => getAlternativeKind(candidate) === kind);
   const query = { food: createFoodFromProduct(product), kind, barcode: product.barcode, triggers };
   return findAlternatives(query, candidates).map(({ name }) => name);
 }
@@ -69,14 +69,11 @@ test('at most three distinct names are returned, those of the same market first'
 });
 
 test('the kind comes from the name, else from a category, and only for a made food', () => {
-  expect(getShelfKind({ name: 'Turkey Bacon', category: 'ham' })).toBe('bacon');
-  expect(getShelfKind({ name: 'Zorvath', category: selectFoodCategory(['Snacks', 'Potato crisps', 'Zorvaths']) })).toBe(
-    'potato chips',
-  );
-  expect(['Roasted Almonds', 'Olive Oil', 'Dark Chocolate', 'Zorvath'].map((name) => getShelfKind({ name }))).toEqual([
-    null,
-    null,
-    null,
-    null,
-  ]);
+  expect(getAlternativeKind({ name: 'Turkey Bacon', category: 'ham' })).toBe('bacon');
+  expect(
+    getAlternativeKind({ name: 'Zorvath', category: selectFoodCategory(['Snacks', 'Potato crisps', 'Zorvaths']) }),
+  ).toBe('potato chips');
+  expect(
+    ['Roasted Almonds', 'Olive Oil', 'Dark Chocolate', 'Zorvath'].map((name) => getAlternativeKind({ name })),
+  ).toEqual([null, null, null, null]);
 });

@@ -4,8 +4,8 @@ import type { Food, Product, TriggerWeight } from '../../schemas';
 import { assessFood, createFoodFromProduct } from '../../scoring';
 import { listProductParts } from '../../scoring/product/productParts';
 import { getMarket, isFatFigurePlausible } from './productTraits';
-import { getFormKey, isConsistentWithKind } from './shelfKind';
-import { BROAD_KINDS } from './shelves';
+import { getFormKey, isConsistentWithKind } from './alternativeKind';
+import { BROAD_KINDS } from './kindTables';
 import { createIngredientVector, createNameVector, getCosine } from './similarity';
 
 const MAX_ALTERNATIVE_COUNT = 3;
@@ -45,7 +45,7 @@ export function findAlternatives(
   const ingredientVector = createIngredientVector(parts);
   const market = barcode && getMarket(barcode);
 
-  const shortlist = candidates
+  const examinedCandidates = candidates
     .filter((product) => (product.fatPer100g ?? Infinity) <= maxFat && product.barcode !== barcode)
     .filter(({ name }) => getFormKey(name, kind) === formKey)
     .map((product) => {
@@ -59,7 +59,7 @@ export function findAlternatives(
     .sort((first, second) => second.rank - first.rank)
     .slice(0, MAX_EXAMINED_COUNT);
 
-  const matches = shortlist.flatMap(({ product, nameSimilarity, rank }) => {
+  const matches = examinedCandidates.flatMap(({ product, nameSimilarity, rank }) => {
     const productFood = createFoodFromProduct(product);
     const productParts = listProductParts(product.name, productFood.ingredients);
     const similarity = getCosine(ingredientVector, createIngredientVector(productParts));

@@ -2,7 +2,7 @@ import { HIGH_FAT_PER_100G, resolveIngredient, type ResolvedIngredient } from '.
 import { estimateFatPer100g } from '../../scoring/product/estimateFat';
 import { type ProductPart, sumSharePercent } from '../../scoring/product/productParts';
 import { isInClasses } from '../isInClasses';
-import { STANDARDIZED_FOODS } from './shelves';
+import { STANDARDIZED_FOODS } from './kindTables';
 
 const LOWER_FAT_CLAIM_PATTERN =
   /\b(?:light(?:er)?|lite|lean|baked|popped|skinny|skim(?:med)?|(?:low|lower|reduced|less|half|non|no)[- ]?fat|fat[- ]?free|turkey|canadian|neufchatel|pops)\b/i;

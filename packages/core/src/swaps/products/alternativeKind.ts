@@ -10,7 +10,7 @@ import { tokenizeName } from '../../ingredients/tokenize';
 import { type ProductPart, sumSharePercent } from '../../scoring/product/productParts';
 import { findProductKind, getKindRank } from '../../scoring/product/productKind';
 import { isInClasses } from '../isInClasses';
-import { FORM_WORDS, IDS_BY_SHELF_KIND, MADE_FOOD_GROUPS, OTHER_MADE_FOODS } from './shelves';
+import { FORM_WORDS, IDS_BY_ALTERNATIVE_KIND, MADE_FOOD_GROUPS, OTHER_MADE_FOODS } from './kindTables';
 
 /** A product with more than this many times its kind's usual fat is something else: a "corn tortilla" that is a chip. */
 const MAX_FAT_RATIO = 2.2;
@@ -30,8 +30,11 @@ const BASE_GROUPS: Partial<Record<FoodGroup, readonly FoodGroup[]>> = {
   vegetable: ['vegetable'],
 };
 
-const getShelfKindOfId = memoizeByText((id): string | null => {
-  const kind = Object.keys(IDS_BY_SHELF_KIND).find((shelfKind) => IDS_BY_SHELF_KIND[shelfKind]!.includes(id)) ?? id;
+const getAlternativeKindOfId = memoizeByText((id): string | null => {
+  const kind =
+    Object.keys(IDS_BY_ALTERNATIVE_KIND).find((alternativeKind) =>
+      IDS_BY_ALTERNATIVE_KIND[alternativeKind]!.includes(id),
+    ) ?? id;
   const ingredient = resolveIngredient(kind);
   const isMade =
     ingredient && (MADE_FOOD_GROUPS.includes(ingredient.group) || isInClasses(ingredient, OTHER_MADE_FOODS));
@@ -48,13 +51,13 @@ export function selectFoodCategory(categories: readonly string[]): string | unde
 }
 
 /** Returns the lexicon id under which a product's alternatives are indexed; null if it can have none. */
-export function getShelfKind({ name, category }: { name: string; category?: string }): string | null {
+export function getAlternativeKind({ name, category }: { name: string; category?: string }): string | null {
   const namedKind = findProductKind(name);
   // A raw food in a name is often only the flavor: "Cheese & Chives".
   const id = namedKind && getKindRank(namedKind) > 0 ? namedKind.id : (category ?? namedKind?.id);
   // The lexicon reads any "spread" as margarine.
   if (id === 'vegetable oil spread' && !/butter|margarine|\boil\b/i.test(name)) return null;
-  return id === undefined ? null : getShelfKindOfId(id);
+  return id === undefined ? null : getAlternativeKindOfId(id);
 }
 
 /** Returns a key that is equal for two names of one kind if they show the same form. */
@@ -89,7 +92,7 @@ export function findTypicalKind(
   // "Chips" this rich come in a bag, not from a freezer.
   const kind =
     namedKind?.id === 'chips' && fatPer100g > HIGH_FAT_PER_100G ? resolveIngredient('potato chips') : namedKind;
-  if (!kind || (kind.group === 'fat' && getShelfKind({ name }) === null)) return null;
+  if (!kind || (kind.group === 'fat' && getAlternativeKind({ name }) === null)) return null;
   const formKey = getFormKey(name, kind.id);
   const isPlain = formKey === '' || (formKey === 'bar' && kind.group === 'sweet');
   return isPlain && isConsistentWithKind(kind, fatPer100g, parts) ? kind : null;

@@ -1,7 +1,7 @@
 import type { FoodGroup } from '../../ingredients';
 
 /** Lexicon ids that a shopper finds on one shelf and uses in the same way. */
-export const IDS_BY_SHELF_KIND: Record<string, readonly string[]> = {
+export const IDS_BY_ALTERNATIVE_KIND: Record<string, readonly string[]> = {
   bacon: ['back bacon', 'turkey bacon', 'canadian bacon', 'pancetta'],
   butter: ['margarine', 'vegetable oil spread'],
   cheddar: ['colby', 'monterey jack', 'red leicester', 'double gloucester'],
