@@ -33,7 +33,7 @@ export type IngredientMatch = {
   /** True when all that the name says is that a food is absent: "no cheese". */
   isNegated: boolean;
   /** Equal for names that differ only in case, accents, plurals or regional spelling. */
-  normalizedName: string;
+  tokens: readonly string[];
   unknownWordCount: number;
   /** True for one phrase with at most one food term, which cannot be a list of foods. */
   isSingleItem: boolean;
@@ -61,7 +61,7 @@ function selectPhrases(phrases: NounPhrase[], namesSource: boolean): NounPhrase[
   return selectedPhrases;
 }
 
-function matchPhrases(allPhrases: NounPhrase[], tokens: readonly string[], normalizedName: string): IngredientMatch {
+function matchPhrases(allPhrases: NounPhrase[], tokens: readonly string[]): IngredientMatch {
   const phrases = allPhrases.length > 1 ? selectPhrases(allPhrases, tokens.includes('from')) : allPhrases;
   const headPhrase = phrases.find(({ foods }) => foods.length > 0);
   const detachedModifiers: NounPhrase['modifiers'] = [];
@@ -80,7 +80,7 @@ function matchPhrases(allPhrases: NounPhrase[], tokens: readonly string[], norma
       ingredient: null,
       confidence: 'partial',
       foods: mentionedFoods,
-      normalizedName,
+      tokens,
       unknownWordCount,
       isSingleItem,
       modifierParentIds: detachedModifiers.map(({ parentId }) => parentId).filter((id) => id !== undefined),
@@ -113,29 +113,29 @@ function matchPhrases(allPhrases: NounPhrase[], tokens: readonly string[], norma
     foods,
     modifierParentIds: NO_IDS,
     isNegated: false,
-    normalizedName,
+    tokens,
     unknownWordCount,
     isSingleItem,
   };
 }
 
+const isPercentage = (token: string): boolean => token[token.length - 1] === '%';
 const plainMatchesByKey = new Map<string, IngredientMatch>();
 
 /** Reads a tokenized name without caching it. */
 export function matchTokens(tokens: readonly string[]): IngredientMatch {
   const phrases = parseNounPhrases(tokens);
   const phrase = phrases[0]!;
-  const normalizedName = tokens.join(' ');
   const isQualified =
     phrase.modifiers.length + phrase.unknownWordCount > 0 || phrase.isPlantBased || phrase.hasDishSuffix;
-  if (phrases.length > 1 || phrase.foods.length !== 1 || isQualified || normalizedName.includes('%')) {
-    return matchPhrases(phrases, tokens, normalizedName);
+  if (phrases.length > 1 || phrase.foods.length !== 1 || isQualified || tokens.some(isPercentage)) {
+    return matchPhrases(phrases, tokens);
   }
   // Most names are one food with descriptors, and all such names of a food share one reading.
   const { id, sourceIds } = phrase.foods[0]!;
   const key = sourceIds.length > 0 ? `${id} from ${sourceIds.join()}` : id;
   let plainMatch = plainMatchesByKey.get(key);
-  if (!plainMatch) plainMatchesByKey.set(key, (plainMatch = matchPhrases(phrases, tokens, normalizedName)));
+  if (!plainMatch) plainMatchesByKey.set(key, (plainMatch = matchPhrases(phrases, tokens)));
   const { ingredient, foods, modifierParentIds } = plainMatch;
   return {
     ingredient,
@@ -143,7 +143,7 @@ export function matchTokens(tokens: readonly string[]): IngredientMatch {
     foods,
     modifierParentIds,
     isNegated: false,
-    normalizedName,
+    tokens,
     unknownWordCount: 0,
     isSingleItem: phrase.foodTermCount === 1,
   };

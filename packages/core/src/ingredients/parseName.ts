@@ -71,8 +71,8 @@ export function scanTermSpans(tokens: readonly string[]): TermSpan[] {
     let node = root.children!.get(tokens[startIndex]!);
     const span = { term: node?.term ?? findUnlistedTerm(tokens, startIndex), startIndex, endIndex: startIndex + 1 };
     let cost = (span.term === UNKNOWN_TERM ? 2 : 1) + suffixCosts[startIndex + 1]!;
-    for (let index = startIndex + 1; node && index < tokens.length; index++) {
-      node = node.children?.get(tokens[index]!);
+    for (let index = startIndex + 1; node?.children && index < tokens.length; index++) {
+      node = node.children.get(tokens[index]!);
       if (!node?.term) continue;
       const phraseCost = 1 + suffixCosts[index + 1]!;
       if (phraseCost < cost || (phraseCost === cost && bestSpans[span.endIndex]!.term.kind !== 'food')) {
@@ -191,13 +191,15 @@ export function parseNounPhrases(tokens: readonly string[]): NounPhrase[] {
       ? tokens.filter((_, index) => !isFatUnit(tokens, index))
       : tokens,
   );
-  scanTermSpans(expandedTokens).forEach(({ term, startIndex, endIndex }) => {
+  const spans = scanTermSpans(expandedTokens);
+  for (let position = 0; position < spans.length; position++) {
+    const { term, startIndex, endIndex } = spans[position]!;
     // In "no-bake cheesecake" the negation ends with the unknown word.
     const isNegatedWord = previousKind === 'negation' && term.kind === 'unknown' && endIndex < expandedTokens.length;
     if (isNegatedWord) phrases.push((phrase = createPhrase('separator')));
     if (isNegatedWord || (previousKind === 'wordNegation' && term.kind !== 'origin' && term.kind !== 'separator')) {
       previousKind = 'descriptor';
-      return;
+      continue;
     }
     switch (term.kind) {
       case 'food':
@@ -236,6 +238,6 @@ export function parseNounPhrases(tokens: readonly string[]): NounPhrase[] {
       }
     }
     previousKind = term.kind;
-  });
+  }
   return phrases;
 }

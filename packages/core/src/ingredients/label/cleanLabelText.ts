@@ -75,20 +75,26 @@ const REWRITES: Rewrite[] = [
 
 const STATEMENT_REMOVAL: Rewrite = { keywords: STATEMENT_KEYWORDS, pattern: STATEMENT_PATTERN, replacement: '' };
 
-/** A substring search is far cheaper than a pattern, so the pattern runs only from the first keyword on. */
-function applyRewrite(text: string, { keywords, pattern, replacement }: Rewrite): string {
+/** Returns the index of the first of `keywords` in `text`, or the length of `text` if it has none. */
+function findFirstKeyword(text: string, keywords: readonly string[]): number {
   let firstIndex = text.length;
   for (let position = 0; position < keywords.length; position++) {
     const index = text.indexOf(keywords[position]!);
     if (index >= 0 && index < firstIndex) firstIndex = index;
   }
+  return firstIndex;
+}
+
+/** A substring search is far cheaper than a pattern, so the pattern runs only from the first keyword on. */
+function applyRewrite(text: string, { keywords, pattern, replacement }: Rewrite): string {
+  const firstIndex = findFirstKeyword(text, keywords);
   if (firstIndex === text.length) return text;
   const startIndex = Math.max(0, text.lastIndexOf(' ', firstIndex - MAX_KEYWORD_OFFSET));
   return text.slice(0, startIndex) + text.slice(startIndex).replace(pattern, replacement);
 }
 
 function removeTrailingPanel(text: string): string {
-  const index = PANEL_KEYWORDS.some((keyword) => text.includes(keyword)) ? text.search(TRAILING_PANEL_PATTERN) : -1;
+  const index = findFirstKeyword(text, PANEL_KEYWORDS) < text.length ? text.search(TRAILING_PANEL_PATTERN) : -1;
   if (index < 0) return text;
   // In "(adds no calories), palm oil" the list continues.
   const isBracketed =

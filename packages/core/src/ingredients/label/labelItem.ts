@@ -61,7 +61,7 @@ export function createLabelFood(name: string): LabelFood {
   return {
     name,
     displayName: formatLabelName(name, match),
-    normalizedName: match.normalizedName,
+    normalizedName: match.tokens.join(' '),
     ingredient: resolveMatch(name, match),
   };
 }

@@ -8,7 +8,7 @@ import type { LexiconEntry } from '../types';
 import { correctSpelling } from './correctSpelling';
 import { createLabelFood, type LabelFood } from './labelItem';
 import type { LabelNode } from './parseLabelTree';
-import { translateLabelItem } from './translateLabelItem';
+import { canBeForeign, translateLabelItem } from './translateLabelItem';
 
 export type LabelItem = Pick<LabelNode, 'percent' | 'isTrace'> & {
   food: LabelFood;
@@ -97,7 +97,7 @@ function isRemark(text: string): boolean {
 function repairName(text: string): string {
   const original = matchBaseName(text);
   if (original.unknownWordCount === 0) return text;
-  const translation = translateLabelItem(text);
+  const translation = canBeForeign(text, original.tokens) ? translateLabelItem(text) : null;
   if (translation !== null) {
     // Many chemical names differ from the English by one letter: "carbonato".
     const cognateText = correctSpelling(translation);

@@ -36,6 +36,11 @@ function isForeignWord(token: string): boolean {
   return getForeignWords().has(token);
 }
 
+/** Tells from the tokens of a name that is already read whether `translateLabelItem` could translate its `text`. */
+export function canBeForeign(text: string, tokens: readonly string[]): boolean {
+  return tokens.some(isForeignWord) || text.includes("'") || text.includes('’');
+}
+
 /**
  * Translates a French or Spanish ingredient name word by word; null for any other text. Both languages put the head
  * first, so the word order is reversed: "huile de tournesol" is "sunflower oil".
