@@ -1,17 +1,15 @@
-import type { Page } from '@playwright/test';
 import { DEMO_PRODUCTS, UNKNOWN_DEMO_BARCODE } from '../dev/demoProducts';
 import { callFunction } from '../dev/scripts/testAccounts';
 import { startAsNewUser } from './support/account';
 import { auditScreen } from './support/auditScreen';
 import { cameraTest as test, createBarcodeFrame } from './support/cameraFeed';
+import { clickButton } from './support/controls';
 import { expect } from './support/fixtures';
 import { getUsedCounts, pickFromLibrary, recordRequests, renderLabel, typeBarcode } from './support/scan';
 
 const [ICE_CREAM, LIGHT_ICE_CREAM] = DEMO_PRODUCTS;
 const INCOMPLETE_PRODUCT = DEMO_PRODUCTS.find(({ ingredientsText }) => ingredientsText === '');
 const IN_STORE_BARCODE = '2012345001992';
-
-const clickButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
 
 async function listSyncedProducts(account) {
   const reply = await callFunction(account, 'syncRecords', { cursor: null, changes: [] });
@@ -106,15 +104,17 @@ test('a corrected label is free, replaces the result and outranks the catalog', 
   const account = await startAsNewUser(page);
   await typeBarcode(page, LIGHT_ICE_CREAM.barcode);
   await expect(page.getByTestId('band')).toHaveText('Lower risk for you');
-  await clickButton(page, 'Scan the label');
+  await clickButton(page, 'Increase portions');
+  await clickButton(page, /Scan the label/);
   await page.getByTestId('skip-label-photo').click();
   await expect(page.getByTestId('label-ingredients')).toHaveValue(LIGHT_ICE_CREAM.ingredientsText);
   await page.getByTestId('label-ingredients').fill('Cream, sugar');
   await page.getByTestId('label-fat').fill('22,5');
   await page.getByTestId('confirm-label').click();
+  await expect(page.getByTestId('fat-grams')).toHaveText('34 g fat in your portion');
   await expect(page.getByTestId('band')).toHaveText('Risky');
   expect(await getUsedCounts(account)).toEqual({ photoScans: 0, barcodeScans: 1 });
-  await page.getByTestId('header-back').click();
+  await clickButton(page, 'Discard');
 
   await typeBarcode(page, LIGHT_ICE_CREAM.barcode);
   await expect(page.getByTestId('band')).toHaveText('Risky');

@@ -3,6 +3,7 @@ import { createSampleDiary } from '../dev/sampleDiary/createSampleDiary';
 import { seedRecords } from '../dev/scripts/seedRecords';
 import { auditScreen } from './support/auditScreen';
 import { grantPremium, listStoredPhotoKeys } from './support/backend';
+import { clickButton } from './support/controls';
 import {
   createDishMeal,
   createEndedAttack,
@@ -19,7 +20,6 @@ import { setStorageFull } from './support/storage';
 
 const getRows = (page: Page, type: string, hasText = '') =>
   page.getByTestId(`${type}-row`).filter({ visible: true, hasText });
-const clickButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
 async function openHistory(page: Page, records) {
   const account = await startWithRecords(page, records);

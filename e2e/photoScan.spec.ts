@@ -137,11 +137,11 @@ test('a reply after Cancel is ignored, and the same photo is then charged once',
   const account = await startAsNewUser(page);
   await pickMealPhoto(page);
   const heldReply = new Promise<() => Promise<void>>((resolve) => {
-    const holdReply = async (route) => {
+    const delayReply = async (route) => {
       const response = await route.fetch();
       resolve(() => route.fulfill({ response }));
     };
-    page.route('**/analyzePhoto', holdReply, { times: 1 });
+    page.route('**/analyzePhoto', delayReply, { times: 1 });
   });
   await submitMealPhoto(page);
   const releaseReply = await heldReply;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { FREE_QUOTA_LIMITS } from '@gallwise/core';
 import type { Page } from '@playwright/test';
+import { millisecondsInDay } from 'date-fns/constants';
 import { DEMO_PRODUCTS } from '../dev/demoProducts';
 import { callFunction, createTestAccount } from '../dev/scripts/testAccounts';
 import { createSeededAccount } from '../dev/scripts/seedRecords';
@@ -13,7 +14,6 @@ import { buyPremium } from './support/premium';
 import { typeBarcode } from './support/scan';
 
 const JPEG = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function scanOnAnotherPhone(account) {
   const target = await callFunction(account, 'issueUploadTarget', { photoId: randomUUID(), byteCount: JPEG.length });
@@ -154,7 +154,7 @@ test('without the server, the last known entitlement holds until it expires', as
   await expect(page.getByText("Couldn't check just now")).toBeVisible();
   await expect(page.getByTestId('plan-card')).toContainText('Renews on');
 
-  await page.clock.setSystemTime(Date.now() + 370 * DAY_MS);
+  await page.clock.setSystemTime(Date.now() + 370 * millisecondsInDay);
   await reopenSubscription(page);
   await expect(page.getByTestId('plan-card')).toContainText(/Free.*Premium ended on/);
 });

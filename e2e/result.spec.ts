@@ -1,5 +1,6 @@
 import { startAsNewUser } from './support/account';
 import { auditScreen } from './support/auditScreen';
+import { clickButton } from './support/controls';
 import {
   createEndedAttack,
   fetchServerRecords,
@@ -17,7 +18,7 @@ test('a result shows each flag with its reason and source, and Discard saves not
   await expect(result.getByTestId('band')).toHaveText('Risky');
   const flags = result.getByTestId('flagged-ingredient');
   await expect(flags.first()).toContainText(/prawn.*Your history/i);
-  await expect(flags.filter({ hasText: /^Butter/ })).toContainText('General knowledge');
+  await expect(flags.filter({ hasText: /^Butter/ })).toContainText('General knowledgeSource: MyHealth Alberta');
   await expect(result.getByTestId('score-breakdown')).toContainText('Prawns (trigger weight 0.8)−20');
   await expect(result.getByTestId('disclaimer-footer')).toBeVisible();
   await auditScreen(page, 'meal-result');
@@ -91,4 +92,31 @@ test('a food that the evidence points to is named although pain followed under h
   });
   const result = await checkTypedMeal(page, '100g prawns');
   await expect(result.getByTestId('suspect-notice')).toContainText('Pain followed 5 of 12 meals');
+  await clickButton(page, 'Discard');
+
+  await checkTypedMeal(page, '100g prawns, 150g rice, 30g butter');
+  await clickButton(page, 'Make it safer');
+  await expect(page.getByTestId('swap-screen').getByTestId('suspect-notice')).toBeInViewport();
+  await auditScreen(page, 'swap-suspect');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Discard');
+
+  await page.getByTestId('home-ideas').click();
+  await page.getByRole('radio', { name: 'Dinner' }).click();
+  await expect(page.getByTestId('hidden-ideas')).toBeVisible();
+  await expect(page.getByTestId('meal-ideas-screen')).not.toContainText(/shrimp|prawn/i);
+});
+
+test('Home does not count unknown fat as none, and a meal that History hides says so', async ({ page }) => {
+  await startWithRecords(page);
+  await checkTypedMeal(page, 'zzqxv');
+  await clickButton(page, 'I ate this');
+  await page.getByTestId('confirm-eaten-at').click();
+  await expect(page.getByTestId('fat-today')).toHaveText('Fat not known');
+
+  await checkTypedMeal(page, 'banana');
+  await clickButton(page, 'I ate this');
+  await page.getByTestId('eaten-at').fill(getFieldValue(getPastTimestamp(40)));
+  await page.getByTestId('confirm-eaten-at').click();
+  await expect(page.getByTestId('toast')).toContainText('older than 30 days');
 });

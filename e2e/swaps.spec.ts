@@ -4,13 +4,13 @@ import type { Page } from '@playwright/test';
 import { callFunction } from '../dev/scripts/testAccounts';
 import { startAsNewUser } from './support/account';
 import { auditScreen } from './support/auditScreen';
+import { clickButton } from './support/controls';
 import { createDishMeal, fetchServerRecords, getPastTimestamp, startWithRecords } from './support/diary';
 import { expect, test } from './support/fixtures';
 import { checkTypedMeal } from './support/meals';
 import { buyPremium } from './support/premium';
 import { pickMealPhoto, submitMealPhoto, typeBarcode } from './support/scan';
 
-const clickButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const readScore = async (page: Page, name: string) => Number(await page.getByTestId(`${name}-score`).textContent());
 
 test('acceptance 6: a risky meal gets swaps and a higher score, and counts 1/3', async ({ page }) => {

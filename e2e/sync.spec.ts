@@ -162,6 +162,11 @@ test('a new phone is usable after the first page of its restore, which resumes a
     `${100 + otherRecordCount} of ${diary.meals.length + otherRecordCount}`,
   );
   await auditScreen(page, 'home-restoring');
+  for (const testId of ['home-repeat', 'home-ideas']) {
+    await page.getByTestId(testId).click();
+    await expect(page.getByTestId('partial-history')).toBeVisible();
+    await page.getByTestId('header-back').click();
+  }
 
   await page.unrouteAll();
   await page.reload();

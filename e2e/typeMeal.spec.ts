@@ -59,6 +59,7 @@ test('suggests names, reports a spelling correction and asks before the text is 
   const field = page.getByTestId('meal-text');
   await field.pressSequentially('chiken korma with na');
   await expect(page.getByTestId('meal-preview')).toContainText('Read “chiken” as “chicken”.');
+  await expect(page.getByTestId('meal-preview')).not.toContainText('Check the spelling');
   await auditScreen(page, 'type-meal-suggestions');
   await page.getByRole('button', { name: 'naan', exact: true }).click();
   await expect(field).toHaveValue('chiken korma with naan ');

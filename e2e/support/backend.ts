@@ -11,10 +11,6 @@ export async function grantPremium({ userId }, { expiresAt }: { expiresAt?: stri
   await sendControlRequest(localStack.functionsUrl, { userId, entitlement: { premium: true, expiresAt } });
 }
 
-export async function revokePremium({ userId }) {
-  await sendControlRequest(localStack.functionsUrl, { userId, entitlement: { premium: false } });
-}
-
 /** Returns the keys of this account's objects in the media store. */
 export async function listStoredPhotoKeys({ userId }) {
   return (await sendControlRequest(localStack.functionsUrl, { userId })).photoKeys;

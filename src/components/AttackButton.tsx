@@ -5,7 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './kit';
 
-export function AttackButton(): ReactNode {
+/** With `isAnotherInProgress`, the label says that the form starts a second attack and does not update the first. */
+export function AttackButton({ isAnotherInProgress }: { isAnotherInProgress?: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -17,9 +18,9 @@ export function AttackButton(): ReactNode {
 
   return (
     <Button
-      variant="accent"
+      variant={isAnotherInProgress ? 'secondary' : 'accent'}
       icon={HeartPulse}
-      label={t('common.havingAttack')}
+      label={t(isAnotherInProgress ? 'attack.logAnother' : 'common.havingAttack')}
       onPress={openAttackForm}
       testID="attack-button"
     />

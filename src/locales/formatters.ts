@@ -75,7 +75,3 @@ export function formatWeight(weight: number): string {
 export function formatApiError(error: unknown): string {
   return i18n.t(`common.apiErrors.${getApiFailureCode(error)}`);
 }
-
-export function capitalizeFirstLetter(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}

@@ -8,7 +8,7 @@ import { formatDayAndTime, formatDuration } from '@/locales/formatters';
 import { Button, Chip, DateTimeField, Notice, Row, Sheet, Text } from '../kit';
 
 /** Minutes before now, or before the start of the attack that the meal is added to. The first is preselected. */
-const PRESET_MINUTES = { ago: [0, 30, 60, 120, 180], beforePain: [60, 120, 180, 240, 360] } as const;
+const PRESET_MINUTES = { ago: [0, 30, 60, 120, 180], beforePain: [60, 120, 180, 360] } as const;
 
 /** `presetMinutes` is null for a time from the picker. */
 type Selection = { eatenAt: string; presetMinutes: number | null; failure?: 'future' | 'storage' };

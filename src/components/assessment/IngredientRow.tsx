@@ -1,9 +1,9 @@
-import { EVIDENCE_SOURCES, GENERAL_REASONS, type AssessedIngredient } from '@gallwise/core';
+import { capitalizeFirstLetter, EVIDENCE_SOURCES, GENERAL_REASONS, type AssessedIngredient } from '@gallwise/core';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { capitalizeFirstLetter, formatGrams } from '@/locales/formatters';
+import { formatGrams } from '@/locales/formatters';
 import { i18n } from '@/locales/i18n';
 import { Column, ListRow, Pill, Row, Text } from '../kit';
 

@@ -1,8 +1,8 @@
-import type { ScoreCap, ScoredAssessment } from '@gallwise/core';
+import { capitalizeFirstLetter, type ScoreCap, type ScoredAssessment } from '@gallwise/core';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { capitalizeFirstLetter, formatDecimal, formatGrams, formatWeight } from '@/locales/formatters';
+import { formatDecimal, formatGrams, formatWeight } from '@/locales/formatters';
 import { i18n } from '@/locales/i18n';
 import { Button, Card, Column, Row, Section, Text } from '../kit';
 

@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 
 /** From this font scale on, a row gives the width of its icon or thumbnail to its text. */
 const LARGE_FONT_SCALE = 1.5;
+/** Truncates a name that the user typed; the app's own titles fit. */
+const MAX_TITLE_LINE_COUNTS = { regular: 3, large: 5 };
 
 /** A card of rows with dividers. */
 export function ListGroup({ children, testID }: { children: ReactNode; testID?: string }): ReactNode {
@@ -58,7 +60,11 @@ export function ListRow({
     <>
       {isTextLarge ? null : (leading ?? (icon && <IconTile icon={icon} tone={tone} />))}
       <Column gap="xxs" fill>
-        <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'default'}>
+        <Text
+          variant="bodyStrong"
+          color={tone === 'danger' ? 'danger' : 'default'}
+          numberOfLines={MAX_TITLE_LINE_COUNTS[isTextLarge ? 'large' : 'regular']}
+        >
           {title}
         </Text>
         {hint ? (

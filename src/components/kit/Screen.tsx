@@ -1,10 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactNode, type Ref } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '@/theme';
 import { FormScrollView } from './FormScrollView';
 import { Column } from './Layout';
+import { ToastInset } from './Toast';
 
 type ScreenProps = {
   /** Stays above the scrolling content; usually a `ScreenHeader`. */
@@ -19,6 +21,24 @@ type ScreenProps = {
   children: ReactNode;
   testID: string;
 };
+
+function ActionBar({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const [height, setHeight] = useState(0);
+  // The crash screen is rendered outside the navigator.
+  const isInNavigator = useContext(NavigationContext) !== undefined;
+  return (
+    <Column
+      gap="sm"
+      style={styles.actionBar}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      testID="action-bar"
+    >
+      {children}
+      {isInNavigator && <ToastInset height={height} />}
+    </Column>
+  );
+}
 
 /** Frame of every screen: safe areas, keyboard avoidance, scrolling and the bottom action bar. */
 export function Screen({
@@ -43,11 +63,7 @@ export function Screen({
         {header}
         {banner ? <View style={styles.banner}>{banner}</View> : null}
         {isScrollable ? (
-          <FormScrollView
-            ref={scrollRef}
-
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView ref={scrollRef} contentContainerStyle={styles.content}>
             {children}
           </FormScrollView>
         ) : (
@@ -55,11 +71,7 @@ export function Screen({
             {children}
           </Column>
         )}
-        {actions ? (
-          <Column gap="sm" style={styles.actionBar}>
-            {actions}
-          </Column>
-        ) : null}
+        {actions ? <ActionBar>{actions}</ActionBar> : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,4 +1,5 @@
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '@/theme';
@@ -10,13 +11,28 @@ import { useAnnouncement } from './useAnnouncement';
 
 const DEFAULT_DURATION_MS = 3500;
 /** Clears the tab bar and its raised button. */
-const BOTTOM_OFFSET = 96;
+const MIN_BOTTOM_OFFSET = 96;
+const ACTION_BAR_GAP = 8;
 
 type Toast = { message: string; action?: { label: string; onPress: () => void }; durationMs?: number };
 
 const ToastContext = createContext<(toast: Toast) => void>(() => {
   throw new Error('ToastProvider is missing.');
 });
+
+const ActionBarHeightContext = createContext<(height: number) => void>(() => undefined);
+
+/** Keeps toasts above an action bar of `height` while its screen is focused. */
+export function ToastInset({ height }: { height: number }): ReactNode {
+  const setActionBarHeight = useContext(ActionBarHeightContext);
+  useFocusEffect(
+    useCallback(() => {
+      setActionBarHeight(height);
+      return () => setActionBarHeight(0);
+    }, [height, setActionBarHeight]),
+  );
+  return null;
+}
 
 /** Returns a function that shows a toast in place of the current one. */
 export function useToast(): (toast: Toast) => void {
@@ -28,6 +44,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const [toast, setToast] = useState<Toast | null>(null);
+  const [actionBarHeight, setActionBarHeight] = useState(0);
+  const bottomOffset = Math.max(MIN_BOTTOM_OFFSET, actionBarHeight + ACTION_BAR_GAP);
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -43,8 +61,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      <View role="status" style={[styles.region, { bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET }]}>
+      <ActionBarHeightContext value={setActionBarHeight}>{children}</ActionBarHeightContext>
+      <View role="status" style={[styles.region, { bottom: insets.bottom + keyboardHeight + bottomOffset }]}>
         {toast && (
           <Row style={[styles.toast, !toast.action && styles.passive]} testID="toast">
             <Text variant="small" color="onSolid" style={styles.message}>

@@ -1,21 +1,15 @@
-import type {
-  DayRange,
-  Distribution,
-  EvidenceGap,
-  FatTolerance,
-  MealCounts,
-  PeriodSummary,
-  TriggerRow,
-  TriggerRowFood,
-} from '@gallwise/core';
 import {
   capitalizeFirstLetter,
-  formatDate,
-  formatDecimal,
-  formatDuration,
-  formatGrams,
-  formatWeight,
-} from '@/locales/formatters';
+  type DayRange,
+  type Distribution,
+  type EvidenceGap,
+  type FatTolerance,
+  type MealCounts,
+  type PeriodSummary,
+  type TriggerRow,
+  type TriggerRowFood,
+} from '@gallwise/core';
+import { formatDate, formatDecimal, formatDuration, formatGrams, formatWeight } from '@/locales/formatters';
 import { i18n } from '@/locales/i18n';
 
 const { t } = i18n;
@@ -34,7 +28,7 @@ export function formatDayRange({ firstDay, lastDay }: DayRange, formatDay = form
 }
 
 /** Returns the extremes of `distribution`, or undefined when they are equal. */
-export function formatSpread({ min, max }: Distribution, formatValue: (value: number) => string): string | undefined {
+function formatSpread({ min, max }: Distribution, formatValue: (value: number) => string): string | undefined {
   return min === max ? undefined : t('patterns.span', { from: formatValue(min), to: formatValue(max) });
 }
 

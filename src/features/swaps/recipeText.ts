@@ -1,5 +1,12 @@
-import { applySwaps, MAX_TITLE_LENGTH, type Food, type SavedRecipe, type SuggestedSwap } from '@gallwise/core';
-import { capitalizeFirstLetter, formatGrams } from '@/locales/formatters';
+import {
+  applySwaps,
+  capitalizeFirstLetter,
+  MAX_TITLE_LENGTH,
+  type Food,
+  type SavedRecipe,
+  type SuggestedSwap,
+} from '@gallwise/core';
+import { formatGrams } from '@/locales/formatters';
 import { i18n } from '@/locales/i18n';
 
 export type RecipeLine = { name: string; grams: number | undefined };

@@ -22,8 +22,8 @@ export const assessment = {
     labelRejected: "The label's fat figure doesn't fit its ingredients, so Gallwise set it aside and used an estimate.",
   },
   label: {
-    serving: 'Portion: {{grams}}',
-    assumedServing: 'Portion: {{grams}} (assumed)',
+    serving: 'One portion: {{grams}}',
+    assumedServing: 'One portion: {{grams}} (assumed)',
     unknownServing: 'Add fat and portion size',
     fatPer100g: '{{grams}} fat per 100 g',
     estimatedFatPer100g: 'About {{grams}} fat per 100 g',

@@ -1,6 +1,7 @@
 export const attack = {
   name: 'Attack',
   logAttack: 'Log attack',
+  logAnother: 'Log another attack',
   painOutOfTen: 'Pain {{pain}}/10',
   rowTitle: 'Attack, pain {{pain}}/10',
   notRecorded: 'Not recorded',

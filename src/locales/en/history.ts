@@ -62,7 +62,7 @@ export const history = {
     attackDelay: '{{duration}} later',
     savedScore: 'When saved',
     currentScore: 'Today',
-    scoreChanged: "Your triggers or Gallwise's food facts have changed since. The details below are today's.",
+    scoreChanged: "Your triggers or our food facts have changed. Below is today's score.",
   },
   edit: {
     title: 'Edit meal',

@@ -4,7 +4,7 @@ export const home = {
   scansUnlimited: 'Unlimited photo scans',
   scansReset: 'More scans at {{time}}',
   fatToday: '{{grams}} fat today',
-  partialFatToday: 'Over {{grams}} fat today',
+  partialFatToday: '{{grams}}+ fat today',
   unknownFatToday: 'Fat not known',
   actions: { photo: 'Photo scan', barcode: 'Barcode', type: 'Type a meal' },
   repeat: { title: 'Eat again', hint: 'Log a meal you often have' },

@@ -17,7 +17,7 @@ export const patterns = {
   notRecorded: 'Not recorded',
   attackCount_one: '{{count}} attack',
   attackCount_other: '{{count}} attacks',
-  outcomes: { painful: 'Pain followed', safe: 'No pain logged', unknown: 'Too soon to tell' },
+  outcomes: { painful: 'Pain followed', safe: 'No pain logged', unknown: 'Too early to tell' },
   ranking: {
     title: 'Your triggers',
     hint: 'From your whole diary, best evidence first.',
@@ -93,7 +93,8 @@ export const patterns = {
     },
     linkedMeals: {
       title: 'Add what you ate before the pain',
-      message: 'No meal is logged in the 12 hours before any attack. You can add one now with the time you ate it.',
+      message:
+        'No meal is logged in the 12 hours before any attack. Open an attack in History and tap “Add a missing meal”.',
     },
     secondAttack: {
       title: 'Too early to tell',
@@ -167,7 +168,7 @@ export const patterns = {
     basis_one: 'Median delay from the last meal, based on {{count}} attack.',
     basis_other: 'Median delay from the last meal, based on {{count}} attacks.',
     range: 'It ranged from {{range}}.',
-    middleRange: 'Half began after {{range}}.',
+    middleRange: 'Half of the delays were {{range}}.',
     missing: 'No attack in this period has a meal logged in the 12 hours before it.',
     axis: 'Hours after the last meal',
   },

@@ -69,7 +69,7 @@ export const scan = {
     scanAnother: 'Scan another',
     typeNumber: 'Type the number',
     failures: {
-      offline: "Only products you've scanned before open without it.",
+      offline: "Offline, you can only open products you've scanned before.",
       quota: "You've used this month's barcode scans",
       quotaMessage: 'Typing a meal is always free.',
       other: "Couldn't look that up",

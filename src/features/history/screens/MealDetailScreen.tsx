@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { AssessmentPending, AssessmentView, EatenAtSheet, MealActions } from '@/components/assessment';
 import { EntryActions } from '@/components/EntryActions';
-import { Column, Row, Screen, ScreenHeader, Text } from '@/components/kit';
-import { MealPhoto } from '@/components/meal';
+import { Column, Screen, ScreenHeader, Text } from '@/components/kit';
+import { MealHeading } from '@/components/meal';
 import { MissingEntryScreen } from '@/components/MissingEntryScreen';
 import { useAssessment } from '@/hooks/useAssessment';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -63,19 +63,13 @@ function MealDetail({ meal }: { meal: Meal }): ReactNode {
       }
     >
       <Column>
-        <Row gap="lg">
-          {meal.photoKey && <MealPhoto meal={meal} size={96} />}
-          <Column gap="xxs" fill>
-            <Text variant="headline" role="heading" testID="meal-title">
-              {meal.title}
+        <MealHeading meal={meal} photoSize={96}>
+          {meal.eatenAt && (
+            <Text color="muted" testID="meal-time">
+              {formatDayAndTime(meal.eatenAt, currentTimeMs)}
             </Text>
-            {meal.eatenAt && (
-              <Text color="muted" testID="meal-time">
-                {formatDayAndTime(meal.eatenAt, currentTimeMs)}
-              </Text>
-            )}
-          </Column>
-        </Row>
+          )}
+        </MealHeading>
         <MealOutcome meal={meal} currentTimeMs={currentTimeMs} />
         <ScoreChange meal={meal} assessment={assessment} />
         {assessment ? <AssessmentView food={food} assessment={assessment} /> : <AssessmentPending />}

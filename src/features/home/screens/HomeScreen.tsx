@@ -31,6 +31,7 @@ export function HomeScreen(): ReactNode {
   const openAttack = useOpenAttack();
   // Neither a forgotten attack nor large text may push the way to log a new one off the screen.
   const isAttackButtonFirst = useIsTextLarge() || openAttack?.isStale;
+  const attackButton = <AttackButton isAnotherInProgress={openAttack?.isStale === false} />;
   const allMeals = useVisibleRecords('meals');
   const meals = allMeals
     .slice(0, SCANNED_MEAL_COUNT)
@@ -57,9 +58,9 @@ export function HomeScreen(): ReactNode {
     >
       <Column>
         {openAttack && <OpenAttackCard key={openAttack.attack.id} {...openAttack} />}
-        {isAttackButtonFirst && <AttackButton />}
+        {isAttackButtonFirst && attackButton}
         <HeroCard todaysMeals={todaysMeals} />
-        {!isAttackButtonFirst && <AttackButton />}
+        {!isAttackButtonFirst && attackButton}
         <SyncNotice />
         <RetryPhotos />
       </Column>

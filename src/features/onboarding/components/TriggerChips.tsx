@@ -1,8 +1,7 @@
-import { COMMON_TRIGGER_NAMES } from '@gallwise/core';
+import { capitalizeFirstLetter, COMMON_TRIGGER_NAMES } from '@gallwise/core';
 import type { ReactNode } from 'react';
 import { Chip, Row } from '@/components/kit';
 import { includesTriggerName, selectNewTriggerNames } from '@/components/profile/triggerNames';
-import { capitalizeFirstLetter } from '@/locales/formatters';
 
 type TriggerChipsProps = { selectedNames: string[]; onChange: (selectedNames: string[]) => void };
 

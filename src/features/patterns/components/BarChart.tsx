@@ -1,3 +1,4 @@
+import { sumValues } from '@gallwise/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -34,7 +35,6 @@ function Plot({ bars, tones, categoryTicks, minAxisValue = 2, width }: BarChartP
   const theme = useTheme();
   const fontSize = theme.typography.caption.fontSize * Math.min(useWindowDimensions().fontScale, MAX_TICK_FONT_SCALE);
   const tickProps = { fontSize, fontFamily: theme.fontFamily.medium, fill: theme.colors.textMuted };
-  const sumValues = (values: number[]): number => values.reduce((total, value) => total + value, 0);
   const maximum = getAxisMaximum(Math.max(minAxisValue, ...bars.map(({ values }) => sumValues(values))));
   const left = (String(maximum).length + 1) * fontSize * 0.65;
   const slotWidth = (width - left) / bars.length;

@@ -1,11 +1,10 @@
-import type { TriggerRow, TriggerRowFood } from '@gallwise/core';
+import { capitalizeFirstLetter, type TriggerRow, type TriggerRowFood } from '@gallwise/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Notice, Section, Text, useConfirmation } from '@/components/kit';
-import { capitalizeFirstLetter } from '@/locales/formatters';
+import { Button, Card, Column, Notice, Section, Text } from '@/components/kit';
+import { useTriggerActions } from '@/hooks/useTriggerActions';
 import { formatEvidenceGap, formatFoodNames, formatWeights } from '../formatters';
-import { useTriggerActions } from '../hooks/useTriggerActions';
 import { TriggerEvidence } from './TriggerEvidence';
 
 /** The evidence of a ranking row in words, and the effect of each of its foods on scores. */
@@ -18,22 +17,14 @@ export function TriggerDetails({
 }: Omit<TriggerRow, 'meals'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
   const { declareTrigger, dismissTrigger } = useTriggerActions();
   const isGroup = foods.length > 1;
   const nextSteps = [gap && formatEvidenceGap(gap, 'nextStep'), isGroup && t('patterns.together.nextStep')].filter(
     Boolean,
   );
 
-  async function confirmDismissal({ name, declaredWeight }: TriggerRowFood): Promise<void> {
-    const isConfirmed =
-      evidenceGrade === 'weak' ||
-      (await requestConfirmation({
-        title: t('patterns.trigger.confirmTitle', { name }),
-        message: t('patterns.trigger.confirmMessage'),
-        confirmLabel: t('patterns.trigger.confirmLabel'),
-      }));
-    if (!isConfirmed || !(await dismissTrigger(name))) return;
+  async function dismissFood({ name, declaredWeight }: TriggerRowFood): Promise<void> {
+    if (!(await dismissTrigger(name))) return;
     if (!isGroup && declaredWeight === null && navigation.isFocused()) navigation.goBack();
   }
 
@@ -84,7 +75,7 @@ export function TriggerDetails({
                   label={t('patterns.trigger.dismiss', { name })}
                   variant="secondary"
                   isCompact
-                  onPress={() => confirmDismissal(food)}
+                  onPress={() => dismissFood(food)}
                 />
               )}
               {declaredWeight !== null && (

@@ -1,14 +1,13 @@
-import { findMissingData } from '@gallwise/core';
+import { capitalizeFirstLetter, findMissingData } from '@gallwise/core';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Icon, ListGroup, ListRow, Notice, Row, Section, Text, Touchable } from '@/components/kit';
-import { capitalizeFirstLetter } from '@/locales/formatters';
+import { useTriggerActions } from '@/hooks/useTriggerActions';
 import { createStyles } from '@/theme';
 import { formatEvidenceGap, formatFoodNames, formatWeights } from '../formatters';
 import { usePatterns } from '../hooks/usePatterns';
-import { useTriggerActions } from '../hooks/useTriggerActions';
 import { LockedPreview } from './LockedPreview';
 import { RatioAxis } from './RatioBar';
 import { TriggerEvidence } from './TriggerEvidence';

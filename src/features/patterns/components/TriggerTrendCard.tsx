@@ -1,9 +1,8 @@
-import { getTriggerTrend, type Trends } from '@gallwise/core';
+import { capitalizeFirstLetter, getTriggerTrend, type Trends } from '@gallwise/core';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Card, Chip, Row, Text } from '@/components/kit';
-import { capitalizeFirstLetter } from '@/locales/formatters';
 import { usePatterns } from '../hooks/usePatterns';
 import { TriggerTrendChart } from './TriggerTrendChart';
 

@@ -1,7 +1,7 @@
-import { html } from '@gallwise/core';
+import { capitalizeFirstLetter, html } from '@gallwise/core';
 import type { DiagnosisStatus, FatTolerance, HtmlFragment, PeriodSummary, TriggerRow } from '@gallwise/core';
 import { formatWarningSign } from '@/components/attack/attackText';
-import { capitalizeFirstLetter, formatDate, formatDuration } from '@/locales/formatters';
+import { formatDate, formatDuration } from '@/locales/formatters';
 import { i18n } from '@/locales/i18n';
 import {
   formatDayRange,

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssessmentPending, AssessmentView, EatenAtSheet, MealActions } from '@/components/assessment';
 import { Button, Column, Notice, Row, Screen, ScreenHeader, Text, useToast } from '@/components/kit';
-import { MealPhoto } from '@/components/meal';
+import { MealHeading } from '@/components/meal';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useFinishMealLogging, useSaveMeal } from '@/hooks/useSaveMeal';
@@ -84,7 +84,7 @@ function DraftResult({ navigation, route, initialPortionCount, onPortionCountCha
   const secondaryActions = assessment && (
     <Row gap="none" wrap>
       <Button fill isCompact variant="ghost" label={t('result.saveForLater')} onPress={saveForLater} />
-      <Button fill isCompact variant="ghost" label={t('common.discard')} onPress={closeResult} />
+      <Button fill isCompact variant="ghostDestructive" label={t('common.discard')} onPress={closeResult} />
     </Row>
   );
 
@@ -108,19 +108,13 @@ function DraftResult({ navigation, route, initialPortionCount, onPortionCountCha
       }
     >
       <Column gap="lg">
-        <Row>
-          {photoKey && <MealPhoto meal={draft} size={72} />}
-          <Column gap="xxs" fill>
-            <Text variant="heading" role="heading" numberOfLines={MAX_TITLE_LINE_COUNT} testID="meal-title">
-              {food.title}
+        <MealHeading meal={{ ...draft, title: food.title }} photoSize={72} maxLineCount={MAX_TITLE_LINE_COUNT}>
+          {photoKey && (
+            <Text variant="small" color="muted">
+              {t('result.photoHint')}
             </Text>
-            {photoKey && (
-              <Text variant="small" color="muted">
-                {t('result.photoHint')}
-              </Text>
-            )}
-          </Column>
-        </Row>
+          )}
+        </MealHeading>
         {assessment ? (
           <AssessmentView food={food} assessment={assessment} onFoodChange={changeFood}>
             {barcode && <ProductSource barcode={barcode} name={food.title} />}

@@ -65,8 +65,9 @@ export function usePhotoScan(photo: ScanPhoto): PhotoScan {
     if (isExhausted && !mayBeCharged(photoKey)) return showFailure('quotaExceeded');
 
     try {
-      const onStage = (stage: ScanStage): void => void (signal.aborted || setState({ step: 'scanning', stage }));
-      const analysis = await scanPhoto(photoKey, { signal, onStage });
+      const handleStageChange = (stage: ScanStage): void =>
+        void (signal.aborted || setState({ step: 'scanning', stage }));
+      const analysis = await scanPhoto(photoKey, { signal, onStage: handleStageChange });
       accountStore.getState().applyStatus({ usage: analysis.usage });
       if (analysis.status === 'empty') return showFailure('empty');
       storedPhoto.isKept = true;

@@ -1,10 +1,10 @@
-import type { DeclaredTrigger } from '@gallwise/core';
+import { capitalizeFirstLetter, type DeclaredTrigger } from '@gallwise/core';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow, Row, Stepper, Text } from '@/components/kit';
 import { useUndoableDeletion } from '@/hooks/useUndoableDeletion';
-import { capitalizeFirstLetter, formatWeight } from '@/locales/formatters';
+import { formatWeight } from '@/locales/formatters';
 import { useDiary } from '@/stores/hooks';
 import { useSaveFailureToast } from '../hooks/useSaveFailureToast';
 

@@ -1,11 +1,12 @@
-import { COMMON_TRIGGER_NAMES } from '@gallwise/core';
+import { capitalizeFirstLetter, COMMON_TRIGGER_NAMES } from '@gallwise/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, ListGroup, ListRow, Row, Screen, ScreenHeader, Section, Text, useToast } from '@/components/kit';
 import { TriggerNameField, useTriggerNameInput } from '@/components/profile/TriggerNameField';
 import { createDeclaredTrigger, selectNewTriggerNames } from '@/components/profile/triggerNames';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { capitalizeFirstLetter, formatWeight } from '@/locales/formatters';
+import { useTriggerActions } from '@/hooks/useTriggerActions';
+import { formatWeight } from '@/locales/formatters';
 import { useAnalysis, useDeletions, useDiary } from '@/stores/hooks';
 import { DeclaredTriggerRow } from '../components/DeclaredTriggerRow';
 import { useSaveFailureToast } from '../hooks/useSaveFailureToast';
@@ -19,7 +20,7 @@ export function TriggerEditorScreen(): ReactNode {
   const pendingIds = useDeletions((state) => state.pendingIds);
   const triggers = useDiary((state) => state.triggers).filter(({ id }) => !pendingIds.has(id));
   const learnedTriggers = useAnalysis((state) => state.learnedTriggers);
-  const dismissTrigger = useAnalysis((state) => state.dismissTrigger);
+  const { dismissTrigger } = useTriggerActions();
   const declaredNames = triggers.map(({ name }) => name);
   const suggestedNames = selectNewTriggerNames(COMMON_TRIGGER_NAMES, declaredNames);
   useLeaveGuard(input.text.trim() !== '');
@@ -60,7 +61,7 @@ export function TriggerEditorScreen(): ReactNode {
                     isCompact
                     label={t('settings.triggers.dismiss')}
                     accessibilityLabel={t('settings.triggers.dismissNamed', { name })}
-                    onPress={() => dismissTrigger(name).catch(showSaveFailure)}
+                    onPress={() => dismissTrigger(name)}
                   />
                 }
               />

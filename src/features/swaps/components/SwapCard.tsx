@@ -1,4 +1,4 @@
-import type { Swap } from '@gallwise/core';
+import { capitalizeFirstLetter, type Swap } from '@gallwise/core';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
@@ -7,7 +7,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { Card, Column, Icon, Row, Text } from '@/components/kit';
-import { capitalizeFirstLetter } from '@/locales/formatters';
 import { createStyles } from '@/theme';
 
 /** Above this, two columns would break words. */

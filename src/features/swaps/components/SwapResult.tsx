@@ -90,6 +90,7 @@ export function SwapResult({ draft, original, swaps, alternatives }: SwapResultP
   const swapList = (
     <Column>
       {!isPinned && comparison}
+      <TriggerNotice assessment={assessment} />
       {swaps.map((swap, index) => (
         <SwapChoice
           key={index}
@@ -100,7 +101,6 @@ export function SwapResult({ draft, original, swaps, alternatives }: SwapResultP
           onChange={toggleSwap}
         />
       ))}
-      <TriggerNotice assessment={assessment} />
     </Column>
   );
 

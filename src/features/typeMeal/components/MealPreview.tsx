@@ -1,9 +1,9 @@
-import { assessFood, type ParsedMealText, type SpellingCorrection } from '@gallwise/core';
+import { assessFood, capitalizeFirstLetter, type ParsedMealText, type SpellingCorrection } from '@gallwise/core';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, Notice, Pill, Row, Section, Text } from '@/components/kit';
-import { capitalizeFirstLetter, formatGrams } from '@/locales/formatters';
+import { formatGrams } from '@/locales/formatters';
 
 const MAX_ROW_COUNT = 30;
 const MAX_CORRECTION_COUNT = 5;

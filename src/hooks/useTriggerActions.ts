@@ -1,8 +1,9 @@
+import { capitalizeFirstLetter } from '@gallwise/core';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '@/components/kit';
+import { useConfirmation, useToast } from '@/components/kit';
 import { createDeclaredTrigger } from '@/components/profile/triggerNames';
-import { capitalizeFirstLetter } from '@/locales/formatters';
 import { useAnalysis, useDiary } from '@/stores/hooks';
+import { useSuspects } from './useSuspects';
 
 /** Reports its outcome in a toast, and resolves to whether the change was saved. */
 type TriggerAction = (name: string) => Promise<boolean>;
@@ -10,6 +11,8 @@ type TriggerAction = (name: string) => Promise<boolean>;
 export function useTriggerActions(): Record<'declareTrigger' | 'dismissTrigger' | 'restoreTrigger', TriggerAction> {
   const { t } = useTranslation();
   const showToast = useToast();
+  const requestConfirmation = useConfirmation();
+  const suspects = useSuspects();
   const saveRecord = useDiary((state) => state.saveRecord);
   const saveDismissal = useAnalysis((state) => state.dismissTrigger);
   const deleteDismissal = useAnalysis((state) => state.restoreTrigger);
@@ -35,9 +38,22 @@ export function useTriggerActions(): Record<'declareTrigger' | 'dismissTrigger' 
   }
 
   const restoreTrigger = createAction(deleteDismissal, 'counted');
+
+  /** Asks first if the evidence for `name` is moderate or strong. */
+  async function dismissTrigger(name: string): Promise<boolean> {
+    const isConfirmed =
+      !suspects.some(({ names }) => names.includes(name)) ||
+      (await requestConfirmation({
+        title: t('patterns.trigger.confirmTitle', { name }),
+        message: t('patterns.trigger.confirmMessage'),
+        confirmLabel: t('patterns.trigger.confirmLabel'),
+      }));
+    return isConfirmed && createAction(saveDismissal, 'dismissed', restoreTrigger)(name);
+  }
+
   return {
     restoreTrigger,
-    dismissTrigger: createAction(saveDismissal, 'dismissed', restoreTrigger),
+    dismissTrigger,
     declareTrigger: createAction((name) => saveRecord('triggers', createDeclaredTrigger(name)), 'counted'),
   };
 }
