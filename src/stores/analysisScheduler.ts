@@ -1,8 +1,5 @@
 import type { Task } from '@gallwise/core';
-import { yieldToEventLoop } from '@/services/storage/timeSlicer';
-
-/** Half of a 60 Hz frame. */
-const TIME_SLICE_MS = 8;
+import { SLICE_DURATION_MS, yieldToEventLoop } from '@/services/storage/timeSlicer';
 
 /**
  * Runs `task` in time slices, each in its own macrotask, so that rendering and input proceed between them.
@@ -11,7 +8,7 @@ const TIME_SLICE_MS = 8;
 export async function runTaskInSlices<Result>(task: Task<Result>, signal?: AbortSignal): Promise<Result | null> {
   while (!signal?.aborted) {
     await yieldToEventLoop();
-    const deadlineMs = performance.now() + TIME_SLICE_MS;
+    const deadlineMs = performance.now() + SLICE_DURATION_MS;
     while (!signal?.aborted && performance.now() < deadlineMs) {
       const step = task.next();
       if (step.done) return step.value;

@@ -3,7 +3,7 @@ import { ApiError, getApiFailureCode, type ApiClient, type ApiFailureCode } from
 import { getDeviceTimeZone } from '../api/getDeviceTimeZone';
 import type { ProductCache } from './productCache';
 
-/** With a weak signal in a shop, the device's copy opens after this long. */
+/** Request timeout for a product of which the device has a copy. */
 const DEVICE_COPY_TIMEOUT_MS = 5000;
 const UNREACHABLE_CODES: readonly ApiFailureCode[] = ['offline', 'timeout', 'internal', 'upstreamFailure'];
 

@@ -151,13 +151,13 @@ export class DiaryDatabase {
       const unreadableShardNames = [...this.checkpoint.unreadableShardNames, name];
       await this.updateCheckpoint({ cursor: null, restore: null, unreadableShardNames });
     } else if (text !== null) {
-      const { entries, isCorrupt } = await this.salvageShard(address, text);
+      const { entries, isCorrupt } = await this.parseOrQuarantineShard(address, text);
       this.table.addLoadedShard(address, entries, text.length, isCorrupt);
     }
   }
 
   /** Parses a shard. If it is corrupt, its text is quarantined and a restore is requested before anything replaces it. */
-  private async salvageShard(address: ShardAddress, text: string): Promise<ReturnType<typeof parseShard>> {
+  private async parseOrQuarantineShard(address: ShardAddress, text: string): Promise<ReturnType<typeof parseShard>> {
     const shard = parseShard(address.collection, text);
     if (shard.isCorrupt) {
       await this.storage.writeValue(`quarantine/${formatShardName(address)}/${createUuid()}`, text);
@@ -172,7 +172,7 @@ export class DiaryDatabase {
       const address = parseShardName(name);
       const text = await this.storage.readValue(name);
       if (!address || text === undefined) continue;
-      const storedEntries = text === null ? [] : (await this.salvageShard(address, text)).entries;
+      const storedEntries = text === null ? [] : (await this.parseOrQuarantineShard(address, text)).entries;
       const entries = storedEntries.filter((entry) =>
         entry.pendingEdits.length > 0 ? !this.pendingEntries.has(getRecordKey(entry)) : !this.getEntry(entry),
       );

@@ -6,7 +6,7 @@ import { serializeEntry, serializeShard, type DiaryEntry } from './shardFormat';
 /** A shard takes new entries up to this length in UTF-16 code units, which bounds the cost of a save. */
 const TARGET_SHARD_LENGTH = 64_000;
 /** Edits may grow a shard to this length. At 3 bytes per code unit it stays under Android's 2 MB value limit. */
-export const MAX_SHARD_LENGTH = 600_000;
+const MAX_SHARD_LENGTH = 600_000;
 
 type Shard = ShardAddress & { entries: Map<string, DiaryEntry>; length: number };
 export type EntryListener = (entry: DiaryEntry, previous: DiaryEntry | undefined) => void;

@@ -55,7 +55,7 @@ export function serializeEntry({ id, record, pendingEdits }: DiaryEntry): string
   return JSON.stringify({ id, isSyncPending, edits: isSyncPending ? pendingEdits : undefined, record });
 }
 
-/** Returns JSON Lines: a header, then one entry per line, so that damage to one line spares the others. */
+/** Returns JSON Lines: a header, then one entry per line, so that a corrupt line affects no other. */
 export function serializeShard(entries: readonly DiaryEntry[]): string {
   const header = JSON.stringify({ formatVersion: DEVICE_FORMAT_VERSION, entryCount: entries.length });
   return [header, ...entries.map(serializeEntry)].join('\n');

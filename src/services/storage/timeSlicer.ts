@@ -1,4 +1,5 @@
-const SLICE_DURATION_MS = 8;
+/** Half of a 60 Hz frame. */
+export const SLICE_DURATION_MS = 8;
 
 /** Returns a function to await between units of long work. It lets the screen render once a slice has elapsed. */
 export function createTimeSlicer(): () => Promise<void> {
