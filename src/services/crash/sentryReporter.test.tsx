@@ -1,5 +1,8 @@
-import * as Sentry from '@sentry/react-native';
-import { startSentryReporter } from './sentryReporter';
+// Loading the SDK starts a cleanup interval that `Sentry.close` does not stop and that keeps a Jest worker alive.
+const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+afterAll(() => setIntervalSpy.mock.results.forEach(({ value }) => clearInterval(value)));
+const Sentry = require('@sentry/react-native');
+const { startSentryReporter } = require('./sentryReporter');
 
 const NOTE = 'woke at three with stabbing pain';
 const PHOTO_URL = 'https://media.gallwise.test/user-1/6f1c2a34.jpg';
