@@ -49,8 +49,8 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': 'error',
-      // `expo` pins the version of expo-modules-core.
-      'import-x/no-extraneous-dependencies': ['error', { whitelist: ['expo-modules-core'] }],
+      // The `@/` alias resolves to the root package, and `expo` pins the version of expo-modules-core.
+      'import-x/no-extraneous-dependencies': ['error', { whitelist: ['gallwise', 'expo-modules-core'] }],
       'import-x/no-restricted-paths': ['error', { zones: importZones }],
     },
   },
