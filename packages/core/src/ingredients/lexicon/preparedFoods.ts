@@ -46,6 +46,7 @@ export const PREPARED_FOODS: LexiconSection[] = [
       'fish fingers': { fat: 16.2, piece: 28, parents: 'fried food, fish', aliases: 'fish sticks' },
       fishcake: { fat: 10, piece: 90, parents: 'fried food, fish', aliases: 'fish cake' },
       'crab cake': { fat: 10, piece: 60, parents: 'fried food, crab' },
+      'soft shell crab': { fat: 12.7, piece: 65, parents: 'fried food, crab' },
       calamari: { fat: 12, parents: 'fried food, squid' },
       whitebait: { fat: 45, portion: 80, piece: 4, parents: 'fried food, oily fish' },
       scampi: { fat: 14, parents: 'fried food, shrimp' },
@@ -205,6 +206,7 @@ export const PREPARED_FOODS: LexiconSection[] = [
     entries: {
       'potato salad': { fat: 10, parents: 'potato, mayonnaise' },
       'pasta salad': { fat: 10, parents: 'pasta', aliases: 'macaroni salad' },
+      'pea salad': { fat: 14, parents: 'peas, mayonnaise' },
       'egg salad': { fat: 22, parents: 'egg, mayonnaise' },
       'seafood salad': { parents: 'shellfish, mayonnaise', aliases: 'crab salad, lobster salad' },
       'shrimp salad': { parents: 'shrimp, mayonnaise' },

@@ -25,6 +25,7 @@ export const SNACKS_AND_SWEETS: LexiconSection[] = [
         piece: 40,
         aliases: 'granola bar, protein bar, energy bar, snack bar, oat bar, nutrition bar',
       },
+      'wasabi peas': { fat: 14.1, cup: 120, piece: 0.5, parents: 'peas' },
       'snack mix': { fat: 22, aliases: 'party mix, chex mix' },
       'ice cream cone': { fat: 6.9, portion: 10, piece: 10, aliases: 'cone, cake cup, waffle cone, waffle bowl' },
     },
@@ -32,7 +33,11 @@ export const SNACKS_AND_SWEETS: LexiconSection[] = [
   {
     defaults: { group: 'snack', parents: 'fried food', triggerClass: 'fried', fat: 32, portion: 30, cup: 28, piece: 2 },
     entries: {
-      'potato chips': { fat: 34, parents: 'fried food, potato', aliases: 'crisps, potato crisps, kettle chips' },
+      'potato chips': {
+        fat: 34,
+        parents: 'fried food, potato',
+        aliases: 'crisps, potato crisps, kettle chips, potato sticks',
+      },
       'tortilla chips': { fat: 22, parents: 'fried food, corn', aliases: 'corn chips, nacho chips, doritos, fritos' },
       'taco shell': { fat: 21.8, piece: 13, parents: 'fried food, corn', aliases: 'tostada' },
       'cheese puffs': { fat: 36, sources: 'cheese', aliases: 'cheetos, cheese curls, wotsits' },
