@@ -108,7 +108,7 @@ export function createAnalysisStore({
     ...createLinkQueries(diaryStore.getState(), Date.now()),
     dismissTrigger,
     restoreTrigger,
-    refresh,
+    refresh: refreshOutcomes,
   }));
 
   function selectTriggers(): Pick<AnalysisState, 'scoringTriggers' | 'learnedTriggers'> {
@@ -160,7 +160,7 @@ export function createAnalysisStore({
     clearTimeout(outcomeTimer);
     if (nextOutcomeTimeMs === Infinity) return;
     // The cap keeps a meal dated far in the future within the 32-bit range of setTimeout.
-    outcomeTimer = setTimeout(refresh, Math.min(nextOutcomeTimeMs - Date.now(), OUTCOME_WINDOW_MS));
+    outcomeTimer = setTimeout(refreshOutcomes, Math.min(nextOutcomeTimeMs - Date.now(), OUTCOME_WINDOW_MS));
   }
 
   function updateOutcomes(): void {
@@ -178,7 +178,7 @@ export function createAnalysisStore({
     store.setState({ ...selectTriggers(), arePatternsStale: true });
   }
 
-  function refresh(): void {
+  function refreshOutcomes(): void {
     if (signal.aborted) return;
     if (getNextOutcomeTimeMs(diaryStore.getState().meals, Date.now()) === nextOutcomeTimeMs) scheduleOutcomeTimer();
     else updateOutcomes();

@@ -66,8 +66,16 @@ export function startDevice(
   });
   const waitUntilIdle = () =>
     new Promise((resolve) => store.subscribe((state) => state.syncStatus.phase === 'idle' && resolve(state)));
-  const stop = () => controller.abort();
-  return Object.assign(connection, { userId, api, store, storage, getState: store.getState, waitUntilIdle, stop });
+  const stopDevice = () => controller.abort();
+  return Object.assign(connection, {
+    userId,
+    api,
+    store,
+    storage,
+    getState: store.getState,
+    waitUntilIdle,
+    stop: stopDevice,
+  });
 }
 
 /** Resolves when the device has loaded and its first sync has succeeded or failed. */
