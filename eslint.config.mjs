@@ -105,6 +105,7 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': 'off',
       '@typescript-eslint/no-require-imports': 'off',
       'import-x/no-restricted-paths': 'off',
+      'no-console': 'off',
     },
   },
 );
