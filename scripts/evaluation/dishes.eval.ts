@@ -1,19 +1,12 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { assessRecipe, type Dish, findDishByName, listDishes, resolveIngredient } from '@gallwise/core';
-import Papa from 'papaparse';
-import { getPercentile } from '../../bench/support/timing';
+import { getMedian } from '../../bench/support/timing';
+import { readCsvRows } from './support/dataFiles';
 
 type SurveyFood = { food_code: number; description: string; fat_g_per_100g: number | null };
 type SurveyPortion = { food_code: number; portion_description: string; portion_grams: number };
 
 const HIGH_FAT_GRAMS = 21;
 const LISTED_DISH_COUNT = 10;
-
-function readSurveyTable<Row>(dataDirectory: string, name: string): Row[] {
-  const text = readFileSync(path.join(dataDirectory, `generic/fndds-${name}.csv`), 'utf8');
-  return Papa.parse<Row>(text, { header: true, dynamicTyping: true, skipEmptyLines: true }).data;
-}
 
 function getDishFatPer100g({ ingredients }: Dish): number {
   const totalGrams = ingredients.reduce((total, { portionGrams }) => total + portionGrams, 0);
@@ -32,12 +25,12 @@ function printFatComparison(foods: SurveyFood[]): void {
       surveyValuesByDish.set(dish, [...(surveyValuesByDish.get(dish) ?? []), fatPer100g]);
   }
   const rows = [...surveyValuesByDish]
-    .map(([dish, values]) => ({ name: dish.name, difference: getDishFatPer100g(dish) - getPercentile(values, 0.5) }))
+    .map(([dish, values]) => ({ name: dish.name, difference: getDishFatPer100g(dish) - getMedian(values) }))
     .sort((first, second) => first.difference - second.difference);
   const differences = rows.map(({ difference }) => difference);
   console.log(`${rows.length} of ${listDishes().length} dishes are in FNDDS. Fat per 100 g, Gallwise minus FNDDS:`);
-  console.log(`  median ${getPercentile(differences, 0.5).toFixed(1)} g`);
-  console.log(`  median absolute ${getPercentile(differences.map(Math.abs), 0.5).toFixed(1)} g`);
+  console.log(`  median ${getMedian(differences).toFixed(1)} g`);
+  console.log(`  median absolute ${getMedian(differences.map(Math.abs)).toFixed(1)} g`);
   const lowestRows = rows.slice(0, LISTED_DISH_COUNT).map(({ name, difference }) => `${name} ${difference.toFixed(1)}`);
   console.log(`  lowest: ${lowestRows.join(', ')}`);
 }
@@ -63,8 +56,8 @@ function printMissedFoods(foods: SurveyFood[], portions: SurveyPortion[]): void 
 }
 
 export function evaluate(dataDirectory: string): Promise<void> {
-  const foods = readSurveyTable<SurveyFood>(dataDirectory, 'foods');
+  const foods = readCsvRows<SurveyFood>(dataDirectory, 'generic/fndds-foods.csv');
   printFatComparison(foods);
-  printMissedFoods(foods, readSurveyTable(dataDirectory, 'portions'));
+  printMissedFoods(foods, readCsvRows(dataDirectory, 'generic/fndds-portions.csv'));
   return Promise.resolve();
 }

@@ -1,16 +1,13 @@
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
 import { assessRecipe, type Band } from '@gallwise/core';
-import { getPercentile } from '../../bench/support/timing';
+import { getMedian } from '../../bench/support/timing';
 import { readLabelledPhrases, readRecipes, type RecipeSample } from './recipes/recipeSamples';
+import { importTool } from './support/dataFiles';
+import { formatShare } from './support/formatShare';
 
 const HIGH_FAT_GRAMS = 21;
 const LOW_FAT_GRAMS = 10;
 /** Every third row is held out: tune the parser on the others only. */
 const isHeldOut = (_row: unknown, index: number): boolean => index % 3 === 0;
-
-const formatShare = (count: number, total: number): string =>
-  `${((100 * count) / total).toFixed(1)}% (${count}/${total})`;
 
 function measureRecipes(recipes: RecipeSample[], assess: typeof assessRecipe): Record<string, string> {
   const rows = recipes.map(({ ingredientLines, servingCount, fatGramsPerServing }) => {
@@ -27,14 +24,13 @@ function measureRecipes(recipes: RecipeSample[], assess: typeof assessRecipe): R
   return {
     'over 21 g called lower risk': formatBandShare('safe', (grams) => grams > HIGH_FAT_GRAMS),
     'at most 10 g called risky': formatBandShare('risky', (grams) => grams <= LOW_FAT_GRAMS),
-    'median fat error': errors.length > 0 ? `${getPercentile(errors, 0.5).toFixed(1)} g` : 'no estimate',
+    'median fat error': errors.length > 0 ? `${getMedian(errors).toFixed(1)} g` : 'no estimate',
     unscored: formatShare(rows.filter(({ scored }) => !scored).length, rows.length),
   };
 }
 
 export async function evaluate(dataDirectory: string): Promise<void> {
-  const baselineUrl = pathToFileURL(path.join(dataDirectory, '../tools/keyword-baseline.mjs'));
-  const baseline = (await import(baselineUrl.href)) as { assessRecipe: typeof assessRecipe };
+  const baseline = await importTool<{ assessRecipe: typeof assessRecipe }>(dataDirectory, 'keyword-baseline.mjs');
   const recipes = readRecipes(dataDirectory);
   const titledRecipes = recipes.map((recipe) => ({
     ...recipe,

@@ -1,6 +1,4 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { gunzipSync } from 'node:zlib';
+import { readJsonLines } from '../support/dataFiles';
 
 export type RecipeSample = {
   title: string;
@@ -10,15 +8,8 @@ export type RecipeSample = {
 };
 export type LabelledPhrase = { id: number; sentence: string; tokens: string[]; labels: string[]; fdcIds: number[] };
 
-function readJsonLines<Row>(dataDirectory: string, fileName: string): Row[] {
-  const text = gunzipSync(readFileSync(path.join(dataDirectory, 'recipes', fileName))).toString();
-  return text
-    .trim()
-    .split('\n')
-    .map((line) => JSON.parse(line) as Row);
-}
-
-export const readRecipes = (dataDirectory: string): RecipeSample[] => readJsonLines(dataDirectory, 'recipes.jsonl.gz');
+export const readRecipes = (dataDirectory: string): RecipeSample[] =>
+  readJsonLines(dataDirectory, 'recipes/recipes.jsonl.gz');
 
 export const readLabelledPhrases = (dataDirectory: string): LabelledPhrase[] =>
-  readJsonLines(dataDirectory, 'labelled-ingredient-phrases.jsonl.gz');
+  readJsonLines(dataDirectory, 'recipes/labelled-ingredient-phrases.jsonl.gz');

@@ -1,5 +1,6 @@
 import { createIngredientInput } from '../ingredients';
 import { type Food, MAX_INGREDIENT_COUNT, MAX_PORTION_GRAMS, MAX_TITLE_LENGTH } from '../schemas';
+import { capitalizeFirstLetter } from '../text';
 import type { Component } from './component';
 import { parseMealLine } from './meal/parseMealLine';
 import { splitLines } from './normalizeText';
@@ -101,7 +102,7 @@ function formatTitle(title: string | undefined, components: readonly Component[]
       .map(({ name }) => name)
       .join(', ');
   const line = text.replace(/\s+/g, ' ').trim();
-  return (line.charAt(0).toUpperCase() + line.slice(1)).slice(0, MAX_TITLE_LENGTH).trim();
+  return capitalizeFirstLetter(line).slice(0, MAX_TITLE_LENGTH).trim();
 }
 
 /** Parses a dish name, a list of foods or a whole recipe. docs/typed-meals.md describes what it understands. */

@@ -19,11 +19,11 @@ const EXTRA_SPELLINGS: Partial<Record<keyof typeof unitsOfMeasure, string>> = {
 
 function defineUnit(spellings: string, milliliters?: number): UnitOfMeasure {
   const [short = '', ...synonyms] = spellings.split(' ');
-  const pluralize = (word: string): string => word + (/(?:s|sh)$/.test(word) ? 'es' : 's');
+  const pluralizeUnit = (word: string): string => word + (/(?:s|sh)$/.test(word) ? 'es' : 's');
   return {
     short,
-    plural: pluralize(short),
-    alternates: [...synonyms, ...synonyms.map(pluralize)],
+    plural: pluralizeUnit(short),
+    alternates: [...synonyms, ...synonyms.map(pluralizeUnit)],
     ...(milliliters === undefined ? { type: 'count' } : { type: 'volume', conversionFactor: milliliters }),
   };
 }

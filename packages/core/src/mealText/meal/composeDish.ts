@@ -1,7 +1,7 @@
 import { listDishIngredients } from '../../dishes/dish';
 import { type Component, isInGroup, scaleComponents, sumGrams } from '../component';
 import { createFoodComponent, isFriedAtVenue, splitFoodRuns, USUAL_AMOUNT } from './composeFoods';
-import { addModifier, addQualifier, combineDishes, makePlantBased } from './editDish';
+import { addModifier, addQualifier, combineDishes, applyPlantBasedClaim } from './editDish';
 import { type ComposedItem, isFoodPhrase, isPluralName, type MealItem } from './mealItem';
 import { getDishPortionCount } from './portionSize';
 import { joinPhrases, type Phrase } from './scanPhrases';
@@ -70,7 +70,7 @@ export function composeDish(
   if (venue) components.push(...listDishIngredients((form ?? head.dish!).restaurantGrams ?? {}));
   for (const { term, text } of otherPhrases) {
     if (term?.kind === 'modifier') components = addModifier(components, term.modifier);
-    if (term?.kind === 'plantBased') components = makePlantBased(components, text);
+    if (term?.kind === 'plantBased') components = applyPlantBasedClaim(components, text);
   }
 
   // The number in "3 egg omelette" counts eggs.

@@ -82,7 +82,7 @@ export function combineDishes(first: readonly Component[], second: readonly Comp
 }
 
 /** Marks as imitations the animal foods that `claim` ("vegan", "dairy free") rules out. Their fat stays. */
-export function makePlantBased(components: Component[], claim: string): Component[] {
+export function applyPlantBasedClaim(components: Component[], claim: string): Component[] {
   const isVegan = /vegan|plant/.test(claim);
   const groups = isVegan ? ANIMAL_GROUPS : claim.includes('dairy') ? DAIRY_GROUPS : PROTEIN_GROUPS;
   return components.map((part) =>

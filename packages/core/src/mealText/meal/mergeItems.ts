@@ -27,7 +27,7 @@ export function mergeFoodlessItems(items: MealItem[]): MealItem[] {
   return mergedItems;
 }
 
-const takesFillings = ({ form, text }: Phrase): boolean =>
+const canHaveFillings = ({ form, text }: Phrase): boolean =>
   form?.isFilledByWith ??
   /^(?:calzone|crepe|empanada|omelet(?:te)?|pizza|quesadilla|quiche|ravioli|skewer)s?$/.test(text);
 
@@ -39,7 +39,7 @@ function isSharedFilling(first: MealItem, second: MealItem): boolean {
     !hasOwnAmount(second) &&
     first.amount.unitId === undefined &&
     second.phrases.filter(isFoodPhrase).length > 1 &&
-    takesFillings(second.phrases.at(-1)!) &&
+    canHaveFillings(second.phrases.at(-1)!) &&
     first.phrases.every(({ dish, form, term, text }) => term && !dish && !form && !text.endsWith('s'))
   );
 }

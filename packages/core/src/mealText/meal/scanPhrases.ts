@@ -18,7 +18,7 @@ const QUANTITY_PATTERN = new RegExp(`^${QUANTITY_SOURCE}$`);
 
 export const joinPhrases = (phrases: readonly Phrase[]): string => phrases.map(({ text }) => text).join(' ');
 
-function tokenize(line: string): Token[] {
+function tokenizeLine(line: string): Token[] {
   return expandShorthand(line)
     .split(QUANTITY_SPLIT_PATTERN)
     .flatMap((part, index) => (index % 2 === 1 ? [part.replace(' %', '%')] : splitWords(part)))
@@ -83,7 +83,7 @@ function createCorrectedToken(correction: SpellingCorrection): Token {
 
 /** Splits a line into phrases, and corrects its spelling where that cannot hide a fatty food. */
 export function scanPhrases(line: string): Phrase[] {
-  const correctedTokens = tokenize(line).map((token) => {
+  const correctedTokens = tokenizeLine(line).map((token) => {
     const corrected = findSpellingCandidate(token.text)?.word;
     return corrected === undefined ? token : createCorrectedToken({ typed: token.text, corrected, isApplied: true });
   });
