@@ -10,7 +10,9 @@ export function useUndoableDeletion(): (collection: CollectionName, id: string, 
   const showToast = useToast();
   const scheduleDeletion = useDeletions((state) => state.scheduleDeletion);
   return (collection, id, message) => {
-    const undoDeletion = scheduleDeletion(collection, id, () => showToast({ message: t('common.deleteFailed') }));
+    const undoDeletion = scheduleDeletion(collection, id, (operation) =>
+      showToast({ message: t(`common.${operation}Failed`) }),
+    );
     showToast({ message, durationMs: UNDO_PERIOD_MS, action: { label: t('common.undo'), onPress: undoDeletion } });
   };
 }

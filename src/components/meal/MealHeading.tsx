@@ -6,25 +6,25 @@ import { MealPhoto } from './MealPhoto';
 
 type MealHeadingProps = {
   meal: Pick<Meal, 'title' | 'kind' | 'photoKey'>;
-  photoSize: number;
-  maxLineCount?: number;
+  /** Keeps the score below in view: truncates a long title, and omits the photo with large text. */
+  isCompact?: boolean;
   /** Shown below the title. */
   children?: ReactNode;
 };
 
 /** A meal's title beside its photo. Large text puts the photo below, so that no word of the title is split. */
-export function MealHeading({ meal, photoSize, maxLineCount, children }: MealHeadingProps): ReactNode {
+export function MealHeading({ meal, isCompact, children }: MealHeadingProps): ReactNode {
   const isTextLarge = useIsTextLarge();
-  const photo = meal.photoKey && <MealPhoto meal={meal} size={photoSize} />;
+  const photo = meal.photoKey && <MealPhoto meal={meal} size={isCompact ? 72 : 96} />;
   return (
     <Row>
       {!isTextLarge && photo}
       <Column gap="xxs" fill>
-        <Text variant="heading" role="heading" numberOfLines={maxLineCount} testID="meal-title">
+        <Text variant="heading" role="heading" numberOfLines={isCompact ? 3 : undefined} testID="meal-title">
           {meal.title}
         </Text>
         {children}
-        {isTextLarge && photo}
+        {isTextLarge && !isCompact && photo}
       </Column>
     </Row>
   );

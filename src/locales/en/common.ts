@@ -26,6 +26,7 @@ export const common = {
     'Gallwise is for education and information only. It does not replace medical care and is not an allergy check. During an attack, seek medical care.',
   saveFailed: "Couldn't save on this phone. What you entered is still here. Free up some space and try again.",
   deleteFailed: "Couldn't delete it. Please try again.",
+  undoFailed: "Couldn't bring it back. This phone may be out of space.",
   leave: { title: 'Leave without saving?', message: 'What you entered here will be lost.', stay: 'Stay here' },
   units: {
     grams: '{{value}} g',

@@ -63,7 +63,7 @@ function MealDetail({ meal }: { meal: Meal }): ReactNode {
       }
     >
       <Column>
-        <MealHeading meal={meal} photoSize={96}>
+        <MealHeading meal={meal}>
           {meal.eatenAt && (
             <Text color="muted" testID="meal-time">
               {formatDayAndTime(meal.eatenAt, currentTimeMs)}

@@ -12,9 +12,6 @@ import { usePhotos } from '@/stores/hooks';
 import { ProductSource } from '../components/ProductSource';
 import { useExplainedAssessment } from '../hooks/useExplainedAssessment';
 
-/** Keeps the score in view below a long title. */
-const MAX_TITLE_LINE_COUNT = 3;
-
 export function MealResultScreen(props: ScreenProps<'MealResult'>): ReactNode {
   const { draft } = props.route.params;
   // A label correction replaces the draft in the params. The key drops the previous draft's edits, but for the portions.
@@ -108,7 +105,7 @@ function DraftResult({ navigation, route, initialPortionCount, onPortionCountCha
       }
     >
       <Column gap="lg">
-        <MealHeading meal={{ ...draft, title: food.title }} photoSize={72} maxLineCount={MAX_TITLE_LINE_COUNT}>
+        <MealHeading meal={{ ...draft, title: food.title }} isCompact>
           {photoKey && (
             <Text variant="small" color="muted">
               {t('result.photoHint')}

@@ -3,7 +3,7 @@ import type { BarcodeScanningResult } from 'expo-camera';
 import { selectionAsync } from 'expo-haptics';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, LoadingState, Notice, Row, Screen, ScreenHeader } from '@/components/kit';
@@ -51,9 +51,15 @@ export function BarcodeScanScreen({ navigation }: ScreenProps<'BarcodeScan'>): R
     if (isLookingUp) selectionAsync().catch(() => undefined);
   }, [isLookingUp]);
 
+  // The web camera keeps calling the handler of its first render, which would see that render's state.
+  const isScanningRef = useRef(true);
+  useLayoutEffect(() => {
+    isScanningRef.current = state.step === 'scanning' && !isTyping;
+  }, [state.step, isTyping]);
+
   function handleScannedCode({ data, type }: BarcodeScanningResult): void {
     // Removing the handler instead would restart the camera on Android.
-    if (state.step !== 'scanning' || isTyping) return;
+    if (!isScanningRef.current) return;
     const barcode = normalizeBarcode(
       data,
       BARCODE_SYMBOLOGIES.find((symbology) => symbology === type),
