@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmation, useToast } from '@/components/kit';
 import { createDeclaredTrigger } from '@/components/profile/triggerNames';
 import { useAnalysis, useDiary } from '@/stores/hooks';
-import { useSuspects } from './useSuspects';
 
 /** Reports its outcome in a toast, and resolves to whether the change was saved. */
 type TriggerAction = (name: string) => Promise<boolean>;
@@ -12,7 +11,7 @@ export function useTriggerActions(): Record<'declareTrigger' | 'dismissTrigger' 
   const { t } = useTranslation();
   const showToast = useToast();
   const requestConfirmation = useConfirmation();
-  const suspects = useSuspects();
+  const suspects = useAnalysis((state) => state.suspects);
   const saveRecord = useDiary((state) => state.saveRecord);
   const saveDismissal = useAnalysis((state) => state.dismissTrigger);
   const deleteDismissal = useAnalysis((state) => state.restoreTrigger);

@@ -168,3 +168,14 @@ test('the analysis of a partly downloaded diary is not cached', async () => {
   await waitForAnalysis();
   expect(storage.values.size).toBe(0);
 });
+
+test('the foods that the evidence points to are known right after a restart', async () => {
+  const rows = Array.from({ length: 40 }, (_, index) => (index % 8 === 0 ? [['shrimp'], true] : [['rice'], false]));
+  const { meals, attacks } = createDinnerDiary(rows);
+  jest.setSystemTime(Date.parse(getTimestamp(45, 12)));
+  createStores({ meals, attacks });
+  await waitForAnalysis();
+  const { store } = createStores({ loadState: 'recent', meals: [], attacks });
+  await waitForAnalysis();
+  expect(store.getState().suspects).toEqual([{ names: ['shrimp'], painfulMealCount: 5, mealCount: 5 }]);
+});

@@ -29,7 +29,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { runTaskInSlices } from './analysisScheduler';
 import type { DiaryState } from './diaryState';
-import { createLearnedTriggerCache, type LearnedTriggerCacheOptions } from './learnedTriggerCache';
+import { createAnalysisCache, type AnalysisCacheOptions, type Suspect } from './analysisCache';
 
 /** All fields derive from the diary snapshot `index`. */
 export type Patterns = TriggerRows & { index: StoredDiaryIndex; fatTolerance: FatTolerance | null };
@@ -41,6 +41,8 @@ export type AnalysisState = {
   scoringTriggers: TriggerWeight[];
   /** Learned triggers that are not dismissed. */
   learnedTriggers: LearnedTrigger[];
+  /** Foods with moderate or strong evidence. One that is not also a trigger does not lower a score. */
+  suspects: Suspect[];
   /** The last completed result of the evidence model, which runs after `learnedTriggers` is published. */
   patterns: Patterns | null;
   /** True from a diary change until `patterns` reflects it. */
@@ -57,7 +59,7 @@ export type AnalysisState = {
   refresh: () => void;
 };
 
-type AnalysisStoreOptions = LearnedTriggerCacheOptions & { diaryStore: StoreApi<DiaryState>; signal: AbortSignal };
+type AnalysisStoreOptions = AnalysisCacheOptions & { diaryStore: StoreApi<DiaryState>; signal: AbortSignal };
 
 function reuseIfEqual<Item>(previous: Item[], next: Item[]): Item[] {
   const isEqual = previous.length === next.length && previous.every((item, index) => shallow(item, next[index]));
@@ -73,6 +75,16 @@ function getNextOutcomeTimeMs(meals: readonly Meal[], timeMs: number): number {
 /** A stalled download counts as available, so that a user who is offline still gets scores from the records at hand. */
 function isHistoryAvailable({ loadState, syncStatus }: DiaryState): boolean {
   return loadState === 'complete' && !(syncStatus.restoreProgress && syncStatus.phase === 'syncing');
+}
+
+function listSuspects({ rows }: TriggerRows): Suspect[] {
+  return rows
+    .filter(({ evidenceGrade }) => evidenceGrade !== 'weak')
+    .map(({ foods, painfulMealCount, mealCount }) => ({
+      names: foods.map(({ name }) => name),
+      painfulMealCount,
+      mealCount,
+    }));
 }
 
 function createLinkQueries(
@@ -91,7 +103,7 @@ export function createAnalysisStore({
   signal,
   ...cacheOptions
 }: AnalysisStoreOptions): StoreApi<AnalysisState> {
-  const triggerCache = createLearnedTriggerCache(cacheOptions);
+  const cache = createAnalysisCache(cacheOptions);
   let index: StoredDiaryIndex | null = null;
   /** Null while `index` is outdated or its evidence is not yet weighed. */
   let evidence: Evidence | null = null;
@@ -103,6 +115,7 @@ export function createAnalysisStore({
     isReady: false,
     scoringTriggers: [],
     learnedTriggers: [],
+    suspects: [],
     patterns: null,
     arePatternsStale: true,
     ...createLinkQueries(diaryStore.getState(), Date.now()),
@@ -116,7 +129,7 @@ export function createAnalysisStore({
     const declared = triggers.map(({ name, weight }): TriggerWeight => ({ name, weight, source: 'user' }));
     const learned = index
       ? findLearnedTriggers(index).filter(({ name }) => !isTriggerDismissed(index!, name, dismissals))
-      : (triggerCache.getTriggers(diaryStore.getState()) ?? []);
+      : (cache.getEntry(diaryStore.getState())?.learnedTriggers ?? []);
     return {
       learnedTriggers: reuseIfEqual(store.getState().learnedTriggers, learned),
       scoringTriggers: reuseIfEqual(store.getState().scoringTriggers, [...declared, ...learned]),
@@ -127,21 +140,24 @@ export function createAnalysisStore({
     if (!index || !evidence) {
       index = yield* indexDiary({ meals: diary.meals, attacks: diary.attacks, currentTime: new Date().toISOString() });
       store.setState({ isReady: true, ...selectTriggers() });
+      yield;
+      evidence = yield* weighEvidence(index);
     }
-    triggerCache.saveTriggers(diary, store.getState().learnedTriggers);
-    yield;
-    evidence ??= yield* weighEvidence(index);
     const rows = yield* createTriggerRows(index, evidence, diary);
     store.setState({
       patterns: { ...rows, index, fatTolerance: findFatTolerance(index, evidence) },
+      suspects: listSuspects(rows),
       arePatternsStale: false,
     });
+    cache.saveEntry(diary, store.getState());
   }
 
-  function applyCachedTriggers(): void {
+  function applyCachedAnalysis(): void {
     if (index || signal.aborted) return;
+    const entry = cache.getEntry(diaryStore.getState());
     store.setState({
-      isReady: triggerCache.getTriggers(diaryStore.getState()) !== null,
+      isReady: entry !== null,
+      suspects: entry?.suspects ?? [],
       patterns: null,
       ...selectTriggers(),
     });
@@ -153,7 +169,7 @@ export function createAnalysisStore({
     analysisController = new AbortController();
     if (isHistoryAvailable(diary)) void runTaskInSlices(analyzeHistory(diary), analysisController.signal);
     else index = null;
-    applyCachedTriggers();
+    applyCachedAnalysis();
   }
 
   function scheduleOutcomeTimer(): void {
@@ -217,6 +233,6 @@ export function createAnalysisStore({
   });
   updateTriggers();
   updateOutcomes();
-  void triggerCache.loadEntry().then(applyCachedTriggers);
+  void cache.loadEntry().then(applyCachedAnalysis);
   return store;
 }

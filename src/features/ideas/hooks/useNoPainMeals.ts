@@ -11,7 +11,6 @@ import {
 import { millisecondsInDay } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { useHistoryStartMs } from '@/hooks/usePlan';
-import { useSuspects } from '@/hooks/useSuspects';
 import { useAnalysis } from '@/stores/hooks';
 
 const RECENT_DAY_COUNT = 90;
@@ -23,7 +22,7 @@ export type NoPainMeal = SafeMeal & { food: Food; assessment: ScoredAssessment }
 export function useNoPainMeals(): NoPainMeal[] | null {
   const index = useAnalysis((state) => state.patterns?.index);
   const triggers = useAnalysis((state) => state.scoringTriggers);
-  const suspects = useSuspects();
+  const suspects = useAnalysis((state) => state.suspects);
   const historyStartMs = useHistoryStartMs();
   return useMemo(() => {
     if (!index) return null;

@@ -5,7 +5,6 @@ import { AssessmentPending, PartialHistoryNotice } from '@/components/assessment
 import { Button, Chip, ListGroup, ListRow, Notice, Row, Screen, ScreenHeader, Section, Text } from '@/components/kit';
 import { DisclaimerFooter, ScoreBadge } from '@/components/meal';
 import { useOpenMealResult } from '@/hooks/useOpenMealResult';
-import { useSuspects } from '@/hooks/useSuspects';
 import { formatGrams } from '@/locales/formatters';
 import { useAnalysis } from '@/stores/hooks';
 import { useNoPainMeals, type NoPainMeal } from '../hooks/useNoPainMeals';
@@ -43,7 +42,7 @@ function IdeaList(): ReactNode {
   const openMealResult = useOpenMealResult();
   const triggers = useAnalysis((state) => state.scoringTriggers);
   const [occasion, setOccasion] = useState(() => getMealOccasion(new Date().getHours()));
-  const suspects = useSuspects();
+  const suspects = useAnalysis((state) => state.suspects);
   const { ideas, hiddenCount } = useMemo(() => {
     // An idea with any listed food is hidden, whatever its weight.
     const suspectWeights = suspects.flatMap(({ names }) => names.map((name) => ({ name, weight: 0 })));
