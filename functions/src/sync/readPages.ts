@@ -13,7 +13,7 @@ export type PageSizes = {
   documentCount: number;
 };
 
-export const DEFAULT_PAGE_SIZES: PageSizes = { firstMealCount: 100, documentCount: 500 };
+export const DEFAULT_PAGE_SIZES: PageSizes = { firstMealCount: 100, documentCount: 1000 };
 
 /** A list ends with the record that takes it past this JSON length, which keeps every reply under 32 MB. */
 const TARGET_LIST_LENGTH = 1_000_000;
