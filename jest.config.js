@@ -1,3 +1,6 @@
+// A zone with daylight saving, so that results do not depend on the computer's own.
+process.env.TZ = 'Europe/London';
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 const modulePathIgnorePatterns = ['<rootDir>/dev/.generated', '<rootDir>/functions/dist'];
 

@@ -25,16 +25,14 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactNod
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {(isSignedIn ? SIGNED_IN_ROUTES : SIGNED_OUT_ROUTES)
-          .filter((name) => screens[name])
-          .map((name) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={screens[name] as ComponentType}
-              options={{ animation: MODAL_ROUTES.includes(name) ? 'slide_from_bottom' : 'default' }}
-            />
-          ))}
+        {(isSignedIn ? SIGNED_IN_ROUTES : SIGNED_OUT_ROUTES).map((name) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={screens[name] as ComponentType}
+            options={{ animation: MODAL_ROUTES.includes(name) ? 'slide_from_bottom' : 'default' }}
+          />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

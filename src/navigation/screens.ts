@@ -14,7 +14,7 @@ import { typeMealScreens } from '@/features/typeMeal';
 import { MainScreen } from './MainScreen';
 import type { ScreenMap } from './routes';
 
-export const screens: ScreenMap = {
+export const screens: Required<ScreenMap> = {
   Main: MainScreen,
   ...attackScreens,
   ...authScreens,
