@@ -51,6 +51,7 @@ describe('the substitute follows the role', () => {
     ['Wrap', { 'vegan mayonnaise': 30, lettuce: 40, pita: 60 }, /yogurt|egg/i],
     ['Breakfast', { 'turkey bacon': 80, bread: 60 }, /ham|pork/i],
     ['Toast', { bread: 60, 'almond butter': 35 }, /peanut/i],
+    ['Sticky rolls', { 'cinnamon rolls': 100, cream: 40, butter: 15, sugar: 30 }, /bagel|filo|yogurt/i],
     ['Keema', { 'ground lamb': 150, peas: 50 }, /beef|pork/i],
   ])('%s %j gets no %s', (title, grams, pattern) => {
     const { swaps } = planSwaps(createFood(title, grams), []);

@@ -154,6 +154,12 @@ function listSweetRoles(
     bakingRole === 'pastry' && 'sweetPastry',
     bakingRole === null && sumFoods('cookie', 'graham cracker', 'pretzel') > 0 && 'crumbBase',
     bakingRole === null && isCooked && sumFoods('mascarpone', 'chocolate', 'egg white') === 0 && 'custard',
+    // Ready-made pastries with sugar and cream are baked as a pudding.
+    sumFoods('croissant', 'danish pastry', 'brioche') > 0 &&
+      sumFoods('sugar') > 0 &&
+      sumFoods('cream') > 0 &&
+      sumGroups('drink') === 0 &&
+      'custard',
   ];
 }
 

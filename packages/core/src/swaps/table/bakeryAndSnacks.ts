@@ -14,6 +14,12 @@ const POPCORN: SwapOption = {
 
 export const BAKERY_RULES: readonly SwapRule[] = [
   {
+    foods: ['croissant', 'danish pastry', 'brioche'],
+    roles: ['custard'],
+    reason: 'These pastries are rich in butter before any cream is added.',
+    options: [{ keep: 'half', hint: 'Use mini ones, or halve them, and fill the dish with sliced fruit.' }],
+  },
+  {
     foods: ['croissant', 'danish pastry', 'doughnut', 'scone', 'muffin', 'brioche', 'flapjack'],
     excludedRoles: ['sandwich'],
     reason: 'Pastries and muffins are rich in butter or oil. Plain breads have almost none.',
