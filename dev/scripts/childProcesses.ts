@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { openSync } from 'node:fs';
 import { setTimeout as delay } from 'node:timers/promises';
+import killProcessTree from 'tree-kill';
 import { localEnvironment } from './localStack';
 
 const STARTUP_TIMEOUT_MS = 240_000;
@@ -37,10 +38,11 @@ export function startProcess(
       })
       .finally(() => runningProcesses.delete(handle)),
     stop: async () => {
-      if (child.pid === undefined || !runningProcesses.has(handle)) return;
-      const processGroup = -child.pid;
-      process.kill(processGroup, 'SIGINT');
-      const timer = setTimeout(() => process.kill(processGroup, 'SIGKILL'), SHUTDOWN_TIMEOUT_MS);
+      const { pid } = child;
+      if (pid === undefined || !runningProcesses.has(handle)) return;
+      process.kill(-pid, 'SIGINT');
+      // The Firebase CLI waits for running functions, and its Firestore emulator is in another process group.
+      const timer = setTimeout(() => killProcessTree(pid, 'SIGKILL'), SHUTDOWN_TIMEOUT_MS);
       await handle.exitCode;
       clearTimeout(timer);
     },
